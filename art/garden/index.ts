@@ -1,0 +1,3 @@
+import type { SpriteSet } from '../lib';
+
+export const gardenSprites: SpriteSet = {};

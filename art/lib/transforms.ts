@@ -1,0 +1,59 @@
+// Every function here returns a new raster and leaves `source` unchanged.
+import { type Color, mixColors } from './color';
+import { Raster } from './raster';
+
+const NEIGHBOR_OFFSETS = [[1, 0], [-1, 0], [0, 1], [0, -1]] as const;
+
+/** Adds a one-pixel outline around the silhouette. The size is kept, so leave a one-pixel margin. */
+export function addOutline(source: Raster, color: Color): Raster {
+  const result = new Raster(source.width, source.height).drawRaster(source);
+  source.forEachPixel((x, y) => {
+    for (const [offsetX, offsetY] of NEIGHBOR_OFFSETS) {
+      if (!result.getPixel(x + offsetX, y + offsetY)) result.setPixel(x + offsetX, y + offsetY, color);
+    }
+  });
+  return result;
+}
+
+/** Replaces each visible pixel with the result of `getColor`; `undefined` erases it. */
+export function mapPixels(source: Raster, getColor: (color: Color, x: number, y: number) => Color | undefined): Raster {
+  const result = new Raster(source.width, source.height);
+  source.forEachPixel((x, y, color) => {
+    const mappedColor = getColor(color, x, y);
+    if (mappedColor) result.setPixel(x, y, mappedColor);
+  });
+  return result;
+}
+
+/** Moves every pixel toward `tint` by `ratio` (0-1). */
+export function tintRaster(source: Raster, tint: Color, ratio: number): Raster {
+  return mapPixels(source, (color) => mixColors(color, tint, ratio));
+}
+
+/** Swaps left and right. */
+export function mirrorRaster(source: Raster): Raster {
+  const result = new Raster(source.width, source.height);
+  source.forEachPixel((x, y, color) => result.setPixel(source.width - 1 - x, y, color));
+  return result;
+}
+
+/** Removes the transparent margins. */
+export function trimRaster(source: Raster): Raster {
+  const columns = new Set<number>();
+  const rows = new Set<number>();
+  source.forEachPixel((x, y) => {
+    columns.add(x);
+    rows.add(y);
+  });
+  const left = Math.min(...columns);
+  const top = Math.min(...rows);
+  const result = new Raster(Math.max(...columns) - left + 1, Math.max(...rows) - top + 1);
+  return result.drawRaster(source, -left, -top);
+}
+
+/** Enlarges by the integer `factor` with nearest-neighbor sampling. */
+export function scaleRaster(source: Raster, factor: number): Raster {
+  const result = new Raster(source.width * factor, source.height * factor);
+  source.forEachPixel((x, y, color) => result.fillRect(x * factor, y * factor, factor, factor, color));
+  return result;
+}

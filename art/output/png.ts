@@ -1,0 +1,39 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { constants as zlibConstants } from 'node:zlib';
+
+import { type PackerOptions, PNG } from 'pngjs';
+
+import { parseColor, type Raster } from '../lib';
+
+const BYTES_PER_PIXEL = 4;
+/** The "Up" filter turns the repeated rows of a scaled image into zeros. */
+const UP_FILTER = 2;
+const PACKER_OPTIONS: PackerOptions = {
+  filterType: UP_FILTER,
+  deflateLevel: 7,
+  deflateStrategy: zlibConstants.Z_DEFAULT_STRATEGY,
+};
+
+function createScaledImage(raster: Raster, scale: number): PNG {
+  const image = new PNG({ width: raster.width * scale, height: raster.height * scale });
+  raster.forEachPixel((x, y, color) => {
+    const rgba = Uint8Array.from(parseColor(color));
+    for (let row = y * scale; row < (y + 1) * scale; row++) {
+      const offset = (row * image.width + x * scale) * BYTES_PER_PIXEL;
+      image.data.fill(rgba, offset, offset + scale * BYTES_PER_PIXEL);
+    }
+  });
+  return image;
+}
+
+/**
+ * Writes `raster` enlarged by `scale`. A file that has the same pixels is kept, because zlib's
+ * output differs between Node versions and processors.
+ */
+export function writePng(path: string, raster: Raster, scale: number): void {
+  const image = createScaledImage(raster, scale);
+  if (existsSync(path) && PNG.sync.read(readFileSync(path)).data.equals(image.data)) return;
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, PNG.sync.write(image, { ...PACKER_OPTIONS }));
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Image, type ImageStyle, type StyleProp } from 'react-native';
+
+import { type SpriteName, SPRITES } from './generated';
+
+export type { SpriteName };
+
+/** Points per art pixel. The generated images are exact at this scale on every density. */
+export const DEFAULT_SCALE = 3;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Returns the sprite's size in points. */
+export function getSpriteSize(name: SpriteName, scale = DEFAULT_SCALE): Size {
+  const { width, height } = SPRITES[name];
+  return { width: width * scale, height: height * scale };
+}
+
+interface SpriteProps {
+  name: SpriteName;
+  /** Points per art pixel. */
+  scale?: number;
+  style?: StyleProp<ImageStyle>;
+}
+
+/** A decorative image: the control or text beside it carries the accessibility label. */
+export function Sprite({ name, scale = DEFAULT_SCALE, style }: SpriteProps): ReactElement {
+  return (
+    <Image
+      source={SPRITES[name].source}
+      style={[getSpriteSize(name, scale), style]}
+      fadeDuration={0}
+      accessibilityIgnoresInvertColors
+      aria-hidden
+      testID={name}
+    />
+  );
+}
