@@ -1,0 +1,53 @@
+package push
+
+import (
+	"context"
+	"net/http"
+	"sync"
+
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+)
+
+// Config holds the credentials and addresses of both push services.
+type Config struct {
+	APNs APNsConfig
+	FCM  FCMConfig
+}
+
+// Gateway is the Sender that routes each token to APNs or FCM.
+type Gateway struct {
+	apns *apnsClient
+	fcm  *fcmClient
+}
+
+// NewGateway parses the credentials in config. It opens no connection.
+func NewGateway(config Config) (*Gateway, error) {
+	return newGateway(config, newHTTPClient())
+}
+
+func newGateway(config Config, httpClient *http.Client) (*Gateway, error) {
+	apns, err := newAPNsClient(config.APNs, httpClient)
+	if err != nil {
+		return nil, err
+	}
+	fcm, err := newFCMClient(config.FCM, httpClient)
+	if err != nil {
+		return nil, err
+	}
+	return &Gateway{apns: apns, fcm: fcm}, nil
+}
+
+// Send implements Sender. It sends concurrently, so a slow service does not delay the other.
+func (g *Gateway) Send(ctx context.Context, recipient Recipient, message Message) []error {
+	results := make([]error, len(recipient.Tokens))
+	var group sync.WaitGroup
+	for index, token := range recipient.Tokens {
+		send := g.fcm.send
+		if token.Platform == openapi.MobilePlatformIos {
+			send = g.apns.send
+		}
+		group.Go(func() { results[index] = send(ctx, token, message) })
+	}
+	group.Wait()
+	return results
+}
