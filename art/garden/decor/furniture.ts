@@ -1,0 +1,123 @@
+import type { GridSource } from '../grid';
+import { GARDEN_RAMPS } from '../ramps';
+
+export const bench: GridSource = {
+  grid: `
+    .999999999998.
+    .887888887877.
+    ..5........5..
+    ..5........5..
+    ..5........5..
+    99999999999998
+    99899999899888
+    77777777777766
+    .n..........n.
+    .n..........n.
+  `,
+};
+
+export const lantern: GridSource = {
+  grid: `
+    ...on...
+    ..oonn..
+    .oonnnn.
+    nnnnmmmm
+    .nYYYym.
+    .nYwYym.
+    .nYYyzm.
+    .nyyzzm.
+    ..nnmm..
+    ...on...
+    ...nm...
+    ...nm...
+    ...nm...
+    ...nm...
+    ...on...
+    ..onnm..
+    .onnnmm.
+  `,
+};
+
+export const mailbox: GridSource = {
+  primary: GARDEN_RAMPS.blue,
+  secondary: GARDEN_RAMPS.scarlet,
+  grid: `
+    ........DCC.
+    ........CCB.
+    ..ddddddO...
+    .dbbdeddOcc.
+    dbaabdccOccb
+    dwwwwdccyccb
+    dwCwOdcccccb
+    dwwOOcbbbbbb
+    .....87.....
+    .....87.....
+    .....87.....
+    .....87.....
+    ...3.87.3...
+    ...238722...
+  `,
+};
+
+export const wheelbarrow: GridSource = {
+  primary: GARDEN_RAMPS.scarlet,
+  secondary: GARDEN_RAMPS.pink,
+  grid: `
+    .......D...w..
+    ....y.DYC.wyw.
+    ...yYy3C433w..
+    98.3z23322322.
+    .87ddddddddddc
+    ...dcccccccbb.
+    ....ccccccbb..
+    ....7bbbbbnn..
+    ....7..66nOon.
+    ....7....noon.
+    ...76.....nn..
+  `,
+};
+
+export const telescope: GridSource = {
+  primary: GARDEN_RAMPS.indigo,
+  grid: `
+    ...........Yy.
+    .........ddyVV
+    .......eddcyzV
+    .....Yddccbbz.
+    ...ddyzcbbb...
+    .Yydcbzb......
+    .yz.b.on......
+    ......nn......
+    .....8776.....
+    .....8.76.....
+    ....8..7.6....
+    ....8..7.6....
+    ...8...7..6...
+    ...8...7..6...
+    ..yz...z..yz..
+  `,
+};
+
+export const arcade: GridSource = {
+  primary: GARDEN_RAMPS.purple,
+  secondary: GARDEN_RAMPS.scarlet,
+  grid: `
+    dddddddddccb
+    dYyCyYyCyYcb
+    ccccccccccbb
+    .ckkkkkkkkb.
+    .ck3kkk3kkb.
+    .ckk333kkwb.
+    .ck3k3k3kkb.
+    .ckkkkkkkkb.
+    .ckkkVVkkkb.
+    .ccDccccccb.
+    deeneeyeVddc
+    ccccccccccbb
+    .bbbbbbbbbb.
+    .dcccmmcccb.
+    .dcccymcccb.
+    .dcccmmcccb.
+    .ccbbbbbbbb.
+  `,
+};

@@ -1,0 +1,49 @@
+import { Raster, type SpriteSet } from '../../lib';
+import { drawGrid } from '../../palette';
+import { addRampOutline, drawOutlinedGrid, joinFrames } from '../grid';
+import * as borderFlowers from './border-flowers';
+import * as crops from './crops';
+import { FOLIAGE_GRIDS, SEED_GRID } from './early-stages';
+import * as meadowFlowers from './meadow-flowers';
+import type { PlantSource } from './plant-source';
+import { bonsai, crystalBloom, flytrap, lotus, moonflower, orchid } from './rare-plants';
+
+const PLANT_SOURCES: Record<string, PlantSource> = {
+  ...meadowFlowers,
+  ...borderFlowers,
+  ...crops,
+  lotus,
+  bonsai,
+  orchid,
+  flytrap,
+  moonflower,
+  crystal_bloom: crystalBloom,
+};
+
+/** The share of a plant's rows, from the top, that leans in the second sway frame. */
+const LEANING_ROW_RATIO = 0.6;
+
+function drawStages(plant: PlantSource): Raster[] {
+  const grids = [SEED_GRID, ...FOLIAGE_GRIDS[plant.foliageType], plant.budding, plant.mature];
+  return grids.map((grid) => drawOutlinedGrid({ ...plant, grid }));
+}
+
+function drawSwayFrame(plant: PlantSource, leanOffset: number): Raster {
+  const upright = drawGrid(plant.mature, plant.primary, plant.secondary);
+  const frame = new Raster(upright.width + 2, upright.height);
+  upright.forEachPixel((x, y, color) => {
+    frame.setPixel(x + 1 + (y < upright.height * LEANING_ROW_RATIO ? leanOffset : 0), y, color);
+  });
+  return addRampOutline(frame);
+}
+
+function drawSwayStrip(plant: PlantSource): Raster {
+  return joinFrames([drawSwayFrame(plant, 0), drawSwayFrame(plant, plant.isRigid ? 0 : 1)]);
+}
+
+export const plantSprites: SpriteSet = Object.fromEntries(
+  Object.entries(PLANT_SOURCES).flatMap(([kind, plant]) => [
+    ...drawStages(plant).map((raster, stage) => [`plant/${kind}-${stage}`, raster] as const),
+    [`sway/${kind}`, drawSwayStrip(plant)] as const,
+  ]),
+);
