@@ -2,7 +2,8 @@ import type { SpriteSet } from './lib';
 import { drawGrid, RAMPS } from './palette';
 
 export const glyphSprites: SpriteSet = {
-  'glyph/flame': drawGrid(`
+  'glyph/flame': drawGrid(
+    `
     ....a....
     ...aca...
     ...acba..
@@ -13,7 +14,9 @@ export const glyphSprites: SpriteSet = {
     acdeYedba
     .acdYdba.
     ..aaaaa..
-    `, RAMPS.maple),
+    `,
+    RAMPS.maple,
+  ),
   'glyph/bolt': drawGrid(`
     ....ZZZZ.
     ...ZYYyZ.
@@ -26,7 +29,8 @@ export const glyphSprites: SpriteSet = {
     .ZgZ.....
     .ZZ......
     `),
-  'glyph/heart': drawGrid(`
+  'glyph/heart': drawGrid(
+    `
     .aaa.aaa.
     adecaccba
     adccccbba
@@ -35,7 +39,9 @@ export const glyphSprites: SpriteSet = {
     ..acbba..
     ...aba...
     ....a....
-    `, RAMPS.red),
+    `,
+    RAMPS.red,
+  ),
   'glyph/star': drawGrid(`
     ....Z....
     ...ZYZ...
@@ -71,7 +77,8 @@ export const glyphSprites: SpriteSet = {
     .5776665.
     ..55555..
     `),
-  'glyph/commit': drawGrid(`
+  'glyph/commit': drawGrid(
+    `
     ...aaaaa...
     ..adeddca..
     aaadaaacaaa
@@ -79,8 +86,11 @@ export const glyphSprites: SpriteSet = {
     aaacaaabaaa
     ..accbbba..
     ...aaaaa...
-    `, RAMPS.orange),
-  'glyph/check': drawGrid(`
+    `,
+    RAMPS.orange,
+  ),
+  'glyph/check': drawGrid(
+    `
     .......aa.
     ......adca
     .aa..adcba
@@ -89,7 +99,9 @@ export const glyphSprites: SpriteSet = {
     .abccba...
     ..abba....
     ...aa.....
-    `, RAMPS.green),
+    `,
+    RAMPS.green,
+  ),
   'glyph/file': drawGrid(`
     mmmmmm..
     mwwwwOm.
@@ -102,7 +114,8 @@ export const glyphSprites: SpriteSet = {
     mNNNNNOm
     mmmmmmmm
     `),
-  'glyph/clock': drawGrid(`
+  'glyph/clock': drawGrid(
+    `
     ..aaaaa..
     .adddcca.
     adwwkwwba
@@ -112,7 +125,9 @@ export const glyphSprites: SpriteSet = {
     acwwwwNba
     .abbbbba.
     ..aaaaa..
-    `, RAMPS.blue),
+    `,
+    RAMPS.blue,
+  ),
   'glyph/trophy': drawGrid(`
     ..ZZZZZZZ..
     ZZZYYyygZZZ
@@ -125,7 +140,8 @@ export const glyphSprites: SpriteSet = {
     ..5888775..
     ..5555555..
     `),
-  'glyph/crown': drawGrid(`
+  'glyph/crown': drawGrid(
+    `
     .Z...Z...Z.
     ZYZ.ZYZ.ZyZ
     ZYyZYyyZygZ
@@ -134,8 +150,11 @@ export const glyphSprites: SpriteSet = {
     ZyyyybyyggZ
     ZggggggggzZ
     .ZZZZZZZZZ.
-    `, RAMPS.red),
-  'glyph/basket': drawGrid(`
+    `,
+    RAMPS.red,
+  ),
+  'glyph/basket': drawGrid(
+    `
     ...55555...
     ..59...75..
     .59.aa.375.
@@ -146,7 +165,10 @@ export const glyphSprites: SpriteSet = {
     .587878765.
     .578787665.
     ..5555555..
-    `, RAMPS.red, RAMPS.orange),
+    `,
+    RAMPS.red,
+    RAMPS.orange,
+  ),
   'glyph/bell': drawGrid(`
     ....Z....
     ..ZZyZZ..

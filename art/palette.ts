@@ -1,4 +1,11 @@
-import { createRamp, createRampLegend, type Legend, parseGrid, type Ramp, type Raster } from './lib';
+import {
+  createRamp,
+  createRampLegend,
+  type Legend,
+  parseGrid,
+  type Ramp,
+  type Raster,
+} from './lib';
 
 export const RAMPS = {
   leaf: createRamp('#1d4a3c', '#2e7a4b', '#4ea851', '#83cf5c', '#c6ee86'),

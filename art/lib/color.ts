@@ -17,7 +17,13 @@ export const MAX_CHANNEL = 255;
 
 const COLOR_PATTERN = /^#([0-9a-f]{6}|[0-9a-f]{8})$/i;
 
-export function createRamp(outline: Color, shadow: Color, base: Color, light: Color, highlight: Color): Ramp {
+export function createRamp(
+  outline: Color,
+  shadow: Color,
+  base: Color,
+  light: Color,
+  highlight: Color,
+): Ramp {
   return { outline, shadow, base, light, highlight };
 }
 
@@ -26,7 +32,8 @@ export function parseColor(color: Color): Rgba {
     throw new Error(`invalid color "${color}": expected #rrggbb or #rrggbbaa`);
   }
   const digits = color.slice(1).padEnd(8, 'f');
-  const readChannel = (index: number): number => parseInt(digits.slice(index * 2, index * 2 + 2), 16);
+  const readChannel = (index: number): number =>
+    parseInt(digits.slice(index * 2, index * 2 + 2), 16);
   return [readChannel(0), readChannel(1), readChannel(2), readChannel(3)];
 }
 
@@ -48,6 +55,15 @@ export function mixColors(color: Color, target: Color, ratio: number): Color {
   const to = parseColor(target);
   const mixChannel = (index: 0 | 1 | 2): number => from[index] + (to[index] - from[index]) * ratio;
   return formatColor([mixChannel(0), mixChannel(1), mixChannel(2), from[3]]);
+}
+
+/** Returns `color` as it looks under `light`, and keeps its alpha. */
+export function multiplyColors(color: Color, light: Color): Color {
+  const rgba = parseColor(color);
+  const lightRgba = parseColor(light);
+  const multiplyChannel = (index: 0 | 1 | 2): number =>
+    (rgba[index] * lightRgba[index]) / MAX_CHANNEL;
+  return formatColor([multiplyChannel(0), multiplyChannel(1), multiplyChannel(2), rgba[3]]);
 }
 
 /** Source-over alpha compositing. */

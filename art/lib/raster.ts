@@ -28,7 +28,8 @@ export class Raster {
     const row = Math.round(y);
     if (!this.containsPoint(column, row)) return this;
     const background = this.getPixel(column, row);
-    this.pixels[row * this.width + column] = background && !isOpaque(color) ? compositeColors(color, background) : color;
+    this.pixels[row * this.width + column] =
+      background && !isOpaque(color) ? compositeColors(color, background) : color;
     return this;
   }
 

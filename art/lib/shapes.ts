@@ -19,7 +19,10 @@ const LIGHT_DIRECTION: Point = { x: -0.5, y: -0.85 };
 const TEXTURE_AMPLITUDE = 0.3;
 
 /** Calls `visit` with each pixel inside `ellipse` and its offset from the center, in radii. */
-export function forEachEllipsePixel(ellipse: Ellipse, visit: (pixel: Point, offset: Point) => void): void {
+export function forEachEllipsePixel(
+  ellipse: Ellipse,
+  visit: (pixel: Point, offset: Point) => void,
+): void {
   const { radiusX, radiusY } = ellipse;
   for (let y = Math.floor(ellipse.y - radiusY); y < ellipse.y + radiusY; y++) {
     for (let x = Math.floor(ellipse.x - radiusX); x < ellipse.x + radiusX; x++) {
@@ -62,7 +65,12 @@ export interface BlobOptions {
 }
 
 /** Draws an ellipse shaded as a lit sphere, without an outline. */
-export function drawShadedBlob(raster: Raster, ellipse: Ellipse, ramp: Ramp, { random, brightnessOffset = 0 }: BlobOptions = {}): void {
+export function drawShadedBlob(
+  raster: Raster,
+  ellipse: Ellipse,
+  ramp: Ramp,
+  { random, brightnessOffset = 0 }: BlobOptions = {},
+): void {
   forEachEllipsePixel(ellipse, ({ x, y }, offset) => {
     const noise = random ? (random() - 0.5) * TEXTURE_AMPLITUDE : 0;
     const brightness = offset.x * LIGHT_DIRECTION.x + offset.y * LIGHT_DIRECTION.y;

@@ -1,22 +1,31 @@
 // Every function here returns a new raster and leaves `source` unchanged.
-import { type Color, mixColors } from './color';
+import { type Color, mixColors, multiplyColors } from './color';
 import { Raster } from './raster';
 
-const NEIGHBOR_OFFSETS = [[1, 0], [-1, 0], [0, 1], [0, -1]] as const;
+const NEIGHBOR_OFFSETS = [
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [0, -1],
+] as const;
 
 /** Adds a one-pixel outline around the silhouette. The size is kept, so leave a one-pixel margin. */
 export function addOutline(source: Raster, color: Color): Raster {
   const result = new Raster(source.width, source.height).drawRaster(source);
   source.forEachPixel((x, y) => {
     for (const [offsetX, offsetY] of NEIGHBOR_OFFSETS) {
-      if (!result.getPixel(x + offsetX, y + offsetY)) result.setPixel(x + offsetX, y + offsetY, color);
+      if (!result.getPixel(x + offsetX, y + offsetY))
+        result.setPixel(x + offsetX, y + offsetY, color);
     }
   });
   return result;
 }
 
 /** Replaces each visible pixel with the result of `getColor`; `undefined` erases it. */
-export function mapPixels(source: Raster, getColor: (color: Color, x: number, y: number) => Color | undefined): Raster {
+export function mapPixels(
+  source: Raster,
+  getColor: (color: Color, x: number, y: number) => Color | undefined,
+): Raster {
   const result = new Raster(source.width, source.height);
   source.forEachPixel((x, y, color) => {
     const mappedColor = getColor(color, x, y);
@@ -28,6 +37,11 @@ export function mapPixels(source: Raster, getColor: (color: Color, x: number, y:
 /** Moves every pixel toward `tint` by `ratio` (0-1). */
 export function tintRaster(source: Raster, tint: Color, ratio: number): Raster {
   return mapPixels(source, (color) => mixColors(color, tint, ratio));
+}
+
+/** Multiplies every pixel by `light`. Unlike a tint, this keeps outlines dark. */
+export function applyLight(source: Raster, light: Color): Raster {
+  return mapPixels(source, (color) => multiplyColors(color, light));
 }
 
 /** Swaps left and right. */
@@ -54,6 +68,8 @@ export function trimRaster(source: Raster): Raster {
 /** Enlarges by the integer `factor` with nearest-neighbor sampling. */
 export function scaleRaster(source: Raster, factor: number): Raster {
   const result = new Raster(source.width * factor, source.height * factor);
-  source.forEachPixel((x, y, color) => result.fillRect(x * factor, y * factor, factor, factor, color));
+  source.forEachPixel((x, y, color) =>
+    result.fillRect(x * factor, y * factor, factor, factor, color),
+  );
   return result;
 }

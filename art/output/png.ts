@@ -27,13 +27,15 @@ function createScaledImage(raster: Raster, scale: number): PNG {
   return image;
 }
 
-/**
- * Writes `raster` enlarged by `scale`. A file that has the same pixels is kept, because zlib's
- * output differs between Node versions and processors.
- */
 export function writePng(path: string, raster: Raster, scale: number): void {
-  const image = createScaledImage(raster, scale);
-  if (existsSync(path) && PNG.sync.read(readFileSync(path)).data.equals(image.data)) return;
   mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, PNG.sync.write(image, { ...PACKER_OPTIONS }));
+  writeFileSync(path, PNG.sync.write(createScaledImage(raster, scale), { ...PACKER_OPTIONS }));
+}
+
+/** Compares pixels, not bytes: zlib's output differs between Node versions and processors. */
+export function isPngCurrent(path: string, raster: Raster, scale: number): boolean {
+  if (!existsSync(path)) return false;
+  const actual = PNG.sync.read(readFileSync(path));
+  const expected = createScaledImage(raster, scale);
+  return actual.width === expected.width && actual.data.equals(expected.data);
 }

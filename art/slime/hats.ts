@@ -1,0 +1,208 @@
+import type { Ramp, Raster } from '../lib';
+import { drawGrid, RAMPS } from '../palette';
+import { BODY_TOP, CENTER_X, createFrame, createLayer } from './frame';
+
+/** `overlap` is the number of body rows that the hat reaches down over. */
+function drawHat(overlap: number, grid: string, primary: Ramp, secondary?: Ramp): Raster {
+  return createLayer(drawGrid(grid, primary, secondary), BODY_TOP + overlap);
+}
+
+export const HATS = {
+  hat_straw: drawHat(
+    4,
+    `
+    ........5555555........
+    ......55999999855......
+    .....5999989988875.....
+    .....addccccccccba.....
+    .5555accccccccbbba5555.
+    59999999899989988988875
+    .558898889888988887755.
+    ...55555555555555555...
+    `,
+    RAMPS.red,
+  ),
+  hat_beanie: drawHat(
+    4,
+    `
+    .......aaaaa.......
+    .....aaddcccaa.....
+    ....adddcccccba....
+    ...adwdcwccwcbOa...
+    ..adwdwwcwwcwObOa..
+    .aaccccccccccbbbaa.
+    mwwNwwNwwNwwNNONNom
+    mNNONNONNONNOOoOOom
+    .mmmmmmmmmmmmmmmmm.
+    `,
+    RAMPS.red,
+  ),
+  hat_headphones: drawHat(
+    11,
+    `
+    ........AAAAAAAAA........
+    ......AAEEEEDDDDDAA......
+    .....AEDAAAAAAAAADCA.....
+    ....AEAA.........AACA....
+    ...ADA.............ACA...
+    ..ADA...............ACA..
+    .aaaA...............Aaaa.
+    aedcA...............Addca
+    adccA...............Accba
+    adccA...............Accba
+    accbA...............Accba
+    abbbA...............Abbba
+    .aaa.................aaa.
+    `,
+    RAMPS.red,
+    RAMPS.charcoal,
+  ),
+  hat_cap: drawHat(
+    4,
+    `
+    ...........aaaaa...........
+    .........aaddcccaa.........
+    ........adddccccbba........
+    .......adwwdcccccbba.......
+    ......addwwccccccbbba......
+    .aaaaaaccccccccccbbba......
+    adeedddddcabbbbbbbbba......
+    .aaaaaaaaaaaaaaaaaaaa......
+    `,
+    RAMPS.blue,
+  ),
+  hat_flower_crown: drawHat(
+    5,
+    `
+    ......mmm.....mmm......
+    ..aaamwwwm000mwwwmaaa..
+    .aeddawywm343mwywaddca.
+    .adycawwNm121mwwNadyba.
+    0accbammm00000mmmacbba0
+    03aaa0...........0aaa20
+    .00.................00.
+    `,
+    RAMPS.pink,
+  ),
+  hat_builder: drawHat(
+    4,
+    `
+    ........aaaaa........
+    ......aaaedcaaa......
+    ....aaddbedcbccaa....
+    ...adeddbddcbcccba...
+    ...addccbddcbcccba...
+    ..adcccccbbbccccbba..
+    .aaccccccccccccbbbaa.
+    aeeddddddddddddcccbba
+    .aaaaaaaaaaaaaaaaaaa.
+    `,
+    RAMPS.yellow,
+  ),
+  hat_chef: drawHat(
+    4,
+    `
+    .......mmmmm.......
+    ..mmmmmwwwwNmmmmm..
+    .mwwwwOwwwwwNOwwNm.
+    mwwwwwwwwwwwwwwwNOm
+    mwwwwwwwwwwwwwwNNOm
+    .mNNwOwwwOwwwONNOm.
+    ..mmNONNNONNNOOmm..
+    ..mccccccccccbbbm..
+    ..mmmmmmmmmmmmmmm..
+    `,
+    RAMPS.red,
+  ),
+  hat_wizard: drawHat(
+    5,
+    `
+    .....aaaaaaaa..........
+    ...aadddddccba.........
+    ..ayaaaddcccbba........
+    .ZYyZ.adcYccbba........
+    ..ZZ..adYYYccbba.......
+    .....adccYccccYba......
+    ....aaddcccccbbbbaa....
+    .aaadyYYyyyyyygggbbaaa.
+    adddcccccccccccccbbbbba
+    .aaaaaaaaaaaaaaaaaaaaa.
+    `,
+    RAMPS.indigo,
+  ),
+  hat_party: drawHat(
+    4,
+    `
+    .....aaa.....
+    ....adcba....
+    ....aYyga....
+    ...adccbba...
+    ...aVVvvua...
+    ..addcccbba..
+    .aYYyyyyygga.
+    awdwdwdwcwcwa
+    .aaaaaaaaaaa.
+    `,
+    RAMPS.pink,
+  ),
+  hat_cat_ears: drawHat(
+    4,
+    `
+    ..a...............a..
+    .ada.............aca.
+    .adda...........adca.
+    .adpda.........adpba.
+    .adppda.......adppba.
+    .adpEpda.....acpEpba.
+    .addppca.....acppbba.
+    ..adcaa.......aacba..
+    ...aa...........aa...
+    `,
+    RAMPS.white,
+    RAMPS.pink,
+  ),
+  hat_crown: drawHat(
+    4,
+    `
+    .Z.....Z.....Z.
+    ZYZ...ZYZ...ZyZ
+    ZYyZaaZYZaaZygZ
+    ZYyyZZYyyZZyygZ
+    ZYyyyYyyyyyyygZ
+    ZyVvyydccyyVvgZ
+    ZyvuyyccbyyvugZ
+    ZgggggggggggzzZ
+    .ZZZZZZZZZZZZZ.
+    `,
+    RAMPS.red,
+  ),
+  hat_pirate: drawHat(
+    4,
+    `
+    ........aaaaaaa........
+    ......aayyyyyggaa......
+    .....ayddwwwwwcbga.....
+    .aa.aydccwawawcbbga.aa.
+    ayyaydcccwwwwwccbbgagga
+    adcyccccccwcwcccbbbgbba
+    .adcccccccccccccbbbbba.
+    ..ayyyyyyyyyyyyggggga..
+    ...aaaaaaaaaaaaaaaaa...
+    `,
+    RAMPS.charcoal,
+  ),
+};
+
+function findSproutRootRow(hat: Raster): number {
+  for (let y = 0; y < BODY_TOP; y++) {
+    if (hat.getPixel(CENTER_X, y)) return y;
+  }
+  return BODY_TOP;
+}
+
+/** Draws `sprout` growing out of the top of `hat`, or out of the head when there is no hat. */
+export function drawHeadwear(sprout: Raster, hat = createFrame()): Raster {
+  return createFrame()
+    .drawRaster(hat)
+    .drawAnchored(sprout, CENTER_X, findSproutRootRow(hat) + 1);
+}

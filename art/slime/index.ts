@@ -1,0 +1,54 @@
+import { type Raster, type SpriteSet, trimRaster } from '../lib';
+import { BODY_PALETTES, drawBody, drawBodyShadow, drawHand } from './body';
+import { FACES } from './faces';
+import { createFrame } from './frame';
+import { drawHeadwear, HATS } from './hats';
+import { OUTFITS } from './outfits';
+import { SPROUTS } from './sprouts';
+import { WEAPONS } from './weapons';
+
+function drawLayerSprites(): SpriteSet {
+  const sprites: SpriteSet = { 'slime/shadow': drawBodyShadow() };
+  for (const [colorName, palette] of Object.entries(BODY_PALETTES)) {
+    sprites[`slime/body-${colorName}`] = drawBody(palette);
+    sprites[`slime/hand-${colorName}`] = drawHand(palette);
+  }
+  for (const [eyesId, face] of Object.entries(FACES)) {
+    sprites[`slime/${eyesId}-open`] = face.open;
+    sprites[`slime/${eyesId}-blink`] = face.blink;
+  }
+  for (const [level, sprout] of Object.entries(SPROUTS)) {
+    sprites[`slime/sprout-${level}`] = drawHeadwear(sprout);
+    for (const [hatId, hat] of Object.entries(HATS)) {
+      sprites[`slime/${hatId}-${level}`] = drawHeadwear(sprout, hat);
+    }
+  }
+  for (const [itemId, layer] of Object.entries({ ...OUTFITS, ...WEAPONS })) {
+    sprites[`slime/${itemId}`] = layer;
+  }
+  return sprites;
+}
+
+/** Outfits and eyes are unrecognizable alone, so their item sprites show them on a white body. */
+function drawOnBody(...layers: Raster[]): Raster {
+  const frame = createFrame().drawRaster(drawBody(BODY_PALETTES.white));
+  for (const layer of layers) frame.drawRaster(layer);
+  return trimRaster(frame);
+}
+
+function drawItemSprites(): SpriteSet {
+  const { default: defaultFace, ...itemFaces } = FACES;
+  const sprites: SpriteSet = {};
+  for (const [itemId, layer] of Object.entries({ ...HATS, ...WEAPONS })) {
+    sprites[`item/${itemId}`] = trimRaster(layer);
+  }
+  for (const [itemId, outfit] of Object.entries(OUTFITS)) {
+    sprites[`item/${itemId}`] = drawOnBody(outfit, defaultFace.open);
+  }
+  for (const [itemId, face] of Object.entries(itemFaces)) {
+    sprites[`item/${itemId}`] = drawOnBody(face.open);
+  }
+  return sprites;
+}
+
+export const slimeSprites: SpriteSet = { ...drawLayerSprites(), ...drawItemSprites() };

@@ -1,0 +1,127 @@
+import { createRamp, type Ramp, type Raster } from '../lib';
+import { drawGrid, RAMPS } from '../palette';
+import { BODY_BOTTOM, createLayer } from './frame';
+
+const DENIM = createRamp('#1f2f5e', '#34529a', '#4672bf', '#6c9be0', '#b5d2f7');
+
+/** The last row of `grid` lies one row below the body, for a hem that reaches the ground. */
+function drawOutfit(grid: string, ramp: Ramp): Raster {
+  return createLayer(drawGrid(grid, ramp), BODY_BOTTOM + 1);
+}
+
+export const OUTFITS = {
+  outfit_scarf: drawOutfit(
+    `
+    .aa.................aa.
+    addaaaaaaaaaaaaaaaaacba
+    acddddddaddddddcccccbba
+    .abcccbadcacccccbbbbba.
+    ..aaaaaawwaaaaaaaaaaa..
+    ......adcba............
+    ......awcwa............
+    .......aaa.............
+    `,
+    RAMPS.red,
+  ),
+  outfit_overalls: drawOutfit(
+    `
+    .aa...............aa.
+    .adaa...........aaca.
+    ..addaaaaaaaaaaacca..
+    aaaaayddddddddcyaaaaa
+    adddcdccbeeebcccccbba
+    .accccccbbbbbccbbbba.
+    ..aaaaaaaaaaaaaaaaa..
+    .....................
+    `,
+    DENIM,
+  ),
+  outfit_bow_tie: drawOutfit(
+    `
+    aaa.....aaa
+    adcaaaaadca
+    adccadaccba
+    acbaaaaabba
+    aaa.....aaa
+    ...........
+    ...........
+    `,
+    RAMPS.red,
+  ),
+  outfit_hoodie: drawOutfit(
+    `
+    .......aaaaaaaaa.......
+    .....aadddddddccaa.....
+    ....addeddddcccccba....
+    ...addddaaaaaaaccbba...
+    ..adddaa.......aacbba..
+    .addda...........acbba.
+    .adca.............abba.
+    addca.............acbba
+    adca...............abba
+    adca...............abba
+    accba.............abbba
+    .abbcaa.........aacbba.
+    .aaabddaaaaaaaaaccbaaa.
+    .adcaaabwbbbbbwbaaabba.
+    .adcccccwcccccwcccbbba.
+    ..abccccOcccccOccbbba..
+    ...aaaaaaaaaaaaaaaaa...
+    .......................
+    `,
+    RAMPS.indigo,
+  ),
+  outfit_raincoat: drawOutfit(
+    `
+    .aaaaaa.........aaaaaa.
+    .aeeddaaaaaaaaaaadddca.
+    .abbdddeedcacdddddbbba.
+    addcbbbbccbakccbbbccbba
+    adccccccccbacccccccbbba
+    aeddddddddcakddddccccba
+    .aaaaaaaaaaaaaaaaaaaaa.
+    `,
+    RAMPS.yellow,
+  ),
+  outfit_lab_coat: drawOutfit(
+    `
+    .mmmmmm.........mmmmmm.
+    .mwwwNOmmmmmmmmmwwNNOm.
+    .mwwwwwOmVacaVmwwucNOm.
+    mwwOOOwwOmacamwwOOOONOm
+    mNwwwwwwwOmamwwwwwNNOOm
+    .mNNNNNNNNOmNNNNNOOOOm.
+    ..mmmmmmmmmmmmmmmmmmm..
+    `,
+    RAMPS.red,
+  ),
+  outfit_cape: drawOutfit(
+    `
+    ...aa...................aa...
+    ..adca.................acba..
+    ..ada...................aba..
+    .adcba.................abbba.
+    .adcbcaaaaaaZZZZZaaaaaacbcba.
+    adccbadddcccZYyyZccccbbabcbba
+    adcba.aaaaaaaZgZaaaaaaa.acbba
+    accba.........Z.........abbba
+    acbbba.................abbbba
+    .aaaaaa...............aaaaaa.
+    `,
+    RAMPS.red,
+  ),
+  outfit_armor: drawOutfit(
+    `
+    ..mm.................mm..
+    .mwNm...............mNOm.
+    mwNOomm...........mmNOonm
+    mNOonmOmmmmmmmmmmmomOonnm
+    .mmmmNwwNNOZyZOOOoonmmmm.
+    ..mNNNNNOOZYcgZOOooonnm..
+    ...moOOOoooZgZooonnnnm...
+    ....mmmmmmmmmmmmmmmmm....
+    .........................
+    `,
+    RAMPS.red,
+  ),
+};
