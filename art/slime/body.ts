@@ -5,6 +5,7 @@ import {
   parseGrid,
   type Ramp,
   type Raster,
+  trimRaster,
 } from '../lib';
 import { COLORS, drawGrid, RAMPS } from '../palette';
 import { BODY_BOTTOM, CENTER_X, createFrame, createLayer, HAND_X } from './frame';
@@ -67,4 +68,11 @@ export function drawBodyShadow(): Raster {
   const frame = createFrame();
   drawGroundShadow(frame, { x: CENTER_X + 0.5, y: BODY_BOTTOM - 0.5, radiusX: 11.5, radiusY: 1.9 });
   return frame;
+}
+
+/** Stacks `layers` on the green body and trims the frame. */
+export function drawOnBody(...layers: Raster[]): Raster {
+  const frame = drawBody(BODY_PALETTES.green);
+  for (const layer of layers) frame.drawRaster(layer);
+  return trimRaster(frame);
 }

@@ -1,6 +1,8 @@
-import type { Ramp, Raster } from '../lib';
+import { createRamp, type Ramp, type Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
 import { BODY_TOP, CENTER_X, createFrame, createLayer } from './frame';
+
+const STRAW = createRamp('#6b4428', '#c8984c', '#e6bf6a', '#f7dd8f', '#fff3c2');
 
 /** `overlap` is the number of body rows that the hat reaches down over. */
 function drawHat(overlap: number, grid: string, primary: Ramp, secondary?: Ramp): Raster {
@@ -11,16 +13,17 @@ export const HATS = {
   hat_straw: drawHat(
     4,
     `
-    ........5555555........
-    ......55999999855......
-    .....5999989988875.....
-    .....addccccccccba.....
-    .5555accccccccbbba5555.
-    59999999899989988988875
-    .558898889888988887755.
-    ...55555555555555555...
+    ........AAAAAAA........
+    ......AAEEEDDDCAA......
+    .....AEEDDCDDDCCBA.....
+    .....ADDCDDDCDCCBA.....
+    .AAAAadccccccbbbbaAAAA.
+    AEEEDEDDDCDDDCDDCDCCCBA
+    .AACDCCDCCCDCCCCCCBBAA.
+    ...AAAAAAAAAAAAAAAAA...
     `,
     RAMPS.red,
+    STRAW,
   ),
   hat_beanie: drawHat(
     4,
@@ -28,14 +31,14 @@ export const HATS = {
     .......aaaaa.......
     .....aaddcccaa.....
     ....adddcccccba....
-    ...adwdcwccwcbOa...
-    ..adwdwwcwwcwObOa..
-    .aaccccccccccbbbaa.
-    mwwNwwNwwNwwNNONNom
-    mNNONNONNONNOOoOOom
-    .mmmmmmmmmmmmmmmmm.
+    ...awwwwwwwNNOOa...
+    ...addccccccbbba...
+    .aaabbbbbbbbbbbaaa.
+    aedcdcdcdcdcdccbcba
+    addcdcdcdcdccbcbcba
+    .aaaaaaaaaaaaaaaaa.
     `,
-    RAMPS.red,
+    RAMPS.brick,
   ),
   hat_headphones: drawHat(
     11,

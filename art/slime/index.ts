@@ -1,7 +1,6 @@
-import { type Raster, type SpriteSet, trimRaster } from '../lib';
-import { BODY_PALETTES, drawBody, drawBodyShadow, drawHand } from './body';
+import { type SpriteSet, trimRaster } from '../lib';
+import { BODY_PALETTES, drawBody, drawBodyShadow, drawHand, drawOnBody } from './body';
 import { FACES } from './faces';
-import { createFrame } from './frame';
 import { drawHeadwear, HATS } from './hats';
 import { OUTFITS } from './outfits';
 import { SPROUTS } from './sprouts';
@@ -29,21 +28,15 @@ function drawLayerSprites(): SpriteSet {
   return sprites;
 }
 
-/** Outfits and eyes are unrecognizable alone, so their item sprites show them on a white body. */
-function drawOnBody(...layers: Raster[]): Raster {
-  const frame = createFrame().drawRaster(drawBody(BODY_PALETTES.white));
-  for (const layer of layers) frame.drawRaster(layer);
-  return trimRaster(frame);
-}
-
+/** Only a weapon is recognizable alone, so the other items appear on a body. */
 function drawItemSprites(): SpriteSet {
   const { default: defaultFace, ...itemFaces } = FACES;
   const sprites: SpriteSet = {};
-  for (const [itemId, layer] of Object.entries({ ...HATS, ...WEAPONS })) {
-    sprites[`item/${itemId}`] = trimRaster(layer);
+  for (const [itemId, weapon] of Object.entries(WEAPONS)) {
+    sprites[`item/${itemId}`] = trimRaster(weapon);
   }
-  for (const [itemId, outfit] of Object.entries(OUTFITS)) {
-    sprites[`item/${itemId}`] = drawOnBody(outfit, defaultFace.open);
+  for (const [itemId, layer] of Object.entries({ ...HATS, ...OUTFITS })) {
+    sprites[`item/${itemId}`] = drawOnBody(layer, defaultFace.open);
   }
   for (const [itemId, face] of Object.entries(itemFaces)) {
     sprites[`item/${itemId}`] = drawOnBody(face.open);
