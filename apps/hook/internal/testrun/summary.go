@@ -1,0 +1,74 @@
+package testrun
+
+import (
+	"regexp"
+	"strings"
+	"sync"
+)
+
+// maxSummaryBytes is how much of the end of the output is searched for summary lines.
+const maxSummaryBytes = 32 << 10
+
+// summaryFormats match from the start of a trimmed line. A failure outranks a pass.
+var summaryFormats = []struct{ failure, pass string }{
+	{ // Jest
+		failure: `(Tests|Test Suites): +[1-9]\d* failed`,
+		pass:    `Tests: .*\b[1-9]\d* passed, .*total`,
+	},
+	{ // Vitest
+		failure: `(Tests|Test Files) +[1-9]\d* failed|Errors +[1-9]\d* errors?$`,
+		pass:    `Tests +[1-9]\d* passed.*\(\d+\)$`,
+	},
+	{ // node:test
+		failure: `[#ℹ] (fail|cancelled) [1-9]\d*$|✖ failing tests:$`,
+		pass:    `[#ℹ] fail 0$`,
+	},
+	{ // pytest
+		failure: `(=+ )?(\d+ [a-z ]+, )*[1-9]\d* (failed|errors?)(, \d+ [a-z ]+)* in \d`,
+		pass:    `(=+ )?[1-9]\d* passed(, \d+ [a-z ]+)* in \d`,
+	},
+	{ // go test
+		failure: `FAIL$|FAIL\s+\S+\s+([\d.]+s|\[\w+ failed\])$|--- FAIL: `,
+		pass:    `ok\s+\S+\s+([\d.]+s|\(cached\))(\s+coverage: .*)?$`,
+	},
+	{ // Cargo and cargo-nextest
+		failure: `test result: FAILED\.|error: (doc)?test (run )?failed`,
+		pass:    `test result: ok\.|Summary \[.*\] \d+ tests? run: [1-9]\d* passed, \d+ skipped$`,
+	},
+}
+
+type summaryPatterns struct {
+	failure, pass, ansiEscape *regexp.Regexp
+}
+
+// getSummaryPatterns compiles on first use, because most hook calls read no summary.
+var getSummaryPatterns = sync.OnceValue(func() summaryPatterns {
+	var failures, passes []string
+	for _, format := range summaryFormats {
+		failures = append(failures, format.failure)
+		passes = append(passes, format.pass)
+	}
+	return summaryPatterns{
+		failure:    regexp.MustCompile("^(" + strings.Join(failures, "|") + ")"),
+		pass:       regexp.MustCompile("^(" + strings.Join(passes, "|") + ")"),
+		ansiEscape: regexp.MustCompile(`\x1b\[[0-9;?]*[A-Za-z]`),
+	}
+})
+
+// parseSummary returns the outcome that the runners' summary lines in output state.
+func parseSummary(output string) Outcome {
+	patterns := getSummaryPatterns()
+	tail := output[max(0, len(output)-maxSummaryBytes):]
+
+	outcome := NotCounted
+	for line := range strings.Lines(patterns.ansiEscape.ReplaceAllString(tail, "")) {
+		line = strings.TrimSpace(line)
+		if patterns.failure.MatchString(line) {
+			return Failed
+		}
+		if patterns.pass.MatchString(line) {
+			outcome = Passed
+		}
+	}
+	return outcome
+}
