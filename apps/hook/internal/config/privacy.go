@@ -1,0 +1,111 @@
+package config
+
+import (
+	"errors"
+	"fmt"
+	"io/fs"
+	"maps"
+	"path/filepath"
+	"slices"
+	"strings"
+
+	"golang.org/x/text/unicode/norm"
+
+	"github.com/mossbit/mossbit/apps/hook/internal/gitrepo"
+	"github.com/mossbit/mossbit/apps/hook/internal/pathname"
+)
+
+const privacyFileName = "privacy.json"
+
+// Privacy holds what the user keeps from the server.
+type Privacy struct {
+	// ExcludedDirectories are absolute, normalized paths.
+	ExcludedDirectories []string `json:"excludedDirectories,omitempty"`
+	// ProjectAliases maps a project's name to the name that is reported instead.
+	ProjectAliases map[string]string `json:"projectAliases,omitempty"`
+}
+
+// LoadPrivacy reads the privacy settings. On an error the caller must report nothing,
+// because the file may have excluded it.
+func LoadPrivacy(paths Paths) (Privacy, error) {
+	var privacy Privacy
+	path := paths.DataFile(privacyFileName)
+	if err := readSettingsFile(path, &privacy); err != nil && !errors.Is(err, fs.ErrNotExist) {
+		return Privacy{}, err
+	}
+	for index, directory := range privacy.ExcludedDirectories {
+		directory = paths.ExpandHome(directory)
+		if !filepath.IsAbs(directory) {
+			return Privacy{}, fmt.Errorf("%s: invalid excluded directory %q: expected an absolute path", path, directory)
+		}
+		privacy.ExcludedDirectories[index] = pathname.Normalize(directory)
+	}
+	return privacy, nil
+}
+
+// SavePrivacy writes the privacy settings.
+func SavePrivacy(paths Paths, privacy Privacy) error {
+	return writeSettingsFile(paths.DataFile(privacyFileName), privacy)
+}
+
+// IsExcluded reports whether a normalized path lies in an excluded directory, or in a worktree
+// of a repository that does. Such a worktree would be reported under the repository's name.
+func (p *Privacy) IsExcluded(path string) bool {
+	if len(p.ExcludedDirectories) == 0 {
+		return false
+	}
+	worktree, isInWorktree := gitrepo.FindWorktree(path)
+	return p.isInExcludedDirectory(path) || isInWorktree && p.isInExcludedDirectory(worktree.MainDirectory)
+}
+
+func (p *Privacy) isInExcludedDirectory(path string) bool {
+	return slices.ContainsFunc(p.ExcludedDirectories, func(directory string) bool {
+		return pathname.Contains(directory, path) || pathname.ContainsOnDisk(directory, path)
+	})
+}
+
+// AddExclusion excludes a normalized directory.
+func (p *Privacy) AddExclusion(directory string) {
+	p.RemoveExclusion(directory)
+	p.ExcludedDirectories = append(p.ExcludedDirectories, directory)
+}
+
+// RemoveExclusion reports whether directory was in the list.
+func (p *Privacy) RemoveExclusion(directory string) bool {
+	previousCount := len(p.ExcludedDirectories)
+	p.ExcludedDirectories = slices.DeleteFunc(p.ExcludedDirectories, func(excluded string) bool {
+		return pathname.IsSameFile(excluded, directory)
+	})
+	return len(p.ExcludedDirectories) < previousCount
+}
+
+// ApplyAlias returns the name under which a project is reported.
+func (p *Privacy) ApplyAlias(projectName string) string {
+	for name, alias := range p.ProjectAliases {
+		if isSameProjectName(name, projectName) {
+			return alias
+		}
+	}
+	return projectName
+}
+
+// SetAlias reports a project as alias from now on.
+func (p *Privacy) SetAlias(projectName, alias string) {
+	p.RemoveAlias(projectName)
+	if p.ProjectAliases == nil {
+		p.ProjectAliases = map[string]string{}
+	}
+	p.ProjectAliases[projectName] = alias
+}
+
+// RemoveAlias reports whether the project had an alias.
+func (p *Privacy) RemoveAlias(projectName string) bool {
+	previousCount := len(p.ProjectAliases)
+	maps.DeleteFunc(p.ProjectAliases, func(name, _ string) bool { return isSameProjectName(name, projectName) })
+	return len(p.ProjectAliases) < previousCount
+}
+
+// isSameProjectName ignores case and Unicode normalization: macOS can store a typed name decomposed.
+func isSameProjectName(first, second string) bool {
+	return strings.EqualFold(norm.NFC.String(strings.TrimSpace(first)), norm.NFC.String(strings.TrimSpace(second)))
+}

@@ -1,0 +1,45 @@
+// Package filelock provides exclusive locks between processes. The operating system releases
+// a lock when its process dies.
+package filelock
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/gofrs/flock"
+)
+
+const (
+	pollInterval      = time.Millisecond
+	bestEffortTimeout = 500 * time.Millisecond
+)
+
+// Acquire waits up to timeout for the lock file at path.
+func Acquire(path string, timeout time.Duration) (release func(), err error) {
+	ctx, cancel := context.WithTimeout(context.Background(), timeout)
+	defer cancel()
+
+	lock := flock.New(path)
+	if _, err := lock.TryLockContext(ctx, pollInterval); err != nil {
+		return nil, fmt.Errorf("lock %s: %w", path, err)
+	}
+	return func() { _ = lock.Unlock() }, nil
+}
+
+// AcquireBestEffort waits briefly for the lock file at path, and then lets the caller continue
+// without it. A suspended process that holds the lock thus neither stalls an agent nor drops its events.
+func AcquireBestEffort(path string) (release func()) {
+	release, err := Acquire(path, bestEffortTimeout)
+	if err != nil {
+		return func() {}
+	}
+	return release
+}
+
+// TryAcquire takes the lock file at path only if it is free.
+func TryAcquire(path string) (release func(), isAcquired bool) {
+	lock := flock.New(path)
+	isAcquired, err := lock.TryLock()
+	return func() { _ = lock.Unlock() }, isAcquired && err == nil
+}
