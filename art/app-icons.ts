@@ -4,8 +4,7 @@ import { fillEllipse, mapPixels, Raster, scaleRaster } from './lib';
 import { COLORS, RAMPS } from './palette';
 import { drawOnBody } from './slime/body';
 import { FACES } from './slime/faces';
-import { drawHeadwear } from './slime/hats';
-import { SPROUTS } from './slime/sprouts';
+import { drawHeadwear, SPROUTS } from './slime/sprouts';
 
 const MASCOT = drawOnBody(FACES.default.open, drawHeadwear(SPROUTS[2]));
 

@@ -1,6 +1,6 @@
 import { createRamp, type Ramp, type Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
-import { BODY_TOP, CENTER_X, createFrame, createLayer } from './frame';
+import { BODY_TOP, createLayer } from './frame';
 
 const STRAW = createRamp('#6b4428', '#c8984c', '#e6bf6a', '#f7dd8f', '#fff3c2');
 
@@ -195,17 +195,3 @@ export const HATS = {
     RAMPS.charcoal,
   ),
 };
-
-function findSproutRootRow(hat: Raster): number {
-  for (let y = 0; y < BODY_TOP; y++) {
-    if (hat.getPixel(CENTER_X, y)) return y;
-  }
-  return BODY_TOP;
-}
-
-/** Draws `sprout` growing out of the top of `hat`, or out of the head when there is no hat. */
-export function drawHeadwear(sprout: Raster, hat = createFrame()): Raster {
-  return createFrame()
-    .drawRaster(hat)
-    .drawAnchored(sprout, CENTER_X, findSproutRootRow(hat) + 1);
-}

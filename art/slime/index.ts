@@ -1,9 +1,9 @@
 import { type SpriteSet, trimRaster } from '../lib';
 import { BODY_PALETTES, drawBody, drawBodyShadow, drawHand, drawOnBody } from './body';
 import { FACES } from './faces';
-import { drawHeadwear, HATS } from './hats';
+import { HATS } from './hats';
 import { OUTFITS } from './outfits';
-import { SPROUTS } from './sprouts';
+import { drawHeadwear, SPROUTS } from './sprouts';
 import { WEAPONS } from './weapons';
 
 function drawLayerSprites(): SpriteSet {

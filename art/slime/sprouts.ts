@@ -1,4 +1,7 @@
+import type { Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
+
+import { BODY_TOP, CENTER_X, createFrame, createLayer } from './frame';
 
 /** By sprout level. The stem is in the center column, and its last row sinks into the head or hat. */
 export const SPROUTS = {
@@ -64,3 +67,19 @@ export const SPROUTS = {
     RAMPS.blossom,
   ),
 };
+
+function findRootRow(hat: Raster): number {
+  for (let y = 0; y < BODY_TOP; y++) {
+    if (hat.getPixel(CENTER_X, y)) return y;
+  }
+  return BODY_TOP;
+}
+
+/** Positions `sprout` on top of `hat`, or on the head where the hat leaves the center free. */
+export function drawSproutLayer(sprout: Raster, hat: Raster): Raster {
+  return createLayer(sprout, findRootRow(hat) + 1);
+}
+
+export function drawHeadwear(sprout: Raster, hat = createFrame()): Raster {
+  return createFrame().drawRaster(hat).drawRaster(drawSproutLayer(sprout, hat));
+}

@@ -1,0 +1,51 @@
+import { SLIME_COLORS } from '@/packages/sprites/slime-colors';
+
+import { BODY_PALETTES } from './body';
+import { FACES } from './faces';
+import { HATS } from './hats';
+import { OUTFITS } from './outfits';
+import { drawHeadwear, drawSproutLayer, SPROUTS } from './sprouts';
+import { WEAPONS } from './weapons';
+
+function listPixels(raster) {
+  const pixels = [];
+  raster.forEachPixel((x, y, color) => pixels.push({ x, y, color }));
+  return pixels;
+}
+
+function listCoveredPixels(layer, coveringLayer) {
+  return listPixels(layer).filter(({ x, y }) => coveringLayer.getPixel(x, y));
+}
+
+function countVisiblePixels(layer, picture) {
+  return listPixels(layer).filter(({ x, y, color }) => picture.getPixel(x, y) === color).length;
+}
+
+describe.each(Object.entries(HATS))('on %s', (_hatId, hat) => {
+  const sprouts = Object.values(SPROUTS);
+  const sproutLayers = sprouts.map((sprout) => drawSproutLayer(sprout, hat));
+
+  it('every pixel of every sprout is visible', () => {
+    const visibleCounts = sprouts.map((sprout) =>
+      countVisiblePixels(drawSproutLayer(sprout, hat), drawHeadwear(sprout, hat)),
+    );
+
+    expect(visibleCounts).toEqual(sprouts.map((sprout) => listPixels(sprout).length));
+  });
+
+  it('no weapon covers a sprout', () => {
+    const coveredPixels = Object.values(WEAPONS).flatMap((weapon) =>
+      sproutLayers.flatMap((sproutLayer) => listCoveredPixels(sproutLayer, weapon)),
+    );
+
+    expect(coveredPixels).toEqual([]);
+  });
+});
+
+it.each(Object.entries({ ...HATS, ...OUTFITS, ...WEAPONS }))('%s stays clear of the eyes and mouth', (_itemId, layer) => {
+  expect(listCoveredPixels(FACES.default.open, layer)).toEqual([]);
+});
+
+it.each(SLIME_COLORS)('the $name swatch is the base tone of its body', ({ name, swatch }) => {
+  expect(BODY_PALETTES[name].ramp.base).toBe(swatch);
+});
