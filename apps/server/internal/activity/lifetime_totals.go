@@ -1,0 +1,69 @@
+package activity
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// LifetimeTotals is a row of lifetime_totals. It includes locked history.
+type LifetimeTotals struct {
+	UserID      uuid.UUID `gorm:"primaryKey"`
+	Minutes     int
+	Commits     int
+	TestsPassed int
+	BestStreak  int
+	Tools       map[string]bool `gorm:"serializer:json"`
+	Languages   map[string]bool `gorm:"serializer:json"`
+	// LastActiveAt is the start of the newest active minute, or nil if there is none.
+	LastActiveAt *time.Time
+}
+
+// ListLifetimeTotals returns the totals of those users who have any activity.
+func ListLifetimeTotals(db *gorm.DB, userIDs []uuid.UUID) (map[uuid.UUID]LifetimeTotals, error) {
+	var rows []LifetimeTotals
+	if err := db.Where("user_id IN ?", userIDs).Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("list lifetime totals: %w", err)
+	}
+	totalsByUser := make(map[uuid.UUID]LifetimeTotals, len(rows))
+	for _, totals := range rows {
+		totalsByUser[totals.UserID] = totals
+	}
+	return totalsByUser, nil
+}
+
+// GetLifetimeTotals returns a user's totals, all zero if there is no activity.
+func GetLifetimeTotals(db *gorm.DB, userID uuid.UUID) (LifetimeTotals, error) {
+	totalsByUser, err := ListLifetimeTotals(db, []uuid.UUID{userID})
+	return totalsByUser[userID], err
+}
+
+func (t LifetimeTotals) isZero() bool {
+	return t.Minutes+t.Commits+t.TestsPassed+len(t.Tools)+len(t.Languages) == 0
+}
+
+// addLifetimeTotals merges one batch's totals into the stored ones.
+func addLifetimeTotals(tx *gorm.DB, increment LifetimeTotals) error {
+	if increment.isZero() {
+		return nil
+	}
+	err := tx.Clauses(clause.OnConflict{
+		Columns: []clause.Column{{Name: "user_id"}},
+		DoUpdates: clause.Assignments(map[string]any{
+			"minutes":        gorm.Expr("lifetime_totals.minutes + excluded.minutes"),
+			"commits":        gorm.Expr("lifetime_totals.commits + excluded.commits"),
+			"tests_passed":   gorm.Expr("lifetime_totals.tests_passed + excluded.tests_passed"),
+			"tools":          gorm.Expr("lifetime_totals.tools || excluded.tools"),
+			"languages":      gorm.Expr("lifetime_totals.languages || excluded.languages"),
+			"best_streak":    gorm.Expr("GREATEST(lifetime_totals.best_streak, excluded.best_streak)"),
+			"last_active_at": gorm.Expr("GREATEST(lifetime_totals.last_active_at, excluded.last_active_at)"),
+		}),
+	}).Create(&increment).Error
+	if err != nil {
+		return fmt.Errorf("add lifetime totals: %w", err)
+	}
+	return nil
+}

@@ -1,0 +1,110 @@
+// Package ingest applies a device's batch of events to every domain that they affect.
+package ingest
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+
+	"github.com/mossbit/mossbit/apps/server/internal/activity"
+	"github.com/mossbit/mossbit/apps/server/internal/agentsession"
+	"github.com/mossbit/mossbit/apps/server/internal/clock"
+	"github.com/mossbit/mossbit/apps/server/internal/device"
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/realtime"
+	"github.com/mossbit/mossbit/apps/server/internal/user"
+)
+
+type Service struct {
+	db                  *gorm.DB
+	clock               clock.Clock
+	hub                 *realtime.Hub
+	wakeAlertDispatcher func()
+}
+
+// NewService returns a Service that calls wakeAlertDispatcher after it has scheduled an alert.
+func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, wakeAlertDispatcher func()) *Service {
+	return &Service{db: db, clock: clock, hub: hub, wakeAlertDispatcher: wakeAlertDispatcher}
+}
+
+// outcome is what one transaction changed.
+type outcome struct {
+	newEvents      []openapi.ActivityEvent
+	isFirstBatch   bool
+	activityChange activity.Change
+	sessionUpdates []agentsession.Update
+}
+
+// Ingest stores a batch in one transaction, or nothing if any event is invalid.
+// An event whose ID the user has already used has no effect.
+func (s *Service) Ingest(ctx context.Context, sender device.Device, batch openapi.IngestRequest) (openapi.IngestResult, error) {
+	now := s.clock.Now()
+	events, err := normalizeBatch(batch, now)
+	if err != nil {
+		return openapi.IngestResult{}, err
+	}
+	var result outcome
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		result, err = applyEvents(tx, sender, events, now)
+		return err
+	})
+	if err != nil {
+		return openapi.IngestResult{}, fmt.Errorf("ingest events: %w", err)
+	}
+	s.publishOutcome(sender, result, now)
+	return openapi.IngestResult{
+		AcceptedCount:  len(result.newEvents),
+		DuplicateCount: len(events) - len(result.newEvents),
+	}, nil
+}
+
+func applyEvents(tx *gorm.DB, sender device.Device, events []openapi.ActivityEvent, now time.Time) (outcome, error) {
+	owner, err := user.Lock(tx, sender.UserID)
+	if err != nil {
+		return outcome{}, err
+	}
+	newEvents, err := activity.StoreEvents(tx, owner.ID, sender.ID, events)
+	if err != nil || len(newEvents) == 0 {
+		return outcome{}, err
+	}
+	change, err := recordActivity(tx, owner, newEvents)
+	if err != nil {
+		return outcome{}, err
+	}
+	updates, err := agentsession.RecordEvents(tx, sender, newEvents, change.MinutesBySession)
+	if err != nil {
+		return outcome{}, err
+	}
+	if err := scheduleAlerts(tx, updates, now); err != nil {
+		return outcome{}, err
+	}
+	return outcome{newEvents: newEvents, isFirstBatch: !owner.HasActivity, activityChange: change, sessionUpdates: updates}, nil
+}
+
+// recordActivity updates the owner's stats and credits the garden with the energy that they earn.
+func recordActivity(tx *gorm.DB, owner user.User, events []openapi.ActivityEvent) (activity.Change, error) {
+	if !owner.HasActivity {
+		if err := user.MarkHasActivity(tx, owner.ID); err != nil {
+			return activity.Change{}, err
+		}
+	}
+	change, err := activity.RecordEvents(tx, owner, events)
+	if err != nil || change.EarnedEnergy == 0 {
+		return change, err
+	}
+	return change, nil //SEAM return change, garden.AddEnergy(tx, owner.ID, change.EarnedEnergy)
+}
+
+// scheduleAlerts stores an alert for each new wait. Canceling takes no query here:
+// the dispatcher drops an alert whose session has received a later event.
+func scheduleAlerts(tx *gorm.DB, updates []agentsession.Update, now time.Time) error {
+	for _, update := range updates {
+		if !update.IsNewWait() {
+			continue
+		}
+		//ALERTSEAM
+	}
+	return nil
+}
