@@ -63,7 +63,7 @@ func TestPlacingDecorAgainMovesTheFreeCopy(t *testing.T) {
 	actual, err := PlaceDecor(state, "decor_bench", 23)
 
 	require.NoError(t, err)
-	assert.Equal(t, []string{"D.....", "......", "......", ".....D"}, renderRows(actual))
+	assert.Equal(t, []int{0, 23}, listPlotIDs(actual.Plots, Plot.HasDecor))
 }
 
 func TestPlacingDecorOnAPlantMovesThePlantUnchanged(t *testing.T) {

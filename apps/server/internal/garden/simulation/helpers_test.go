@@ -1,10 +1,6 @@
 package simulation
 
-import (
-	"strings"
-
-	"github.com/mossbit/mossbit/apps/server/internal/openapi"
-)
+import "github.com/mossbit/mossbit/apps/server/internal/openapi"
 
 var startItems = UnlockedItems{
 	PlantKinds:   []openapi.PlantKind{"tulip", "daisy", "strawberry"},
@@ -39,31 +35,12 @@ func listActionKinds(actions []Action) []openapi.GardenActionKind {
 	return kinds
 }
 
-func countPlots(plots []Plot, matches func(Plot) bool) int {
-	count := 0
-	for _, plot := range plots {
+func listPlotIDs(plots []Plot, matches func(Plot) bool) []int {
+	var plotIDs []int
+	for plotID, plot := range plots {
 		if matches(plot) {
-			count++
+			plotIDs = append(plotIDs, plotID)
 		}
 	}
-	return count
-}
-
-// renderRows prints each row of plots, with P for a plant, D for decor and a dot for an empty plot.
-func renderRows(state State) []string {
-	var text strings.Builder
-	for plotID, plot := range state.Plots {
-		if plotID%ColumnCount == 0 {
-			text.WriteByte(' ')
-		}
-		switch {
-		case plot.HasPlant():
-			text.WriteByte('P')
-		case plot.HasDecor():
-			text.WriteByte('D')
-		default:
-			text.WriteByte('.')
-		}
-	}
-	return strings.Fields(text.String())
+	return plotIDs
 }

@@ -7,19 +7,12 @@ const (
 	PlotsPerArea = 4 * ColumnCount
 )
 
-// An area fills in a fixed order, shown here with numbers for plants and letters for decor:
-//
-//	 B   4   1   2   5   E
-//	 8   6   3   A   7   9
-//	13   F  10  11  12   C
-//	 H  15   D  14   G  16
-//
-// Plants spread from the top center, where the area's landmark is. A third of the plots are reserved
-// for decor, which is as much as any focus builds, so a late change of focus still spreads decor among
-// the plants.
+// The app draws an area's plots in id order from its landmark outward, so plants fill them in that
+// order. A third of the plots, at the ends of rows, are reserved for decor. That is as much as any
+// focus builds, so a late change of focus still spreads decor among the plants.
 var (
-	plantOffsets = []int{2, 3, 8, 1, 4, 7, 10, 6, 11, 14, 15, 16, 12, 21, 19, 23}
-	decorOffsets = []int{9, 0, 17, 20, 5, 13, 22, 18}
+	plantOffsets = []int{0, 1, 2, 3, 6, 7, 8, 9, 11, 12, 13, 16, 17, 18, 20, 21}
+	decorOffsets = []int{5, 10, 19, 22, 15, 4, 23, 14}
 )
 
 // addToFreePlot puts content on the free plot that suits it best and returns that plot's id. It opens
@@ -78,20 +71,11 @@ func (s *simulator) calculatePlantsPerDecor(areaIndex int) float64 {
 
 func (s *simulator) findEmptyPlot(areaIndex int, offsets []int) (int, bool) {
 	for _, offset := range offsets {
-		if plotID := getPlotID(areaIndex, offset); s.Plots[plotID].isEmpty() {
+		if plotID := areaIndex*PlotsPerArea + offset; s.Plots[plotID].isEmpty() {
 			return plotID, true
 		}
 	}
 	return 0, false
-}
-
-// getPlotID mirrors every second area, so that adjacent areas do not repeat one pattern.
-func getPlotID(areaIndex, offset int) int {
-	row, column := offset/ColumnCount, offset%ColumnCount
-	if areaIndex%2 == 1 {
-		column = ColumnCount - 1 - column
-	}
-	return areaIndex*PlotsPerArea + row*ColumnCount + column
 }
 
 // CountAreas returns the number of open areas.

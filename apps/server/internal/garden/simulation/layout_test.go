@@ -12,7 +12,7 @@ import (
 func countDecorPerArea(state State) []int {
 	var counts []int
 	for plots := range slices.Chunk(state.Plots, PlotsPerArea) {
-		counts = append(counts, countPlots(plots, Plot.HasDecor))
+		counts = append(counts, len(listPlotIDs(plots, Plot.HasDecor)))
 	}
 	return counts
 }
@@ -23,8 +23,8 @@ func TestFillOrdersCoverEachPlotOfAnAreaOnce(t *testing.T) {
 	assert.ElementsMatch(t, expected, slices.Concat(plantOffsets, decorOffsets))
 }
 
-func TestYoungGardenGathersAtTheTopCenter(t *testing.T) {
-	assert.Equal(t, []string{".PPPP.", "..P...", "......", "......"}, renderRows(createGarden(5)))
+func TestYoungGardenGathersNearTheCottage(t *testing.T) {
+	assert.Equal(t, []int{0, 1, 2, 3, 6}, listPlotIDs(createGarden(5).Plots, Plot.HasPlant))
 }
 
 func TestAreaOpensWithItsFirstPlant(t *testing.T) {

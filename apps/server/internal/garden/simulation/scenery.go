@@ -2,8 +2,8 @@ package simulation
 
 import (
 	"math/rand/v2"
-	"time"
 
+	"github.com/mossbit/mossbit/apps/server/internal/calendar"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -47,11 +47,10 @@ func GetNextSproutPlantCount(plantCount int) *int {
 	return nil
 }
 
-// GetWeather returns a garden's weather on the calendar date of localTime.
-func GetWeather(randomSeed uint64, localTime time.Time, season openapi.Season) openapi.Weather {
-	dayNumber := uint64(localTime.Year()*1000 + localTime.YearDay()) //nolint:gosec // The year is positive.
-	roll := rand.NewPCG(dayNumber, randomSeed).Uint64() % 100
-	switch percentages := weatherPercentages[season]; {
+// GetWeather returns a garden's weather on a date.
+func GetWeather(randomSeed uint64, date calendar.Date) openapi.Weather {
+	roll := rand.NewPCG(uint64(date.Time().Unix()), randomSeed).Uint64() % 100
+	switch percentages := weatherPercentages[date.Season()]; {
 	case roll < percentages.snow:
 		return openapi.WeatherSnow
 	case roll < percentages.snow+percentages.rain:

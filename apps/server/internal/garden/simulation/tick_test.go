@@ -112,7 +112,7 @@ func TestBuiltDecorIsLimitedByPlantCount(t *testing.T) {
 	for focus, plantsPerItem := range map[openapi.Focus]int{"grow": 5, "harvest": 5, "decor": 2} {
 		state, _ := tickWithEnergy(SetFocus(NewState(1), focus), 20_000)
 
-		assert.Equal(t, state.PlantCount/plantsPerItem, countPlots(state.Plots, Plot.HasDecor), focus)
+		assert.Len(t, listPlotIDs(state.Plots, Plot.HasDecor), state.PlantCount/plantsPerItem, focus)
 	}
 }
 
