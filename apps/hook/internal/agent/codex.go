@@ -15,8 +15,8 @@ import (
 var codex = Tool{
 	ID:                api.ToolCodex,
 	Name:              "Codex",
-	SetupInstruction:  "Start Codex and trust the Mossbit hooks when it asks. Until then, it skips them.",
-	NoEventsRemedy:    "Start Codex, trust the Mossbit hooks when it asks, and send a prompt.",
+	SetupInstruction:  "Start Codex and approve the Mossbit hooks when it asks. Until then, it skips them.",
+	NoEventsRemedy:    "Start Codex, approve the Mossbit hooks when it asks, and send a prompt.",
 	BuildRegistration: buildCodexRegistration,
 	ParsePayload:      parseCodexPayload,
 }

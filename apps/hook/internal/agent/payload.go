@@ -29,12 +29,15 @@ type commonPayload struct {
 	CursorVersion string `json:"cursor_version"`
 	TurnID        string `json:"turn_id"`
 	Timestamp     string `json:"timestamp"`
+	GrokEventName string `json:"hookEventName"`
 }
 
 // identifySender returns the tool that wrote the payload, or "" if no field gives it away.
 // Tools load or import one another's hook settings, so the hook's argument is not reliable.
 func (p *commonPayload) identifySender() api.Tool {
 	switch {
+	case p.GrokEventName != "":
+		return "grok"
 	case p.CursorVersion != "":
 		return api.ToolCursor
 	case p.TurnID != "", strings.HasPrefix(path.Base(pathname.Normalize(p.TranscriptPath)), "rollout-"):

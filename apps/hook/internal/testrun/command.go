@@ -153,11 +153,17 @@ func (p program) hasNonRunArgument(arguments []string) bool {
 	if operands := p.skipOptions(arguments); len(operands) > 0 && p.nonRunArguments.contains(operands[0]) {
 		return true
 	}
-	return slices.ContainsFunc(arguments, func(argument string) bool {
-		flag, value, _ := strings.Cut(argument, "=")
+	for index, argument := range arguments {
+		flag, value, hasValue := strings.Cut(argument, "=")
 		if !strings.HasPrefix(flag, "-") || value == "false" {
-			return false
+			continue
 		}
-		return commonNonRunFlags.contains(flag) || p.nonRunArguments.contains(flag)
-	})
+		if !hasValue && index+1 < len(arguments) {
+			value = arguments[index+1]
+		}
+		if commonNonRunFlags.contains(flag) || p.nonRunArguments.contains(flag) || p.nonRunArguments.contains(flag+"="+value) {
+			return true
+		}
+	}
+	return false
 }

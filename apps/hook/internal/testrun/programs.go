@@ -21,6 +21,7 @@ type program struct {
 	// valueFlags take the next word as their value.
 	valueFlags wordList
 	// nonRunArguments keep this program from running tests, in addition to commonNonRunFlags.
+	// Each is a flag, a FLAG=VALUE pair or a first operand.
 	nonRunArguments wordList
 }
 
@@ -89,7 +90,10 @@ var programs = []program{
 	{names: "uvx", wrapperSubcommands: anyInvocation, valueFlags: "-p --python --with --from"},
 
 	// Go
-	{names: "go", testSubcommands: []string{"test"}, wrapperSubcommands: []string{"tool"}, valueFlags: "-C", nonRunArguments: "-c -n -list"},
+	{
+		names: "go", testSubcommands: []string{"test"}, wrapperSubcommands: []string{"tool"},
+		valueFlags: "-C", nonRunArguments: "-c -n -list -run=^$",
+	},
 	{names: "gotestsum ginkgo", testSubcommands: anyInvocation, nonRunArguments: "help version tool build bootstrap generate"},
 
 	// Rust
@@ -186,7 +190,7 @@ const shellNames wordList = "sh bash zsh dash pwsh powershell cmd"
 const (
 	testNameWords    wordList = "test tests unittest unittests runtests e2e"
 	nonTestNameWords wordList = "build compile assemble classes jar publish deploy install setup prepare init create " +
-		"gen generate clean reset seed migrate data fixtures lint format fmt typecheck list help report " +
+		"gen generate clean reset seed migrate fixtures lint format fmt typecheck list help report " +
 		"dev start serve stop up down open"
 )
 

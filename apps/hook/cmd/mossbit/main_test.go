@@ -1,0 +1,182 @@
+//go:build unix
+
+// The tests of this package run the built executable, each in its own home directory.
+package main
+
+import (
+	"bytes"
+	"context"
+	"encoding/json"
+	"fmt"
+	"log"
+	"os"
+	"os/exec"
+	"path/filepath"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"github.com/mossbit/mossbit/apps/hook/internal/api"
+	"github.com/mossbit/mossbit/apps/hook/internal/config"
+	"github.com/mossbit/mossbit/apps/hook/internal/filelock"
+	"github.com/mossbit/mossbit/apps/hook/internal/spool"
+	"github.com/mossbit/mossbit/apps/hook/internal/testutil"
+)
+
+const (
+	waitTimeout  = 30 * time.Second
+	pollInterval = 5 * time.Millisecond
+)
+
+var executablePath string
+
+func TestMain(m *testing.M) {
+	outputDirectory, err := os.MkdirTemp("", "mossbit-test-")
+	if err != nil {
+		log.Fatal(err)
+	}
+	executablePath = filepath.Join(outputDirectory, "mossbit")
+	build := exec.CommandContext(context.Background(), "go", "build", "-ldflags=-s -w -X main.version=1.2.3", "-o", executablePath, ".")
+	if output, err := build.CombinedOutput(); err != nil {
+		log.Fatalf("go build: %v: %s", err, output)
+	}
+	m.Run()
+	if err := os.RemoveAll(outputDirectory); err != nil {
+		log.Fatal(err)
+	}
+}
+
+type commandResult struct {
+	stdout, stderr string
+	exitCode       int
+}
+
+// silentSuccess is the only result that `mossbit hook` may have.
+var silentSuccess = commandResult{stdout: "{}"}
+
+// computer is a home directory with Claude Code installed, and a cleared environment.
+type computer struct {
+	t           *testing.T
+	home        string
+	paths       config.Paths
+	environment []string
+	server      *fakeServer
+}
+
+func createComputer(t *testing.T) *computer {
+	t.Helper()
+	home := testutil.CreateTempDirectory(t) + "/O'Neil 김"
+	testutil.CreateDirectory(t, home+"/.claude")
+	c := &computer{t: t, home: home, paths: config.Paths{HomeDirectory: home}, environment: []string{"HOME=" + home}}
+	t.Cleanup(c.stopUploader)
+	c.server = startFakeServer(t)
+	return c
+}
+
+func createPairedComputer(t *testing.T) *computer {
+	t.Helper()
+	c := createComputer(t)
+	result := c.runPair()
+	require.Zero(t, result.exitCode, result.stderr)
+	return c
+}
+
+func (c *computer) runProgram(input, program string, arguments ...string) commandResult {
+	var stdout, stderr bytes.Buffer
+	command := exec.CommandContext(c.t.Context(), program, arguments...)
+	command.Env, command.Dir = c.environment, c.home
+	command.Stdin, command.Stdout, command.Stderr = strings.NewReader(input), &stdout, &stderr
+	_ = command.Run() // The exit code is -1 if the program did not start.
+	return commandResult{stdout: stdout.String(), stderr: stderr.String(), exitCode: command.ProcessState.ExitCode()}
+}
+
+func (c *computer) runMossbit(arguments ...string) commandResult {
+	return c.runProgram("", executablePath, arguments...)
+}
+
+func (c *computer) runPair() commandResult {
+	return c.runMossbit("pair", "--server", c.server.url, c.server.createPairingToken())
+}
+
+func (c *computer) runHook(tool api.Tool, payload string) commandResult {
+	return c.runProgram(payload, executablePath, "hook", string(tool))
+}
+
+func (c *computer) sendPrompt() commandResult {
+	return c.runHook(api.ToolClaudeCode, formatPromptPayload(c.home+"/shop"))
+}
+
+// flushEvents runs `mossbit flush`, and returns every event that the server has received.
+func (c *computer) flushEvents() []api.ActivityEvent {
+	c.t.Helper()
+	result := c.runMossbit("flush")
+	require.Zero(c.t, result.exitCode, result.stderr)
+	return c.server.listEvents()
+}
+
+// spoolEvents queues events without starting an uploader.
+func (c *computer) spoolEvents(count int, at time.Time) {
+	c.t.Helper()
+	events := make([]api.ActivityEvent, count)
+	for index := range events {
+		events[index] = api.ActivityEvent{ID: uuid.NewString(), Kind: api.EventKindPrompt, At: at}
+	}
+	testutil.CreateDirectory(c.t, c.paths.DataDirectory())
+	require.NoError(c.t, spool.New(c.paths).Append(events))
+}
+
+func (c *computer) countSpooledEvents() int {
+	c.t.Helper()
+	count, err := spool.New(c.paths).CountEvents()
+	require.NoError(c.t, err)
+	return count
+}
+
+// readRegisteredCommand returns the command that Claude Code runs for a prompt.
+func (c *computer) readRegisteredCommand() string {
+	c.t.Helper()
+	var settings struct {
+		Hooks map[string][]struct{ Hooks []struct{ Command string } }
+	}
+	require.NoError(c.t, json.Unmarshal([]byte(testutil.ReadFile(c.t, c.home+"/.claude/settings.json")), &settings))
+	return settings.Hooks["UserPromptSubmit"][0].Hooks[0].Command
+}
+
+// countUploaders counts the background uploaders of all tests, which therefore do not run in parallel.
+func (c *computer) countUploaders() int {
+	return strings.Count(c.runProgram("", "ps", "-A", "-ww", "-o", "args").stdout, executablePath+" flush --background")
+}
+
+// stopUploader empties the spool, which ends a background uploader, and waits for its lock.
+func (c *computer) stopUploader() {
+	testutil.CreateDirectory(c.t, c.paths.DataDirectory())
+	require.NoError(c.t, spool.New(c.paths).Clear())
+	release, err := filelock.Acquire(c.paths.DataFile("uploader.lock"), waitTimeout)
+	require.NoError(c.t, err)
+	release()
+}
+
+func formatPromptPayload(directory string) string {
+	return fmt.Sprintf(`{"hook_event_name":"UserPromptSubmit","session_id":"session","cwd":%q}`, directory)
+}
+
+func readRecordedPayloads(t *testing.T, tool api.Tool, scenario string) []string {
+	t.Helper()
+	return testutil.ReadLines(t, fmt.Sprintf("../../internal/agent/testdata/%s/%s.jsonl", tool, scenario))
+}
+
+func waitUntil(t *testing.T, condition func() bool) {
+	t.Helper()
+	require.Eventually(t, condition, waitTimeout, pollInterval)
+}
+
+func listProjects(events []api.ActivityEvent) []string {
+	var projects []string
+	for _, event := range events {
+		projects = append(projects, event.Project)
+	}
+	return projects
+}

@@ -1,0 +1,91 @@
+package spool
+
+import (
+	"strconv"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"github.com/mossbit/mossbit/apps/hook/internal/api"
+	"github.com/mossbit/mossbit/apps/hook/internal/config"
+	"github.com/mossbit/mossbit/apps/hook/internal/testutil"
+)
+
+func createSpool(t *testing.T) Spool {
+	t.Helper()
+	paths := config.Paths{HomeDirectory: t.TempDir()}
+	testutil.CreateDirectory(t, paths.DataDirectory())
+	return New(paths)
+}
+
+func createEvents(count int, project string) []api.ActivityEvent {
+	events := make([]api.ActivityEvent, count)
+	for index := range events {
+		events[index] = api.ActivityEvent{ID: strconv.Itoa(index), Project: project}
+	}
+	return events
+}
+
+func readBatch(t *testing.T, queue Spool) Batch {
+	t.Helper()
+	batch, err := queue.ReadBatch()
+	require.NoError(t, err)
+	return batch
+}
+
+func TestBatchHoldsTheOldest500Events(t *testing.T) {
+	queue, events := createSpool(t), createEvents(501, "shop")
+	require.NoError(t, queue.Append(events))
+
+	assert.Equal(t, events[:500], readBatch(t, queue).Events)
+}
+
+func TestEventAppendedDuringAnUploadStays(t *testing.T) {
+	queue, laterEvents := createSpool(t), createEvents(1, "later")
+	require.NoError(t, queue.Append(createEvents(2, "shop")))
+	batch := readBatch(t, queue)
+
+	require.NoError(t, queue.Append(laterEvents))
+	require.NoError(t, queue.RemoveBatch(batch))
+
+	assert.Equal(t, laterEvents, readBatch(t, queue).Events)
+}
+
+func TestRemovingAStaleBatchKeepsNewerEvents(t *testing.T) {
+	queue, laterEvents := createSpool(t), createEvents(3, "later")
+	require.NoError(t, queue.Append(createEvents(2, "shop")))
+	batch := readBatch(t, queue)
+
+	require.NoError(t, queue.Clear())
+	require.NoError(t, queue.Append(laterEvents))
+	require.NoError(t, queue.RemoveBatch(batch))
+
+	assert.Equal(t, laterEvents, readBatch(t, queue).Events)
+}
+
+func TestWriterKilledAtAnyByteDoesNotDamageTheNextEvent(t *testing.T) {
+	queue, events := createSpool(t), createEvents(1, "shop")
+	require.NoError(t, queue.Append(createEvents(1, "killed")))
+	line := strings.TrimSpace(testutil.ReadFile(t, queue.path))
+
+	for length := range len(line) {
+		testutil.WriteFile(t, queue.path, line[:length])
+		require.NoError(t, queue.Append(events))
+
+		require.Equal(t, events, readBatch(t, queue).Events)
+	}
+}
+
+func TestFullSpoolDropsItsOldestEvents(t *testing.T) {
+	queue := createSpool(t)
+
+	require.NoError(t, queue.Append(createEvents(9000, strings.Repeat("x", 1000))))
+
+	content := testutil.ReadFile(t, queue.path)
+	assert.InDelta(t, 7<<20, len(content), 2000)
+	assert.True(t, strings.HasPrefix(content, "{"))
+	assert.Equal(t, 0, strings.Count(content, `"id":"0"`))
+	assert.Equal(t, 1, strings.Count(content, `"id":"8999"`))
+}
