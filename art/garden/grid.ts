@@ -9,7 +9,12 @@ export interface GridSource {
   secondary?: Ramp;
 }
 
-const NEIGHBOR_OFFSETS = [[0, 1], [1, 0], [-1, 0], [0, -1]] as const;
+const NEIGHBOR_OFFSETS = [
+  [0, 1],
+  [1, 0],
+  [-1, 0],
+  [0, -1],
+] as const;
 
 const OUTLINES_BY_COLOR = new Map<Color, Color>([
   ...Object.values(GARDEN_RAMPS).flatMap(({ outline, shadow, base, light, highlight }) =>

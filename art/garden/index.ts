@@ -1,8 +1,32 @@
 import type { SpriteSet } from '../lib';
+import { agentSprites } from './actors/agents';
+import { equipmentSprites } from './actors/equipment';
+import { gardenerSprites } from './actors/gardeners';
+import { areaSprites } from './areas';
+import { bedSprites } from './areas/beds';
+import { creatureSprites } from './creatures';
 import { decorSprites } from './decor';
+import { effectSprites } from './effects';
+import { lightSprites } from './lights';
+import { particleSprites } from './particles';
 import { plantSprites } from './plants';
+import { skySprites } from './sky';
+import { weatherIconSprites } from './weather-icons';
+import { wildCoverSprites } from './wild-cover';
 
 export const gardenSprites: SpriteSet = {
+  ...agentSprites,
+  ...areaSprites,
+  ...bedSprites,
+  ...creatureSprites,
   ...decorSprites,
+  ...effectSprites,
+  ...equipmentSprites,
+  ...gardenerSprites,
+  ...lightSprites,
+  ...particleSprites,
   ...plantSprites,
+  ...skySprites,
+  ...weatherIconSprites,
+  ...wildCoverSprites,
 };

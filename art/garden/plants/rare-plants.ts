@@ -134,6 +134,7 @@ export const moonflower: PlantSource = {
   foliageType: 'vine',
   primary: GARDEN_RAMPS.indigo,
   secondary: GARDEN_RAMPS.teal,
+  isRigid: true,
   budding: `
     .....e....
     ....edc...

@@ -1,0 +1,57 @@
+import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
+import { pickElement, pickInteger, type Point, type Raster } from '../../lib';
+import { addGroundShadow } from '../grid';
+import { repeatTile } from '../scenery/boundaries';
+import { addBlossoms, addTrunk, drawCanopy, drawPine } from '../scenery/foliage';
+import { addSnowCap } from '../scenery/snow';
+import type { AreaCanvas } from './area-canvas';
+
+/** The baseline of the fence or hedge at the top of an area. */
+export const BOUNDARY_Y = 14;
+const GATE_HALF_WIDTH = 10;
+export const BOUNDARY_WIDTH = AREA_WIDTH / 2 - GATE_HALF_WIDTH;
+
+export function addBush(canvas: AreaCanvas, point: Point): void {
+  const { palette, random } = canvas;
+  const bush = drawCanopy(pickInteger(random, 7, 8) * 2, 12, palette.hedge, random);
+  canvas.addObject(addGroundShadow(addBlossoms(bush, palette.flowerColors, random)), point);
+}
+
+export function addWildTree(canvas: AreaCanvas, point: Point): void {
+  const { palette, random } = canvas;
+  const isPine = random() < (palette.hasSnow ? 0.7 : 0.25);
+  const tree = isPine
+    ? drawPine(4, palette.hasSnow, random)
+    : addTrunk(drawCanopy(28, 25, pickElement(random, palette.canopies), random));
+  canvas.addObject(tree, point);
+}
+
+/** Frames the area with trees and bushes that stay clear of the outermost plots. */
+export function addWoodlandEdges(canvas: AreaCanvas): void {
+  const { random } = canvas;
+  for (const side of [-1, 1]) {
+    addWildTree(canvas, { x: side * 72, y: 8 });
+    for (
+      let y = pickInteger(random, 44, 56);
+      y < AREA_HEIGHT - 10;
+      y += pickInteger(random, 38, 46)
+    ) {
+      addWildTree(canvas, { x: side * pickInteger(random, 67, 70), y });
+      addBush(canvas, { x: side * pickInteger(random, 62, 65), y: y + 10 });
+      addBush(canvas, { x: side * 73, y: y + 7 });
+    }
+  }
+}
+
+/** Adds `segment` on both sides of the gate. */
+export function addBoundary(canvas: AreaCanvas, segment: Raster, gate: Raster): void {
+  for (const side of [-1, 1]) {
+    canvas.addObject(segment, { x: side * (GATE_HALF_WIDTH + BOUNDARY_WIDTH / 2), y: BOUNDARY_Y });
+  }
+  canvas.addObject(gate, { x: 0, y: BOUNDARY_Y + 1 });
+}
+
+export function drawFence({ palette }: AreaCanvas, tile: Raster, width = BOUNDARY_WIDTH): Raster {
+  const fence = repeatTile(tile, width);
+  return addGroundShadow(palette.hasSnow ? addSnowCap(fence, 1) : fence, width);
+}

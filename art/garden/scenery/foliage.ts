@@ -1,0 +1,194 @@
+import {
+  addOutline,
+  type BlobOptions,
+  type Color,
+  drawShadedBlob,
+  type Ellipse,
+  fillEllipse,
+  pickElement,
+  pickInteger,
+  type Ramp,
+  type Random,
+  Raster,
+  selectTone,
+} from '../../lib';
+import { drawGrid } from '../../palette';
+import { addGroundShadow } from '../grid';
+import { GARDEN_RAMPS } from '../ramps';
+
+const CLUMP_RADIUS = 2.3;
+const CLUMP_SPACING = 3.8;
+const MIN_TREE_WIDTH = 20;
+
+/** Centers and radii as fractions of the canopy's size, from the back to the front. */
+const TREE_LOBES = [
+  { x: 0.5, y: 0.7, radius: 0.3 },
+  { x: 0.77, y: 0.7, radius: 0.23 },
+  { x: 0.23, y: 0.72, radius: 0.23 },
+  { x: 0.72, y: 0.4, radius: 0.23 },
+  { x: 0.48, y: 0.26, radius: 0.26 },
+  { x: 0.26, y: 0.44, radius: 0.22 },
+  { x: 0.52, y: 0.6, radius: 0.21 },
+];
+const BUSH_LOBES = [
+  { x: 0.5, y: 0.38, radius: 0.38 },
+  { x: 0.66, y: 0.66, radius: 0.34 },
+  { x: 0.34, y: 0.66, radius: 0.34 },
+];
+
+const TRUNK = drawGrid(`
+  .55666655.
+  ..566665..
+  ..576665..
+  ..587665..
+  ..587765..
+  ..587665..
+  ..577765..
+  ..587765..
+  .58776665.
+  5875776565
+  .55.555.5.
+`);
+
+/** A lobe of foliage: a lit ellipse with a ring of small leaf clumps along its edge. */
+function drawLobe(
+  canopy: Raster,
+  lobe: Ellipse,
+  ramp: Ramp,
+  { random, brightnessOffset }: Required<BlobOptions>,
+): void {
+  const spanX = lobe.radiusX - CLUMP_RADIUS;
+  const spanY = lobe.radiusY - CLUMP_RADIUS;
+  drawShadedBlob(canopy, { ...lobe, radiusX: spanX + 1, radiusY: spanY + 1 }, ramp, {
+    random,
+    brightnessOffset,
+  });
+  for (const distance of [1, 0.45]) {
+    const clumpCount = Math.round((Math.PI * (spanX + spanY) * distance) / CLUMP_SPACING);
+    const startAngle = random() * Math.PI;
+    for (let index = 0; index < clumpCount; index++) {
+      const angle = startAngle + (index / clumpCount) * 2 * Math.PI;
+      const offsetX = Math.cos(angle) * distance;
+      const offsetY = Math.sin(angle) * distance;
+      const center = {
+        x: Math.round(lobe.x + offsetX * spanX),
+        y: Math.round(lobe.y + offsetY * spanY),
+      };
+      const tone = selectTone(ramp, brightnessOffset + 0.1 - offsetX * 0.35 - offsetY * 0.7);
+      fillEllipse(canopy, { ...center, radiusX: CLUMP_RADIUS, radiusY: CLUMP_RADIUS - 0.4 }, tone);
+      canopy.fillRect(
+        center.x - 1,
+        center.y - 1,
+        2,
+        1,
+        selectTone(ramp, brightnessOffset + 0.55 - offsetY * 0.6),
+      );
+    }
+  }
+}
+
+export function drawCanopy(width: number, height: number, ramp: Ramp, random: Random): Raster {
+  const canopy = new Raster(width, height);
+  for (const { x, y, radius } of width < MIN_TREE_WIDTH ? BUSH_LOBES : TREE_LOBES) {
+    const lobe = {
+      x: 1 + x * (width - 2),
+      y: 1 + y * (height - 2),
+      radiusX: radius * (width - 2),
+      radiusY: radius * (height - 2),
+    };
+    drawLobe(canopy, lobe, ramp, {
+      random,
+      brightnessOffset: (0.45 - x) * 0.55 + (0.45 - y) * 0.9,
+    });
+  }
+  return addOutline(canopy, ramp.outline);
+}
+
+/** Draws `detail` at evenly spread positions inside the silhouette of `target`. */
+export function scatterDetails(
+  target: Raster,
+  spacing: number,
+  random: Random,
+  drawDetail: () => Raster,
+): Raster {
+  for (let row = 0; row * spacing < target.height; row++) {
+    for (let left = (row % 2) * Math.floor(spacing / 2); left < target.width; left += spacing) {
+      const detail = drawDetail();
+      const x = left + pickInteger(random, 0, 2);
+      const y = row * spacing + pickInteger(random, 2, 4);
+      const isInside =
+        target.getPixel(x - 1, y - 1) &&
+        target.getPixel(x + detail.width, y + detail.height) &&
+        target.getPixel(x - 1, y + detail.height) &&
+        target.getPixel(x + detail.width, y - 1);
+      if (isInside) target.drawRaster(detail, x, y);
+    }
+  }
+  return target;
+}
+
+export function addBlossoms(foliage: Raster, colors: Color[], random: Random): Raster {
+  const color = pickElement(random, colors);
+  return scatterDetails(foliage, 4, random, () => {
+    const size = pickInteger(random, 1, 2);
+    return new Raster(size, size).fillRect(0, 0, size, size, color);
+  });
+}
+
+export function addTrunk(canopy: Raster): Raster {
+  const tree = new Raster(canopy.width, canopy.height + TRUNK.height - 3);
+  tree.drawAnchored(TRUNK, tree.width / 2, tree.height).drawRaster(canopy);
+  return addGroundShadow(tree, tree.width * 0.4);
+}
+
+const PINE_TIER_HEIGHT = 11;
+const PINE_TIER_STEP = 6;
+
+function drawPineTier(halfWidth: number, hasSnow: boolean, random: Random): Raster {
+  const { pine, snow } = GARDEN_RAMPS;
+  const tier = new Raster(halfWidth * 2 + 2, PINE_TIER_HEIGHT + 2);
+  for (let column = -halfWidth; column < halfWidth; column++) {
+    const offsetX = (column + 0.5) / halfWidth;
+    const top = Math.floor(Math.abs(offsetX) * (PINE_TIER_HEIGHT - 3));
+    const bottom =
+      PINE_TIER_HEIGHT - (Math.abs(column) % 3 === 1 ? 1 : 0) - Math.round(offsetX ** 2);
+    const snowBottom = hasSnow ? bottom - pickInteger(random, 2, 3) : 0;
+    for (let y = top; y < bottom; y++) {
+      const brightness = -offsetX * 0.9 + (random() - 0.5) * 0.4;
+      const color =
+        y < snowBottom ? selectTone(snow, brightness + 0.4) : selectTone(pine, brightness);
+      tier.setPixel(column + halfWidth + 1, y + 1, color);
+    }
+  }
+  return addOutline(tier, pine.outline);
+}
+
+export function drawPine(tierCount: number, hasSnow: boolean, random: Random): Raster {
+  const getHalfWidth = (tierIndex: number): number => 5 + Math.round(tierIndex * 2.4);
+  const tree = new Raster(
+    getHalfWidth(tierCount - 1) * 2 + 2,
+    tierCount * PINE_TIER_STEP + PINE_TIER_HEIGHT,
+  );
+  tree.drawAnchored(TRUNK, tree.width / 2, tree.height);
+  for (let index = tierCount - 1; index >= 0; index--) {
+    const tier = drawPineTier(getHalfWidth(index), hasSnow, random);
+    tree.drawAnchored(tier, tree.width / 2, index * PINE_TIER_STEP + tier.height);
+  }
+  return addGroundShadow(tree, tree.width * 0.42);
+}
+
+const HEDGE_HEIGHT = 13;
+
+export function drawHedge(width: number, ramp: Ramp, random: Random): Raster {
+  const hedge = new Raster(width, HEDGE_HEIGHT);
+  const rows = [
+    { y: 4.5, brightnessOffset: 0.35 },
+    { y: 8.5, brightnessOffset: -0.55 },
+  ];
+  for (const { y, brightnessOffset } of rows) {
+    for (let x = 5; x <= width - 5; x += pickInteger(random, 3, 5)) {
+      drawShadedBlob(hedge, { x, y, radiusX: 4, radiusY: 3.5 }, ramp, { random, brightnessOffset });
+    }
+  }
+  return addGroundShadow(addOutline(hedge, ramp.outline), width);
+}

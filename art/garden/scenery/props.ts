@@ -1,0 +1,170 @@
+import type { GridSource } from '../grid';
+import { GARDEN_RAMPS } from '../ramps';
+
+export const birdbath: GridSource = {
+  grid: `
+    ..NNNNOOOOOo..
+    .NuuuuuuuuuuO.
+    NvvVVvvvvVvvvo
+    NNvvvvvVvvvvon
+    .ONNNOOOOOoon.
+    ..ooooonnnnn..
+    .....Oonn.....
+    .....NOon.....
+    .....NOon.....
+    ....NOOoon....
+    ...OOoooonn...
+  `,
+};
+
+export const boulder: GridSource = {
+  grid: `
+    ...NNOO...
+    .33NOOOo..
+    322OOOoon.
+    NOOOOooonn
+    OOoooonnnn
+    .oonnnnnn.
+  `,
+};
+
+export const standingStone: GridSource = {
+  grid: `
+    ..NNO...
+    .NNOOo..
+    .NOOoon.
+    .NOOoon.
+    NOOoOonn
+    NOOooonn
+    33Ooonnn
+    2232nn22
+  `,
+};
+
+export const woodpile: GridSource = {
+  grid: `
+    ....998....
+    ....978....
+    ..998.998..
+    ..978.978..
+    998.998.998
+    978.978.978
+    887.887.887
+  `,
+};
+
+export const hayBale: GridSource = {
+  primary: GARDEN_RAMPS.straw,
+  grid: `
+    .eed7eeed7dd.
+    eded7dedd7ddc
+    dddd7dddd7dcc
+    cccc6cbcc6ccb
+    cbcc6cccc6cbb
+    cccb6ccbc6bbb
+    .bbb6bbbb6bb.
+  `,
+};
+
+export const ladder: GridSource = {
+  grid: `
+    ..9...8
+    ..99988
+    ..9...8
+    .9...8.
+    .9...8.
+    .99988.
+    .9...8.
+    .9...8.
+    9...8..
+    99988..
+    9...8..
+    8...7..
+  `,
+};
+
+/** `primary` is the fruit. */
+export const FRUIT_BASKET_GRID = `
+  ..dc.dc.
+  .dcbdcbc
+  99999988
+  87878776
+  .787876.
+  .877766.
+`;
+
+export const rowboat: GridSource = {
+  primary: GARDEN_RAMPS.brick,
+  grid: `
+    ....99999999999..
+    ..996669666696668
+    99667779777797778
+    d9997779777797788
+    .dcc999999999888b
+    ..ccccccccccccbb.
+    ....bbbbbbbbbbb..
+  `,
+};
+
+export const reeds: GridSource = {
+  grid: `
+    ...7....
+    ...6...7
+    7..6...6
+    6..0...6
+    6..0..0.
+    .0.0..0.
+    .3.3.3..
+    ..3232..
+  `,
+};
+
+export const swing: GridSource = {
+  grid: `
+    .5....5.
+    .5....5.
+    .5....5.
+    .5....5.
+    .5....5.
+    .5....5.
+    .5....5.
+    .5....5.
+    .5....5.
+    .5....5.
+    99999988
+    ........
+    ........
+  `,
+};
+
+export const signpost: GridSource = {
+  grid: `
+    999999999998
+    988338833887
+    988832238887
+    988881188887
+    777777777776
+    .....76.....
+    .....87.....
+    .....87.....
+  `,
+};
+
+export const snowman: GridSource = {
+  primary: GARDEN_RAMPS.scarlet,
+  secondary: GARDEN_RAMPS.orange,
+  grid: `
+    .....dcb.....
+    ....dccbb....
+    ....wwwwN....
+    ...wwkwkNO...
+    ...wwwCCCB...
+    5...wwwNO...5
+    .5.dccccbb.5.
+    ..5wwwwcbO5..
+    ..wwwwkcbNO..
+    ..wwwwwwNNO..
+    ..wwwwkNNOO..
+    ...NNNNOOO...
+  `,
+};

@@ -1,0 +1,162 @@
+// The geometry that the garden's art and its components share, in art pixels. In an area, x is
+// measured from the vertical center line and y from the top edge. A point is a bottom center.
+import type { AreaTheme } from '@/packages/api/types';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface AreaLayout {
+  /** One point per plot, in plot id order. */
+  plots: Point[];
+  landmark: Point;
+  lamps: Point[];
+  /** The column of the main path, which actors follow between rows. */
+  pathX: number;
+  /** Where actors stand between actions: the slime, two gardeners, then three agents. */
+  restPoints: Point[];
+}
+
+export const AREA_WIDTH = 160;
+export const AREA_HEIGHT = 192;
+/** Rows of an area's sprite above its top edge, for roofs and treetops. */
+export const AREA_OVERHANG = 30;
+/** The strip of woodland below the last area. */
+export const GARDEN_END_HEIGHT = 64;
+/** The glow around the subject of a `light/` sprite, on every side. */
+export const LIGHT_MARGIN = 14;
+export const PARTICLE_TILE_SIZE = 96;
+/** 48 pt: six plots and a path fit a 320 pt screen. */
+export const PLOT_WIDTH = 16;
+export const PLOT_HEIGHT = 20;
+
+/** Variant 1 mirrors the positions of variant 0 and has other colors. */
+export type AreaVariant = 0 | 1;
+
+function createRow(y: number, columns: number[]): Point[] {
+  return columns.map((x) => ({ x, y }));
+}
+
+const AREA_LAYOUTS: Record<AreaTheme, AreaLayout> = {
+  cottage: {
+    plots: [
+      ...createRow(78, [-13, 13, -29, 29, -45, 45]),
+      ...createRow(100, [-13, 13, -29, 29, -45, 45]),
+      ...createRow(122, [-29, 29, -45, 45]),
+      ...createRow(144, [-29, 29, -45, 45]),
+      ...createRow(168, [-13, 13, -29, 29]),
+    ],
+    landmark: { x: -27, y: 24 },
+    lamps: [{ x: 3, y: 27 }, ...createRow(169, [-45, 45])],
+    pathX: 0,
+    restPoints: [
+      { x: 0, y: 55 },
+      { x: -43, y: 52 },
+      { x: 0, y: 110 },
+      { x: 24, y: 55 },
+      { x: -24, y: 56 },
+      { x: 43, y: 52 },
+    ],
+  },
+  pond: {
+    plots: [
+      ...createRow(40, [-13, 13, -29, 29, -45, 45]),
+      ...createRow(62, [-29, 29, -45, 45]),
+      ...createRow(84, [-45, 45]),
+      ...createRow(106, [-45, 45]),
+      ...createRow(152, [-29, 29, -45, 45]),
+      ...createRow(174, [-13, 13, -29, 29, -45, 45]),
+    ],
+    landmark: { x: 0, y: 118 },
+    lamps: [
+      { x: -14, y: 64 },
+      { x: 14, y: 152 },
+    ],
+    pathX: 0,
+    restPoints: [
+      { x: 0, y: 98 },
+      { x: 10, y: 62 },
+      { x: -8, y: 150 },
+      { x: 24, y: 131 },
+      { x: -26, y: 131 },
+      { x: 44, y: 129 },
+    ],
+  },
+  orchard: {
+    plots: [
+      ...createRow(88, [-3, -29, 13, -45, 29, 45]),
+      ...createRow(109, [-3, -29, 13, -45, 29, 45]),
+      ...createRow(130, [-3, -29, -45]),
+      ...createRow(151, [-3, -29, -45]),
+      ...createRow(172, [-3, -29, 13, -45, 29, 45]),
+    ],
+    landmark: { x: 35, y: 147 },
+    lamps: [{ x: -24, y: 36 }],
+    pathX: -16,
+    restPoints: [
+      { x: -12, y: 64 },
+      { x: 12, y: 148 },
+      { x: -16, y: 122 },
+      { x: 22, y: 67 },
+      { x: -34, y: 67 },
+      { x: 44, y: 67 },
+    ],
+  },
+  windmill: {
+    plots: [
+      ...createRow(92, [3, -13, -29, -45]),
+      ...createRow(112, [3, -13, -29, -45]),
+      ...createRow(132, [3, -13, -29, -45]),
+      ...createRow(152, [3, 29, -13, 45, -29, -45]),
+      ...createRow(172, [3, 29, -13, 45, -29, -45]),
+    ],
+    landmark: { x: 34, y: 80 },
+    lamps: [{ x: 25, y: 130 }],
+    pathX: 16,
+    restPoints: [
+      { x: 2, y: 68 },
+      { x: 30, y: 102 },
+      { x: 16, y: 146 },
+      { x: -20, y: 71 },
+      { x: -40, y: 71 },
+      { x: 46, y: 100 },
+    ],
+  },
+  tea_house: {
+    plots: [
+      ...createRow(106, [-13, -29, -45]),
+      ...createRow(128, [-13, 13, -29, 29, -45, 45]),
+      ...createRow(150, [-13, 13, -29, 29, -45, 45]),
+      ...createRow(172, [-13, 13, -29, 29, -45, 45]),
+      ...createRow(40, [13, 29, 45]),
+    ],
+    landmark: { x: -29, y: 62 },
+    lamps: [{ x: 48, y: 72 }],
+    pathX: 0,
+    restPoints: [
+      { x: -2, y: 82 },
+      { x: 8, y: 60 },
+      { x: 0, y: 142 },
+      { x: -24, y: 85 },
+      { x: -43, y: 85 },
+      { x: 12, y: 106 },
+    ],
+  },
+};
+
+export function mirrorX(x: number, variant: AreaVariant): number {
+  return variant === 0 ? x : -x;
+}
+
+export function getAreaLayout(theme: AreaTheme, variant: AreaVariant): AreaLayout {
+  const layout = AREA_LAYOUTS[theme];
+  const mirrorPoint = ({ x, y }: Point): Point => ({ x: mirrorX(x, variant), y });
+  return {
+    plots: layout.plots.map(mirrorPoint),
+    landmark: mirrorPoint(layout.landmark),
+    lamps: layout.lamps.map(mirrorPoint),
+    pathX: mirrorX(layout.pathX, variant),
+    restPoints: layout.restPoints.map(mirrorPoint),
+  };
+}
