@@ -47,7 +47,7 @@ func lockDueAlerts(tx *gorm.DB, now time.Time) ([]dueAlert, error) {
 	// would be paired with the session's state from before that ingest.
 	var alertIDs []uuid.UUID
 	err := tx.Raw("SELECT id FROM alerts WHERE due_at <= ? ORDER BY due_at LIMIT ? FOR UPDATE SKIP LOCKED",
-		now, claimBatchSize).Scan(&alertIDs).Error
+		now, claimBatchSize).Find(&alertIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("lock due alerts: %w", err)
 	}
@@ -55,7 +55,7 @@ func lockDueAlerts(tx *gorm.DB, now time.Time) ([]dueAlert, error) {
 		return nil, nil
 	}
 	var alerts []dueAlert
-	if err := tx.Raw(dueAlertsQuery, alertIDs).Scan(&alerts).Error; err != nil {
+	if err := tx.Raw(dueAlertsQuery, alertIDs).Find(&alerts).Error; err != nil {
 		return nil, fmt.Errorf("read due alerts: %w", err)
 	}
 	return alerts, attachTokens(tx, alerts, now)

@@ -1,0 +1,110 @@
+package team
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"github.com/mossbit/mossbit/apps/server/internal/activity"
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/user"
+)
+
+type teamDetail struct {
+	teamStats
+	team       Team
+	streakRuns map[uuid.UUID][]activity.StreakRun
+	policy     messagePolicy
+}
+
+// Get returns a team as one of its members sees it.
+func (s *Service) Get(ctx context.Context, viewer user.User, teamID uuid.UUID) (openapi.Team, error) {
+	now := s.clock.Now()
+	detail, err := loadTeamDetail(s.db.WithContext(ctx), viewer, teamID, now)
+	if err != nil {
+		return openapi.Team{}, fmt.Errorf("read team: %w", err)
+	}
+	today := viewer.Today(now)
+	return openapi.Team{
+		ID:           detail.team.ID,
+		Name:         detail.team.Name,
+		OwnerID:      detail.team.OwnerID,
+		InviteCode:   detail.team.InviteCode,
+		CreatedAt:    detail.team.CreatedAt,
+		Season:       today.Season(),
+		TodayMinutes: detail.counts.sumTodayMinutes(now, detail.members...),
+		WeekMinutes:  detail.counts.sumTotals(today.StartOfWeek(), today.EndOfWeek(), detail.members...).Minutes,
+		Streak:       detail.calculateTeamStreak(now),
+		Members:      detail.buildMembers(now),
+	}, nil
+}
+
+func loadTeamDetail(db *gorm.DB, viewer user.User, teamID uuid.UUID, now time.Time) (detail teamDetail, err error) {
+	// The team is read first, so a member who is being removed never gets a later invite code.
+	if detail.team, err = takeTeam(db.Where("id = ?", teamID), errTeamNotFound); err != nil {
+		return teamDetail{}, err
+	}
+	members, err := listVisibleMembers(db, teamID, viewer.ID)
+	if err != nil {
+		return teamDetail{}, err
+	}
+	earliestDate, latestDate := getCurrentDateRange(members, now)
+	if detail.teamStats, err = loadTeamStats(db, members, earliestDate.StartOfWeek(), latestDate.EndOfWeek(), now); err != nil {
+		return teamDetail{}, err
+	}
+	memberIDs := collectUserIDs(members)
+	// A member who joined this Monday still has the streak that ended on Sunday.
+	if detail.streakRuns, err = activity.ListStreakRuns(db, memberIDs, findFirstVisibleDate(members).AddDays(-1)); err != nil {
+		return teamDetail{}, err
+	}
+	detail.policy, err = loadMessagePolicy(db, viewer, memberIDs, now)
+	return detail, err
+}
+
+// calculateTeamStreak counts the consecutive dates on which any member met the streak goal.
+// A date breaks the streak only once it has ended in every member's time zone.
+func (d teamDetail) calculateTeamStreak(now time.Time) int {
+	var visibleRuns []activity.StreakRun
+	for _, member := range d.members {
+		for _, run := range d.streakRuns[member.UserID] {
+			if run.EndDate.Before(member.FirstVisibleDate) {
+				continue
+			}
+			if run.StartDate.Before(member.FirstVisibleDate) {
+				run.StartDate = member.FirstVisibleDate
+			}
+			visibleRuns = append(visibleRuns, run)
+		}
+	}
+	earliestDate, _ := getCurrentDateRange(d.members, now)
+	return activity.CalculateStreak(activity.MergeStreakRuns(visibleRuns), earliestDate)
+}
+
+func (d teamDetail) buildMembers(now time.Time) []openapi.TeamMember {
+	members := make([]openapi.TeamMember, len(d.members))
+	for i, member := range d.members {
+		kudosErrorCode := d.policy.getErrorCode(openapi.TeamMessageKindKudos, member)
+		nudgeErrorCode := d.policy.getErrorCode(openapi.TeamMessageKindNudge, member)
+		members[i] = openapi.TeamMember{
+			UserID:         member.UserID,
+			DisplayName:    member.DisplayName,
+			Slime:          d.slimes[member.UserID],
+			JoinedAt:       member.JoinedAt,
+			TodayMinutes:   d.counts.sumTodayMinutes(now, member),
+			Streak:         activity.CalculateStreak(d.streakRuns[member.UserID], member.TimeZone.DateAt(now)),
+			LastActiveAt:   member.LastActiveAt,
+			IsCodingNow:    member.isCodingNow(now),
+			CanSendKudos:   kudosErrorCode == nil,
+			KudosErrorCode: kudosErrorCode,
+			CanNudge:       nudgeErrorCode == nil,
+			NudgeErrorCode: nudgeErrorCode,
+		}
+	}
+	slices.SortStableFunc(members, func(a, b openapi.TeamMember) int { return cmp.Compare(b.TodayMinutes, a.TodayMinutes) })
+	return members
+}

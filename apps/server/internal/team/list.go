@@ -1,0 +1,85 @@
+package team
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/slime"
+)
+
+const maxSlimesPerSummary = 5
+
+// List returns a user's teams in the order of joining.
+func (s *Service) List(ctx context.Context, userID uuid.UUID) (openapi.TeamList, error) {
+	db, now := s.db.WithContext(ctx), s.clock.Now()
+	var teams []Team
+	err := db.Joins("JOIN team_members ON team_members.team_id = teams.id").
+		Where("user_id = ?", userID).Order("joined_at, team_members.id").Find(&teams).Error
+	if err != nil {
+		return openapi.TeamList{}, fmt.Errorf("list teams: %w", err)
+	}
+	summaries, err := loadSummaries(db, teams, now)
+	if err != nil {
+		return openapi.TeamList{}, err
+	}
+	teamLimit, err := getTeamLimit(db, userID, now)
+	return openapi.TeamList{Teams: summaries, TeamLimit: teamLimit, CanAddTeam: len(teams) < teamLimit}, err
+}
+
+func loadSummaries(db *gorm.DB, teams []Team, now time.Time) ([]openapi.TeamSummary, error) {
+	teamIDs := make([]uuid.UUID, len(teams))
+	for i, team := range teams {
+		teamIDs[i] = team.ID
+	}
+	members, err := listMemberProfiles(db.Where("team_id IN ?", teamIDs))
+	if err != nil || len(members) == 0 {
+		return []openapi.TeamSummary{}, err
+	}
+	earliestDate, latestDate := getCurrentDateRange(members, now)
+	counts, err := loadDailyCounts(db, members, earliestDate, latestDate)
+	if err != nil {
+		return nil, err
+	}
+
+	membersByTeam := map[uuid.UUID][]memberProfile{}
+	var slimeUserIDs []uuid.UUID
+	for _, member := range members {
+		membersByTeam[member.TeamID] = append(membersByTeam[member.TeamID], member)
+		if len(membersByTeam[member.TeamID]) <= maxSlimesPerSummary {
+			slimeUserIDs = append(slimeUserIDs, member.UserID)
+		}
+	}
+	slimes, err := slime.Load(db, slimeUserIDs, now)
+	if err != nil {
+		return nil, err
+	}
+	summaries := make([]openapi.TeamSummary, len(teams))
+	for i, team := range teams {
+		summaries[i] = buildSummary(team, teamStats{members: membersByTeam[team.ID], counts: counts, slimes: slimes}, now)
+	}
+	return summaries, nil
+}
+
+func buildSummary(team Team, stats teamStats, now time.Time) openapi.TeamSummary {
+	summary := openapi.TeamSummary{
+		ID:           team.ID,
+		Name:         team.Name,
+		MemberCount:  len(stats.members),
+		TodayMinutes: stats.counts.sumTodayMinutes(now, stats.members...),
+		Slimes:       []openapi.Slime{},
+	}
+	for i, member := range stats.members {
+		if member.isCodingNow(now) {
+			summary.CodingNowCount++
+		}
+		if i < maxSlimesPerSummary {
+			summary.Slimes = append(summary.Slimes, stats.slimes[member.UserID])
+		}
+	}
+	return summary
+}
