@@ -1,0 +1,96 @@
+// Package feed lists the coders who are active now and have opted in.
+package feed
+
+import (
+	"context"
+	"log/slog"
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"github.com/mossbit/mossbit/apps/server/internal/clock"
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/realtime"
+)
+
+const (
+	updateInterval = 5 * time.Second
+	// viewerBatchSize bounds the parameters of one query for blocks.
+	viewerBatchSize = 1000
+)
+
+type Service struct {
+	db     *gorm.DB
+	clock  clock.Clock
+	hub    *realtime.Hub
+	logger *slog.Logger
+
+	cacheMutex    sync.Mutex
+	cachedRanking ranking
+}
+
+func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, logger *slog.Logger) *Service {
+	return &Service{db: db, clock: clock, hub: hub, logger: logger}
+}
+
+// Get returns a viewer's page of the feed.
+func (s *Service) Get(ctx context.Context, viewerID uuid.UUID) (openapi.Feed, error) {
+	db := s.db.WithContext(ctx)
+	current, err := s.getRanking(db)
+	if err != nil {
+		return openapi.Feed{}, err
+	}
+	pages, err := current.buildPages(db, []uuid.UUID{viewerID})
+	return pages[viewerID], err
+}
+
+// RunBroadcasts sends each of this replica's subscribers one page per updateInterval until ctx
+// ends. Ingest plays no part, so the rate is the same however many coders are active.
+func (s *Service) RunBroadcasts(ctx context.Context) {
+	ticks := time.Tick(updateInterval)
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticks:
+			if err := s.broadcastPages(ctx); err != nil && ctx.Err() == nil {
+				s.logger.ErrorContext(ctx, "feed broadcast failed", "error", err)
+			}
+		}
+	}
+}
+
+func (s *Service) broadcastPages(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, updateInterval)
+	defer cancel()
+	db := s.db.WithContext(ctx)
+	for viewerIDs := range slices.Chunk(s.hub.ListFeedSubscribers(), viewerBatchSize) {
+		current, err := s.getRanking(db)
+		if err != nil {
+			return err
+		}
+		pages, err := current.buildPages(db, viewerIDs)
+		if err != nil {
+			return err
+		}
+		for viewerID, page := range pages {
+			s.hub.EmitToFeedSubscriber(viewerID, page)
+		}
+	}
+	return nil
+}
+
+// getRanking reuses a truncated ranking for updateInterval, because its query reads every active
+// coder. A complete ranking is cheap, so it is always current.
+func (s *Service) getRanking(db *gorm.DB) (_ ranking, err error) {
+	s.cacheMutex.Lock()
+	defer s.cacheMutex.Unlock()
+	now := s.clock.Now()
+	if !s.cachedRanking.isTruncated() || now.Sub(s.cachedRanking.loadedAt).Abs() >= updateInterval {
+		s.cachedRanking, err = loadRanking(db, now)
+	}
+	return s.cachedRanking, err
+}
