@@ -42,3 +42,12 @@ type Purchase struct {
 	IsSandbox            bool
 	NeedsAcknowledgement bool
 }
+
+// ParseBuyerID returns uuid.Nil for a purchase made outside the app, which carries no user id.
+func ParseBuyerID(value string) uuid.UUID {
+	buyerID, err := uuid.Parse(value)
+	if err != nil {
+		return uuid.Nil
+	}
+	return buyerID
+}

@@ -1,0 +1,92 @@
+// Package googleplay verifies subscriptions with the Google Play Developer API.
+package googleplay
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"net/url"
+	"strings"
+
+	"github.com/golang-jwt/jwt/v5"
+	"golang.org/x/oauth2"
+	"golang.org/x/oauth2/google"
+
+	"github.com/mossbit/mossbit/apps/server/internal/billing"
+	"github.com/mossbit/mossbit/apps/server/internal/billing/storehttp"
+)
+
+const oauthScope = "https://www.googleapis.com/auth/androidpublisher"
+
+// Config holds the credentials of a service account that may manage the app's orders and subscriptions.
+type Config struct {
+	PackageName        string `env:"GOOGLE_PLAY_PACKAGE_NAME,notEmpty"`
+	ServiceAccountJSON string `env:"GOOGLE_PLAY_SERVICE_ACCOUNT_JSON,notEmpty"`
+	URL                string `env:"GOOGLE_PLAY_URL" envDefault:"https://androidpublisher.googleapis.com"`
+}
+
+// Client implements billing.Store.
+type Client struct {
+	purchasesURL string
+	httpClient   *http.Client
+}
+
+func NewClient(config Config) (*Client, error) {
+	account, err := google.JWTConfigFromJSON([]byte(config.ServiceAccountJSON), oauthScope)
+	if err != nil {
+		return nil, fmt.Errorf("parse GOOGLE_PLAY_SERVICE_ACCOUNT_JSON: %w", err)
+	}
+	// The oauth2 package would report a malformed key only at the first purchase.
+	if _, err := jwt.ParseRSAPrivateKeyFromPEM(account.PrivateKey); err != nil {
+		return nil, fmt.Errorf("parse private_key of GOOGLE_PLAY_SERVICE_ACCOUNT_JSON: %w", err)
+	}
+	tokenContext := context.WithValue(context.Background(), oauth2.HTTPClient, &http.Client{Timeout: storehttp.Timeout})
+	return &Client{
+		purchasesURL: config.URL + "/androidpublisher/v3/applications/" + url.PathEscape(config.PackageName) + "/purchases",
+		httpClient: &http.Client{
+			Timeout:   storehttp.Timeout,
+			Transport: &oauth2.Transport{Source: account.TokenSource(tokenContext)},
+		},
+	}, nil
+}
+
+// VerifyPurchase calls purchases.subscriptionsv2.get.
+func (c *Client) VerifyPurchase(ctx context.Context, purchaseToken string) (billing.Purchase, error) {
+	requestURL := c.purchasesURL + "/subscriptionsv2/tokens/" + url.PathEscape(purchaseToken)
+	request, err := http.NewRequestWithContext(ctx, http.MethodGet, requestURL, nil)
+	if err != nil {
+		return billing.Purchase{}, fmt.Errorf("create Google Play request: %w", err)
+	}
+	var response subscriptionPurchase
+	statusCode, err := storehttp.SendRequest(c.httpClient, request, &response)
+	if err != nil {
+		return billing.Purchase{}, err
+	}
+	switch statusCode {
+	case http.StatusOK:
+		return response.toPurchase(purchaseToken)
+	case http.StatusBadRequest, http.StatusNotFound, http.StatusGone:
+		return billing.Purchase{}, fmt.Errorf("%w: Google Play returned status %d", billing.ErrInvalidPurchase, statusCode)
+	default:
+		return billing.Purchase{}, fmt.Errorf("read subscription: Google Play returned status %d", statusCode)
+	}
+}
+
+// AcknowledgePurchase calls purchases.subscriptions.acknowledge. Without it, Google refunds a purchase
+// after three days.
+func (c *Client) AcknowledgePurchase(ctx context.Context, purchase billing.Purchase) error {
+	requestURL := fmt.Sprintf("%s/subscriptions/%s/tokens/%s:acknowledge", c.purchasesURL, purchase.PlanID, url.PathEscape(purchase.Token))
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, requestURL, strings.NewReader("{}"))
+	if err != nil {
+		return fmt.Errorf("create Google Play request: %w", err)
+	}
+	request.Header.Set("Content-Type", "application/json")
+	statusCode, err := storehttp.SendRequest(c.httpClient, request, &struct{}{})
+	if err != nil {
+		return err
+	}
+	if statusCode != http.StatusOK && statusCode != http.StatusNoContent {
+		return fmt.Errorf("acknowledge purchase: Google Play returned status %d", statusCode)
+	}
+	return nil
+}
