@@ -52,15 +52,11 @@ func ApplyEntitlement(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 
 // equipItem replaces the equipped item of the same type.
 func equipItem(tx *gorm.DB, userID uuid.UUID, itemID openapi.ItemID, now time.Time) error {
-	inventory, err := LoadInventory(tx, userID, now)
-	if err != nil {
-		return err
-	}
-	if err := inventory.RequireUnlockedItem(itemID); err != nil {
+	if err := RequireUnlockedItem(tx, userID, itemID, now); err != nil {
 		return err
 	}
 	// The unique index is checked row by row, so one statement cannot swap the two items.
-	err = queryItems(tx, userID).Where("item_type = ? AND equipped", GetType(itemID)).Update("equipped", false).Error
+	err := queryItems(tx, userID).Where("item_type = ? AND equipped", GetType(itemID)).Update("equipped", false).Error
 	if err != nil {
 		return fmt.Errorf("unequip %s: %w", GetType(itemID), err)
 	}

@@ -96,11 +96,14 @@ func (i *Inventory) ListUnlockedItems() []openapi.ItemID {
 }
 
 // RequireUnlockedItem returns pro_required or item_locked unless the user can use the item.
-func (i *Inventory) RequireUnlockedItem(itemID openapi.ItemID) error {
+func RequireUnlockedItem(db *gorm.DB, userID uuid.UUID, itemID openapi.ItemID, now time.Time) error {
+	inventory, err := LoadInventory(db, userID, now)
 	switch {
-	case i.needsPro(itemID):
+	case err != nil:
+		return err
+	case inventory.needsPro(itemID):
 		return apperror.New(openapi.ErrorCodeProRequired, "item %s requires Pro", itemID)
-	case !i.isOwned(itemID):
+	case !inventory.isOwned(itemID):
 		return apperror.New(openapi.ErrorCodeItemLocked, "item %s is not unlocked", itemID)
 	default:
 		return nil

@@ -1,18 +1,18 @@
 package simulation
 
 import (
-	"errors"
 	"slices"
 
+	"github.com/mossbit/mossbit/apps/server/internal/apperror"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
 // The reasons why a user's command is refused.
 var (
-	ErrPlotNotFound    = errors.New("plotId is not in an open area")
-	ErrDecorNotFound   = errors.New("the plot does not hold the decor item")
-	ErrNoSeeds         = errors.New("seedCount is 0")
-	ErrNotEnoughEnergy = errors.New("energy is below plantingCost")
+	ErrPlotNotFound    = apperror.New(openapi.ErrorCodeNotFound, "plotId is not in an open area")
+	ErrDecorNotFound   = apperror.New(openapi.ErrorCodeNotFound, "the plot does not hold the decor item")
+	ErrNoSeeds         = apperror.New(openapi.ErrorCodeNoSeeds, "seedCount is 0: planting takes 1")
+	ErrNotEnoughEnergy = apperror.New(openapi.ErrorCodeNotEnoughEnergy, "energy is below plantingCost %d", PlantingCost)
 )
 
 // SetFocus changes the weights of later selections. NextActionKind stays if it is still available.
