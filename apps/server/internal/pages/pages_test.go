@@ -1,0 +1,55 @@
+package pages
+
+import (
+	"net/http"
+	"net/http/httptest"
+	"testing"
+
+	"github.com/gin-gonic/gin"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func getPage(t *testing.T, target, acceptLanguage string) *httptest.ResponseRecorder {
+	t.Helper()
+	handler, err := NewHandler("help&care@example.com")
+	require.NoError(t, err)
+	gin.SetMode(gin.TestMode)
+	router := gin.New()
+	handler.RegisterRoutes(router)
+	request := httptest.NewRequest(http.MethodGet, target, nil)
+	request.Header.Set("Accept-Language", acceptLanguage)
+	response := httptest.NewRecorder()
+	router.ServeHTTP(response, request)
+	require.Equal(t, http.StatusOK, response.Code)
+	return response
+}
+
+func TestEveryPageHasItsTitleAndTheEscapedSupportEmail(t *testing.T) {
+	for target, expectedTitle := range map[string]string{
+		"/terms?lang=en": "Terms of use", "/privacy?lang=en": "Privacy policy", "/delete-account?lang=en": "Delete your account",
+		"/terms?lang=ko": "이용약관", "/privacy?lang=ko": "개인정보 처리방침", "/delete-account?lang=ko": "계정 삭제",
+		"/terms?lang=ja": "利用規約", "/privacy?lang=ja": "プライバシーポリシー", "/delete-account?lang=ja": "アカウントの削除",
+	} {
+		html := getPage(t, target, "").Body.String()
+
+		assert.Contains(t, html, "<h1>"+expectedTitle+"</h1>")
+		assert.Contains(t, html, ">help&amp;care@example.com</a>", target)
+	}
+}
+
+func TestLanguageComesFromTheParameterThenTheHeader(t *testing.T) {
+	cases := []struct{ target, acceptLanguage, expected string }{
+		{"/terms", "", "en"},
+		{"/terms", "de-DE", "en"},
+		{"/terms", "ko-KR,ko;q=0.9,en;q=0.8", "ko"},
+		{"/terms?lang=ja", "ko-KR", "ja"},
+		{"/terms?lang=JA-jp", "", "ja"},
+		{"/terms?lang=%3Cb%3E", "ko", "ko"},
+	}
+	for _, testCase := range cases {
+		response := getPage(t, testCase.target, testCase.acceptLanguage)
+
+		assert.Equal(t, testCase.expected, response.Header().Get("Content-Language"), "%+v", testCase)
+	}
+}
