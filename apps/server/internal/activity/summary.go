@@ -1,26 +1,25 @@
 package activity
 
 import (
-	"context"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
-	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
 const summaryFutureDays = 14
 
 // ListSummaryEntries returns what a widget shows today and on each of the next 14 dates if no
 // further event arrives, so that it stays right while the app is closed.
-func (s *Service) ListSummaryEntries(ctx context.Context, owner user.User) ([]openapi.SummaryEntry, error) {
-	db, today := s.db.WithContext(ctx), owner.Today(s.clock.Now())
+func ListSummaryEntries(db *gorm.DB, userID uuid.UUID, today calendar.Date) ([]openapi.SummaryEntry, error) {
 	last := today.AddDays(summaryFutureDays)
 
-	minutesByDate, err := loadMinutesByDate(db, owner.ID, today.AddDays(1-shortPeriodDays), last)
+	minutesByDate, err := loadMinutesByDate(db, userID, today.AddDays(1-shortPeriodDays), last)
 	if err != nil {
 		return nil, err
 	}
-	runs, err := listUserStreakRuns(db, owner.ID, today.AddDays(-1))
+	runs, err := listUserStreakRuns(db, userID, today.AddDays(-1))
 	if err != nil {
 		return nil, err
 	}

@@ -16,29 +16,32 @@ const (
 	maxProjectLength   = 80
 )
 
-// NewInvalidEventsError returns the error that refuses a whole batch because of invalidEvents.
-func NewInvalidEventsError(invalidEvents []openapi.InvalidEvent) error {
-	err := apperror.New(openapi.ErrorCodeInvalidEvents, "no event was stored: %d invalid", len(invalidEvents))
-	err.InvalidEvents = invalidEvents
-	return err
+// RejectBatch returns the error for a batch that has malformed events, which are nil in events.
+func (s *Service) RejectBatch(events []*openapi.ActivityEvent, sentAt *time.Time) error {
+	return newInvalidEventsError(listInvalidEvents(events, sentAt, s.clock.Now()))
 }
 
 // normalizeBatch returns the events in their stored form, or an error that names each invalid one.
 func normalizeBatch(batch openapi.IngestRequest, now time.Time) ([]openapi.ActivityEvent, error) {
-	correction := getClockCorrection(batch.SentAt, now)
-	events := make([]openapi.ActivityEvent, len(batch.Events))
-	var invalidEvents []openapi.InvalidEvent
-	for index, event := range batch.Events {
-		event.At = event.At.Add(correction)
-		if code, isValid := checkEventTime(event.At, now); !isValid {
-			invalidEvents = append(invalidEvents, openapi.InvalidEvent{Index: index, Code: code})
-		}
-		events[index] = normalizeEvent(event)
+	received := make([]*openapi.ActivityEvent, len(batch.Events))
+	normalized := make([]openapi.ActivityEvent, len(batch.Events))
+	for i, event := range batch.Events {
+		received[i] = &batch.Events[i]
+		normalized[i] = normalizeEvent(event, getClockCorrection(batch.SentAt, now))
 	}
-	if len(invalidEvents) > 0 {
-		return nil, NewInvalidEventsError(invalidEvents)
+	if invalidEvents := listInvalidEvents(received, batch.SentAt, now); len(invalidEvents) > 0 {
+		return nil, newInvalidEventsError(invalidEvents)
 	}
-	return events, nil
+	return normalized, nil
+}
+
+func normalizeEvent(event openapi.ActivityEvent, clockCorrection time.Duration) openapi.ActivityEvent {
+	event.At = event.At.Add(clockCorrection).UTC().Truncate(time.Millisecond)
+	// The session ID is opaque, but PostgreSQL cannot store NUL.
+	event.SessionID = strings.ReplaceAll(event.SessionID, "\x00", "\ufffd")
+	event.Project = text.Truncate(text.NormalizeName(event.Project), maxProjectLength)
+	event.Language.Set(text.NormalizeName(event.Language.GetOrEmpty()))
+	return event
 }
 
 // getClockCorrection returns the offset that converts the sender's clock to the server's.
@@ -49,22 +52,28 @@ func getClockCorrection(sentAt *time.Time, now time.Time) time.Duration {
 	return now.Sub(*sentAt)
 }
 
-func checkEventTime(at, now time.Time) (code openapi.InvalidEventCode, isValid bool) {
-	switch {
-	case at.Before(now.Add(-activity.MaxEventAge)):
-		return openapi.InvalidEventCodeEventTooOld, false
-	case at.After(now.Add(maxFutureOffset)):
-		return openapi.InvalidEventCodeEventInFuture, false
-	default:
-		return "", true
+func listInvalidEvents(events []*openapi.ActivityEvent, sentAt *time.Time, now time.Time) []openapi.InvalidEvent {
+	senderNow := now.Add(-getClockCorrection(sentAt, now))
+	var invalidEvents []openapi.InvalidEvent
+	for index, event := range events {
+		var code openapi.InvalidEventCode
+		switch {
+		case event == nil:
+			code = openapi.InvalidEventCodeInvalidEvent
+		case event.At.Before(senderNow.Add(-activity.MaxEventAge)):
+			code = openapi.InvalidEventCodeEventTooOld
+		case event.At.After(senderNow.Add(maxFutureOffset)):
+			code = openapi.InvalidEventCodeEventInFuture
+		default:
+			continue
+		}
+		invalidEvents = append(invalidEvents, openapi.InvalidEvent{Index: index, Code: code})
 	}
+	return invalidEvents
 }
 
-func normalizeEvent(event openapi.ActivityEvent) openapi.ActivityEvent {
-	event.At = event.At.UTC().Truncate(time.Millisecond)
-	// The session ID is opaque, but PostgreSQL cannot store NUL.
-	event.SessionID = strings.ReplaceAll(event.SessionID, "\x00", "\ufffd")
-	event.Project = text.Truncate(text.NormalizeName(event.Project), maxProjectLength)
-	event.Language.Set(text.NormalizeName(event.Language.GetOrEmpty()))
-	return event
+func newInvalidEventsError(invalidEvents []openapi.InvalidEvent) error {
+	err := apperror.New(openapi.ErrorCodeInvalidEvents, "no event was stored: %d invalid", len(invalidEvents))
+	err.InvalidEvents = invalidEvents
+	return err
 }

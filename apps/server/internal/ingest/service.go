@@ -12,6 +12,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/agentsession"
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
 	"github.com/mossbit/mossbit/apps/server/internal/device"
+	"github.com/mossbit/mossbit/apps/server/internal/notification"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/realtime"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
@@ -104,7 +105,11 @@ func scheduleAlerts(tx *gorm.DB, updates []agentsession.Update, now time.Time) e
 		if !update.IsNewWait() {
 			continue
 		}
-		//ALERTSEAM
+		session := update.Session
+		wait := notification.Wait{UserID: session.UserID, AgentSessionID: session.ID, Reason: session.Reason, At: session.LastEventAt}
+		if err := notification.ScheduleWaitingAlert(tx, wait, now); err != nil {
+			return err
+		}
 	}
 	return nil
 }

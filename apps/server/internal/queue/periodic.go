@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"sync"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -28,9 +29,18 @@ func (q *Queue) RunPeriodicJob(ctx context.Context, name string) error {
 	return q.mux.ProcessTask(ctx, asynq.NewTask(name, nil))
 }
 
-// runScheduler runs on every replica. The replicas derive the same task ID for a time slot,
+// RunScheduler enqueues the periodic jobs until ctx ends.
+func (q *Queue) RunScheduler(ctx context.Context) {
+	var schedulers sync.WaitGroup
+	for _, job := range q.periodicJobs {
+		schedulers.Go(func() { q.scheduleJob(ctx, job) })
+	}
+	schedulers.Wait()
+}
+
+// scheduleJob runs on every replica. The replicas derive the same task ID for a time slot,
 // so Redis accepts only the first of their tasks.
-func (q *Queue) runScheduler(ctx context.Context, job periodicJob) {
+func (q *Queue) scheduleJob(ctx context.Context, job periodicJob) {
 	for {
 		slot := time.Now().Truncate(job.interval).Add(job.interval)
 		select {

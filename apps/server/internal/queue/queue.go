@@ -7,7 +7,6 @@ import (
 	"encoding/json"
 	"fmt"
 	"log/slog"
-	"sync"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -23,7 +22,7 @@ const (
 // Task names a kind of background work whose payload is P, encoded as JSON.
 type Task[P any] string
 
-// Queue is both producer and consumer. Register every handler and periodic job before Run.
+// Queue is both producer and consumer. Register every handler and periodic job before running it.
 type Queue struct {
 	redis        *redis.Client
 	client       *asynq.Client
@@ -70,9 +69,9 @@ func (q *Queue) enqueue(ctx context.Context, task *asynq.Task) error {
 	return nil
 }
 
-// Run processes tasks and schedules the periodic jobs until ctx ends.
+// RunWorkers processes tasks until ctx ends.
 // Tasks that are still unfinished after asynq's shutdown timeout return to the queue.
-func (q *Queue) Run(ctx context.Context) error {
+func (q *Queue) RunWorkers(ctx context.Context) error {
 	server := asynq.NewServerFromRedisClient(q.redis, asynq.Config{
 		Concurrency:       workerCount,
 		TaskCheckInterval: pollInterval,
@@ -86,12 +85,6 @@ func (q *Queue) Run(ctx context.Context) error {
 		return fmt.Errorf("start task workers: %w", err)
 	}
 	defer server.Shutdown()
-
-	var schedulers sync.WaitGroup
-	for _, job := range q.periodicJobs {
-		schedulers.Go(func() { q.runScheduler(ctx, job) })
-	}
 	<-ctx.Done()
-	schedulers.Wait()
 	return nil
 }

@@ -1,0 +1,91 @@
+// Command server runs one production replica. docs/deployment.md lists its settings.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"github.com/mossbit/mossbit/apps/server/internal/clock"
+	"github.com/mossbit/mossbit/apps/server/internal/config"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
+	"github.com/mossbit/mossbit/apps/server/internal/mail"
+	"github.com/mossbit/mossbit/apps/server/internal/server"
+)
+
+func main() {
+	var logLevel slog.LevelVar
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: &logLevel})))
+	if err := run(&logLevel); err != nil {
+		slog.Error("server failed", "error", err)
+		os.Exit(1)
+	}
+}
+
+func run(logLevel *slog.LevelVar) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	dependencies, err := loadDependencies()
+	if err != nil {
+		return err
+	}
+	settings := dependencies.Config
+	logLevel.Set(settings.LogLevel)
+
+	if dependencies.Redis, err = server.NewRedisClient(settings.RedisURL); err != nil {
+		return err
+	}
+	defer dependencies.Redis.Close()
+	if dependencies.DB, err = database.Open(settings.DatabaseURL, settings.DatabaseMaxConnections, slog.Default()); err != nil {
+		return err
+	}
+	defer database.Close(dependencies.DB)
+	if err := database.Migrate(ctx, dependencies.DB); err != nil {
+		return err
+	}
+
+	replica, err := server.New(dependencies)
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+	if err != nil {
+		return err
+	}
+	slog.Info("server listening", "port", settings.Port)
+	return replica.Run(ctx, listener)
+}
+
+// loadDependencies builds everything that needs no connection, and reports all invalid settings at once.
+func loadDependencies() (server.Dependencies, error) {
+	settings, settingsErr := config.Parse(env.ToMap(os.Environ()))
+	mailer, mailErr := loadMailer()
+	garden, gardenErr := loadGardenDependencies()
+	social, socialErr := loadSocialDependencies()
+	hook, hookErr := loadHookDependencies()
+	return server.Dependencies{
+		Config: settings,
+		Logger: slog.Default(),
+		Clock:  clock.System{},
+		Mailer: mailer,
+		Garden: garden,
+		Social: social,
+		Hook:   hook,
+	}, errors.Join(settingsErr, mailErr, gardenErr, socialErr, hookErr)
+}
+
+func loadMailer() (*mail.SMTPSender, error) {
+	settings, err := env.ParseAs[mail.Config]()
+	if err != nil {
+		return nil, err
+	}
+	return mail.NewSMTPSender(settings)
+}

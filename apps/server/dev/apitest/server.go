@@ -1,0 +1,89 @@
+// Package apitest runs the real server for a test: on a loopback port, with its own database,
+// fake outside services and a frozen clock. It checks every response against openapi.yaml.
+package apitest
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"github.com/mossbit/mossbit/apps/server/dev/devserver"
+	"github.com/mossbit/mossbit/apps/server/dev/fakeclock"
+	"github.com/mossbit/mossbit/apps/server/dev/testdb"
+	"github.com/mossbit/mossbit/apps/server/internal/server"
+)
+
+// StartTime is the initial time of every test's clock: noon on a Wednesday.
+var StartTime = time.Date(2027, time.January, 13, 12, 0, 0, 0, time.UTC)
+
+// Server is a running server. Its embedded Client sends requests without a token.
+type Server struct {
+	*devserver.Server
+	Client
+	queryCounter *queryCounter
+}
+
+// NewServer starts a server that stops when the test ends.
+func NewServer(t testing.TB) *Server {
+	t.Helper()
+	listener, url := listenOnLoopback(t)
+	settings, err := devserver.ParseConfig(map[string]string{"PUBLIC_URL": url, "SCHEDULE_JOBS": "false"})
+	require.NoError(t, err)
+
+	db := testdb.Open(t)
+	counter := &queryCounter{Interface: db.Logger}
+	db.Logger = counter
+	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: settings.LogLevel}))
+
+	devServer, err := devserver.New(settings, db, fakeclock.NewFrozen(StartTime), logger)
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, devServer.Close()) })
+	runUntilCleanup(t, devServer.Run, listener)
+
+	return &Server{Server: devServer, Client: newClient(t, url), queryCounter: counter}
+}
+
+// StartReplica starts a second server on the same database and Redis, and returns a client for it.
+func (s *Server) StartReplica() Client {
+	s.t.Helper()
+	replica, err := server.New(s.BuildDependencies())
+	require.NoError(s.t, err)
+	listener, url := listenOnLoopback(s.t)
+	runUntilCleanup(s.t, replica.Run, listener)
+	return newClient(s.t, url)
+}
+
+// RunJob runs a periodic job to completion.
+func (s *Server) RunJob(name string) {
+	s.t.Helper()
+	require.NoError(s.t, s.Queue.RunPeriodicJob(s.t.Context(), name))
+}
+
+func listenOnLoopback(t testing.TB) (listener net.Listener, url string) {
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	return listener, "http://" + listener.Addr().String()
+}
+
+func runUntilCleanup(t testing.TB, run func(context.Context, net.Listener) error, listener net.Listener) {
+	// t.Context ends before any cleanup, but clients must close their connections first.
+	ctx, cancel := context.WithCancel(context.WithoutCancel(t.Context()))
+	result := make(chan error)
+	go func() { result <- run(ctx, listener) }()
+	t.Cleanup(func() {
+		cancel()
+		assert.NoError(t, <-result)
+	})
+}
+
+func newClient(t testing.TB, url string) Client {
+	httpClient := &http.Client{Transport: &http.Transport{}}
+	t.Cleanup(httpClient.CloseIdleConnections)
+	return Client{URL: url, t: t, httpClient: httpClient}
+}

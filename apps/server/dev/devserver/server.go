@@ -1,0 +1,116 @@
+// Package devserver runs the real server with fake outside services, and adds the /dev routes.
+// Both the development command and the API tests use it.
+package devserver
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"maps"
+	"net"
+	"time"
+
+	"github.com/alicebob/miniredis/v2"
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"github.com/mossbit/mossbit/apps/server/dev/fakeclock"
+	"github.com/mossbit/mossbit/apps/server/dev/fakemail"
+	"github.com/mossbit/mossbit/apps/server/internal/config"
+	"github.com/mossbit/mossbit/apps/server/internal/server"
+)
+
+// Server is a server.Server together with its fakes.
+type Server struct {
+	*server.Server
+	Config config.Config
+	Logger *slog.Logger
+	DB     *gorm.DB
+	Clock  *fakeclock.Clock
+	Redis  *miniredis.Miniredis
+	Mail   *fakemail.Sender
+	Garden GardenFakes
+	Social SocialFakes
+	Hook   HookFakes
+
+	redisClient *redis.Client
+}
+
+// ParseConfig reads the settings in variables, with a default for each required one.
+func ParseConfig(variables map[string]string) (config.Config, error) {
+	merged := map[string]string{
+		"LOG_LEVEL": "warn",
+		"PORT":          "4000",
+		"DATABASE_URL":  "postgres:///mossbit_dev",
+		"SUPPORT_EMAIL": "support@mossbit.test",
+		// The secret is constant, so that sign-ins survive a restart.
+		"JWT_SECRET": "mossbit-development-secret-not-for-production",
+		"REDIS_URL":  "unused: the development server embeds Redis",
+	}
+	overrides := maps.Clone(variables)
+	maps.DeleteFunc(overrides, func(_, value string) bool { return value == "" })
+	maps.Copy(merged, overrides)
+	if merged["PUBLIC_URL"] == "" {
+		merged["PUBLIC_URL"] = "http://localhost:" + merged["PORT"]
+	}
+	return config.Parse(merged)
+}
+
+// New builds a server on a migrated database. The caller must Close it.
+func New(settings config.Config, db *gorm.DB, clock *fakeclock.Clock, logger *slog.Logger) (*Server, error) {
+	s := &Server{Config: settings, Logger: logger, DB: db, Clock: clock, Mail: &fakemail.Sender{}}
+	s.Garden, s.Social, s.Hook = newGardenFakes(s), newSocialFakes(s), newHookFakes(s)
+
+	var err error
+	if s.Redis, err = miniredis.Run(); err != nil {
+		return nil, fmt.Errorf("start embedded Redis: %w", err)
+	}
+	if s.redisClient, err = server.NewRedisClient("redis://" + s.Redis.Addr()); err != nil {
+		return nil, err
+	}
+	if s.Server, err = server.New(s.BuildDependencies()); err != nil {
+		return nil, err
+	}
+	s.registerRoutes()
+	return s, nil
+}
+
+// BuildDependencies returns the fakes. A server that is built from them is another replica of s.
+func (s *Server) BuildDependencies() server.Dependencies {
+	return server.Dependencies{
+		Config: s.Config,
+		Logger: s.Logger,
+		Clock:  s.Clock,
+		DB:     s.DB,
+		Redis:  s.redisClient,
+		Mailer: s.Mail,
+		Garden: s.Garden.buildDependencies(),
+		Social: s.Social.buildDependencies(),
+		Hook:   s.Hook.buildDependencies(),
+	}
+}
+
+// Run serves on listener until ctx ends.
+func (s *Server) Run(ctx context.Context, listener net.Listener) error {
+	go s.expireRedisKeys(ctx)
+	return s.Server.Run(ctx, listener)
+}
+
+func (s *Server) Close() error {
+	defer s.Redis.Close()
+	return s.redisClient.Close()
+}
+
+// expireRedisKeys advances the time of miniredis, whose keys never expire by themselves.
+func (s *Server) expireRedisKeys(ctx context.Context) {
+	ticker := time.NewTicker(time.Second)
+	defer ticker.Stop()
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticker.C:
+			s.Redis.FastForward(time.Second)
+		}
+	}
+}

@@ -1,0 +1,4 @@
+package api
+
+// GardenHandlers implements the garden, item and billing operations.
+type GardenHandlers struct{}

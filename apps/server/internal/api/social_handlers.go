@@ -1,0 +1,4 @@
+package api
+
+// SocialHandlers implements the notification, team, feed, moderation and account operations.
+type SocialHandlers struct{}
