@@ -12,4 +12,3 @@ func newHookFakes(_ *Server) HookFakes {
 func (f HookFakes) buildDependencies() server.HookDependencies {
 	return server.HookDependencies{}
 }
-

@@ -39,7 +39,7 @@ type Server struct {
 // ParseConfig reads the settings in variables, with a default for each required one.
 func ParseConfig(variables map[string]string) (config.Config, error) {
 	merged := map[string]string{
-		"LOG_LEVEL": "warn",
+		"LOG_LEVEL":     "warn",
 		"PORT":          "4000",
 		"DATABASE_URL":  "postgres:///mossbit_dev",
 		"SUPPORT_EMAIL": "support@mossbit.test",

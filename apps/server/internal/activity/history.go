@@ -5,6 +5,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"github.com/mossbit/mossbit/apps/server/internal/billing"
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
@@ -28,7 +29,7 @@ type historyAccess struct {
 }
 
 func loadHistoryAccess(db *gorm.DB, owner user.User, now time.Time) (historyAccess, error) {
-	isPro, err := false, db.Error //SEAM isPro, err := billing.IsPro(db, owner.ID, now)
+	isPro, err := billing.IsPro(db, owner.ID, now)
 	return historyAccess{isPro: isPro, freeStart: GetFreeHistoryStart(owner.Today(now))}, err
 }
 

@@ -24,7 +24,7 @@ type Config struct {
 	SupportEmail           string     `env:"SUPPORT_EMAIL,notEmpty"`
 	TrustedProxies         []string   `env:"TRUSTED_PROXIES"`
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	SchedulesJobs bool `env:"SCHEDULE_JOBS" envDefault:"true"`
+	SchedulesJobs          bool       `env:"SCHEDULE_JOBS" envDefault:"true"`
 	UserRequestsPerSecond  int        `env:"USER_REQUESTS_PER_SECOND" envDefault:"20"`
 	UserEventsPerSecond    int        `env:"USER_EVENTS_PER_SECOND" envDefault:"200"`
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/agentsession"
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
 	"github.com/mossbit/mossbit/apps/server/internal/device"
+	"github.com/mossbit/mossbit/apps/server/internal/garden"
 	"github.com/mossbit/mossbit/apps/server/internal/notification"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/realtime"
@@ -95,7 +96,7 @@ func recordActivity(tx *gorm.DB, owner user.User, events []openapi.ActivityEvent
 	if err != nil || change.EarnedEnergy == 0 {
 		return change, err
 	}
-	return change, nil //SEAM return change, garden.AddEnergy(tx, owner.ID, change.EarnedEnergy)
+	return change, garden.AddEnergy(tx, owner.ID, change.EarnedEnergy)
 }
 
 // scheduleAlerts stores an alert for each new wait. Canceling takes no query here:

@@ -8,8 +8,10 @@ import (
 	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/activity"
+	"github.com/mossbit/mossbit/apps/server/internal/billing"
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/slime"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
@@ -25,11 +27,11 @@ func NewService(db *gorm.DB, clock clock.Clock) *Service {
 // GetProfile returns a user's settings with their slime and Pro status.
 func (s *Service) GetProfile(ctx context.Context, account user.User) (openapi.User, error) {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
-	isPro, err := now.IsZero(), db.Error //SEAM isPro, err := billing.IsPro(db, account.ID, now)
+	isPro, err := billing.IsPro(db, account.ID, now)
 	if err != nil {
 		return openapi.User{}, err
 	}
-	slimes := map[uuid.UUID]openapi.Slime{account.ID: {Color: account.SlimeColor, SproutLevel: 1}} //SEAM slimes, err := slime.Load(db, []uuid.UUID{account.ID}, now)
+	slimes, err := slime.Load(db, []uuid.UUID{account.ID}, now)
 	if err != nil {
 		return openapi.User{}, err
 	}
@@ -62,6 +64,6 @@ func (s *Service) GetSummary(ctx context.Context, account user.User) (openapi.Su
 	if err != nil {
 		return openapi.Summary{}, err
 	}
-	slimes := map[uuid.UUID]openapi.Slime{account.ID: {Color: account.SlimeColor, SproutLevel: 1}} //SEAM slimes, err := slime.Load(db, []uuid.UUID{account.ID}, now)
+	slimes, err := slime.Load(db, []uuid.UUID{account.ID}, now)
 	return openapi.Summary{Slime: slimes[account.ID], Entries: entries}, err
 }

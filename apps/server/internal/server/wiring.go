@@ -10,6 +10,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/api"
 	"github.com/mossbit/mossbit/apps/server/internal/auth"
 	"github.com/mossbit/mossbit/apps/server/internal/device"
+	"github.com/mossbit/mossbit/apps/server/internal/garden"
 	"github.com/mossbit/mossbit/apps/server/internal/ingest"
 	"github.com/mossbit/mossbit/apps/server/internal/profile"
 	"github.com/mossbit/mossbit/apps/server/internal/queue"
@@ -93,7 +94,7 @@ func wireServices(w *wiring, rateLimits *api.RateLimits) (*Server, api.Handlers)
 			Hub:              w.Hub,
 			Mailer:           w.Mailer,
 			Secret:           auth.Secret(w.Config.JWTSecret),
-			ProvisionAccount: provisionAccount, //SEAM ProvisionAccount: garden.Create,
+			ProvisionAccount: garden.Create,
 		},
 	}
 	profiles := profile.NewService(w.DB, w.Clock)
