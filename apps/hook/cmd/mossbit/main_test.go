@@ -24,6 +24,7 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/filelock"
 	"github.com/mossbit/mossbit/apps/hook/internal/spool"
 	"github.com/mossbit/mossbit/apps/hook/internal/testutil"
+	"github.com/mossbit/mossbit/apps/hook/internal/upload"
 )
 
 const (
@@ -150,10 +151,10 @@ func (c *computer) countUploaders() int {
 	return strings.Count(c.runProgram("", "ps", "-A", "-ww", "-o", "args").stdout, executablePath+" flush --background")
 }
 
-// stopUploader empties the spool, which ends a background uploader, and waits for its lock.
+// stopUploader deletes the spool, which ends a background uploader, and waits for its lock.
 func (c *computer) stopUploader() {
 	testutil.CreateDirectory(c.t, c.paths.DataDirectory())
-	require.NoError(c.t, spool.New(c.paths).Clear())
+	require.NoError(c.t, upload.DiscardEvents(c.paths))
 	release, err := filelock.Acquire(c.paths.DataFile("uploader.lock"), waitTimeout)
 	require.NoError(c.t, err)
 	release()

@@ -57,7 +57,7 @@ func TestCredentialsArePrivateToTheUser(t *testing.T) {
 
 func TestPairLeavesUnparsableSettingsAloneAndSetsUpOtherTools(t *testing.T) {
 	c := createComputer(t)
-	const content = "{\n  \"model\": \"opus\"\n  \"theme\": \"dark\"\n}\n"
+	content := strings.Replace(userSettings, `"hooks":`, `"hooks"`, 1)
 	settingsPath := testutil.WriteFile(t, c.home+"/.claude/settings.json", content)
 	testutil.CreateDirectory(t, c.home+"/.gemini")
 

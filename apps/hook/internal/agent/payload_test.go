@@ -139,7 +139,7 @@ func TestGeminiShellResultIsReadFromItsTrailer(t *testing.T) {
 		`Output: a\nExit Code: 1\nBackground PIDs: 4\nProcess Group PGID: 9`: api.EventKindTestFail,
 		`Output: a\nSignal: 9\nProcess Group PGID: 9`:                        api.EventKindToolUse,
 		`Output: (empty)\nError: spawn failed`:                               api.EventKindToolUse,
-		`Command was cancelled by user before it could complete.`:            api.EventKindToolUse,
+		`Command moved to background (PID: 321). Output hidden.`:             api.EventKindToolUse,
 	} {
 		observation := parsePayload(geminiCLI, `{"hook_event_name":"AfterTool","tool_name":"run_shell_command",
 			"tool_input":{"command":"npm test"},"tool_response":{"llmContent":"`+content+`"}}`)

@@ -13,7 +13,7 @@ import (
 
 	"github.com/mossbit/mossbit/apps/hook/internal/api"
 	"github.com/mossbit/mossbit/apps/hook/internal/config"
-	"github.com/mossbit/mossbit/apps/hook/internal/spool"
+	"github.com/mossbit/mossbit/apps/hook/internal/upload"
 )
 
 type pairOptions struct {
@@ -93,7 +93,7 @@ func ensurePaired(ctx context.Context, paths config.Paths, options pairOptions) 
 	}
 
 	// The queued events may belong to another account.
-	if err := errors.Join(spool.New(paths).Clear(), config.SaveCredentials(paths, credentials)); err != nil {
+	if err := errors.Join(upload.DiscardEvents(paths), config.SaveCredentials(paths, credentials)); err != nil {
 		return err
 	}
 	fmt.Printf("Linked this computer to Mossbit as %q.\n", device.Name)

@@ -44,6 +44,12 @@ func New(paths config.Paths) Spool {
 	return Spool{path: paths.DataFile("spool.jsonl"), lockPath: paths.DataFile("spool.lock")}
 }
 
+// Exists reports whether anything was appended since the last Delete.
+func (s Spool) Exists() bool {
+	_, err := os.Stat(s.path)
+	return err == nil
+}
+
 // IsEmpty reports whether there is nothing to upload.
 func (s Spool) IsEmpty() bool {
 	info, err := os.Stat(s.path)
@@ -80,12 +86,11 @@ func (s Spool) Append(events []api.ActivityEvent) error {
 // ReadBatch returns the oldest events without removing them. It skips malformed lines.
 func (s Spool) ReadBatch() (Batch, error) {
 	// The lock ensures that an unterminated last line is from a killed writer, not a running one.
-	release, err := filelock.Acquire(s.lockPath, lockTimeout)
-	if err != nil {
-		return Batch{}, err
-	}
-	content, err := s.readFile()
-	release()
+	var content []byte
+	err := s.runLocked(func() (err error) {
+		content, err = s.readFile()
+		return err
+	})
 
 	var batch Batch
 	for line := range bytes.Lines(content) {
@@ -101,23 +106,25 @@ func (s Spool) ReadBatch() (Batch, error) {
 	return batch, err
 }
 
-// RemoveBatch removes batch, unless the spool was trimmed or cleared since it was read.
+// RemoveBatch removes batch, unless the spool was trimmed or deleted since it was read.
 func (s Spool) RemoveBatch(batch Batch) error {
-	return s.rewriteUnderLock(func(content []byte) []byte { return bytes.TrimPrefix(content, batch.prefix) })
+	return s.runLocked(func() error {
+		return s.rewriteFile(func(content []byte) []byte { return bytes.TrimPrefix(content, batch.prefix) })
+	})
 }
 
-// Clear removes every event.
-func (s Spool) Clear() error {
-	return s.rewriteUnderLock(func([]byte) []byte { return nil })
+// Delete deletes the spool with all its events.
+func (s Spool) Delete() error {
+	return s.runLocked(func() error { return os.RemoveAll(s.path) })
 }
 
-func (s Spool) rewriteUnderLock(transform func(content []byte) []byte) error {
+func (s Spool) runLocked(run func() error) error {
 	release, err := filelock.Acquire(s.lockPath, lockTimeout)
 	if err != nil {
 		return err
 	}
 	defer release()
-	return s.rewriteFile(transform)
+	return run()
 }
 
 func (s Spool) rewriteFile(transform func(content []byte) []byte) error {

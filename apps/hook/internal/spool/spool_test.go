@@ -58,7 +58,7 @@ func TestRemovingAStaleBatchKeepsNewerEvents(t *testing.T) {
 	require.NoError(t, queue.Append(createEvents(2, "shop")))
 	batch := readBatch(t, queue)
 
-	require.NoError(t, queue.Clear())
+	require.NoError(t, queue.Delete())
 	require.NoError(t, queue.Append(laterEvents))
 	require.NoError(t, queue.RemoveBatch(batch))
 

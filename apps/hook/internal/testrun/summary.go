@@ -20,7 +20,7 @@ var summaryFormats = []struct{ failure, pass string }{
 		pass:    `Tests +[1-9]\d* passed.*\(\d+\)$`,
 	},
 	{ // node:test
-		failure: `[#ℹ] (fail|cancelled) [1-9]\d*$|✖ failing tests:$`,
+		failure: `[#ℹ] (fail|cancelled) [1-9]\d*$|✖ failing tests:$`, //nolint:misspell // node:test spells it so.
 		pass:    `[#ℹ] fail 0$`,
 	},
 	{ // pytest

@@ -36,10 +36,15 @@ func Flush(ctx context.Context, paths config.Paths, credentials config.Credentia
 	defer release()
 
 	result, err := sendSpool(ctx, api.NewClient(credentials.ServerURL, credentials.DeviceToken), queue)
-	if err != nil {
+	if err != nil && queue.Exists() {
 		return result, errors.Join(err, saveFailure(paths, credentials, err))
 	}
-	return result, clearFailure(paths)
+	return result, errors.Join(err, clearFailure(paths))
+}
+
+// DiscardEvents deletes the spool and the last failure, which also ends a running uploader.
+func DiscardEvents(paths config.Paths) error {
+	return errors.Join(spool.New(paths).Delete(), clearFailure(paths))
 }
 
 func sendSpool(ctx context.Context, client *api.Client, queue spool.Spool) (Result, error) {

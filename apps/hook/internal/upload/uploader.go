@@ -12,15 +12,16 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/spool"
 )
 
-// The uploader holds its lock while it waits to retry, so hook calls start no other uploader
-// and send no request during the backoff.
 const (
+	// uploaderLockFileName is held during the backoff too, so that hook calls cause no request then.
 	uploaderLockFileName = "uploader.lock"
-	initialRetryDelay    = time.Second
-	maxRetryDelay        = time.Minute
+	// idleTimeout spans the pause between an agent's tool calls, which thus share one process and connection.
+	idleTimeout       = 10 * time.Second
+	spoolPollInterval = 50 * time.Millisecond
+	initialRetryDelay = time.Second
+	maxRetryDelay     = time.Minute
 	// maxRetryCount ends the uploader after about 10 minutes. The next hook call starts a new one.
-	maxRetryCount     = 15
-	spoolPollInterval = 100 * time.Millisecond
+	maxRetryCount = 15
 )
 
 // StartUploader runs this executable with arguments as a detached process, which must call
@@ -43,7 +44,8 @@ func StartUploader(paths config.Paths, credentials config.Credentials, arguments
 	return command.Process.Release()
 }
 
-// RunUploader flushes with retries until the spool is empty. It returns at once if another uploader is running.
+// RunUploader uploads events as they are spooled, until none has come for idleTimeout or the
+// retries run out. It returns at once if another uploader is running.
 func RunUploader(ctx context.Context, paths config.Paths) error {
 	// The spool is checked after each release, for an event whose hook call still saw the lock held.
 	for !spool.New(paths).IsEmpty() {
@@ -51,7 +53,7 @@ func RunUploader(ctx context.Context, paths config.Paths) error {
 		if !isAcquired {
 			return nil
 		}
-		err := flushWithRetries(ctx, paths)
+		err := flushUntilIdle(ctx, paths)
 		release()
 		if err != nil {
 			return err
@@ -73,6 +75,18 @@ func isUploaderNeeded(paths config.Paths, credentials config.Credentials) bool {
 	return !failure.IsUnauthorized
 }
 
+func flushUntilIdle(ctx context.Context, paths config.Paths) error {
+	queue := spool.New(paths)
+	for !queue.IsEmpty() {
+		if err := flushWithRetries(ctx, paths); err != nil {
+			return err
+		}
+		// Pairing again and uninstalling delete the spool.
+		waitUntil(func() bool { return !queue.IsEmpty() || !queue.Exists() }, idleTimeout)
+	}
+	return nil
+}
+
 func flushWithRetries(ctx context.Context, paths config.Paths) error {
 	for retryCount := 0; ; retryCount++ {
 		// The user may have paired again during the backoff.
@@ -84,7 +98,11 @@ func flushWithRetries(ctx context.Context, paths config.Paths) error {
 		if err == nil || api.IsUnauthorized(err) || retryCount == maxRetryCount {
 			return err
 		}
-		waitUntilEmpty(spool.New(paths), calculateRetryDelay(retryCount))
+		// A successful manual flush, pairing again and uninstalling each delete the failure.
+		waitUntil(func() bool {
+			_, hasFailed := FindFailure(paths, credentials)
+			return !hasFailed
+		}, calculateRetryDelay(retryCount))
 	}
 }
 
@@ -92,9 +110,8 @@ func calculateRetryDelay(retryCount int) time.Duration {
 	return min(initialRetryDelay<<retryCount, maxRetryDelay)
 }
 
-// waitUntilEmpty returns after timeout, or as soon as a manual flush or an uninstall empties the spool.
-func waitUntilEmpty(queue spool.Spool, timeout time.Duration) {
-	for deadline := time.Now().Add(timeout); time.Now().Before(deadline) && !queue.IsEmpty(); {
+func waitUntil(condition func() bool, timeout time.Duration) {
+	for deadline := time.Now().Add(timeout); !condition() && time.Now().Before(deadline); {
 		time.Sleep(spoolPollInterval)
 	}
 }
