@@ -1,4 +1,8 @@
 package api
 
 // GardenHandlers implements the garden, item and billing operations.
-type GardenHandlers struct{}
+type GardenHandlers struct {
+	GardenHandler
+	ItemHandler
+	BillingHandler
+}

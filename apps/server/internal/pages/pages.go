@@ -2,14 +2,13 @@
 package pages
 
 import (
-	"bytes"
 	"embed"
 	"encoding/base64"
-	"fmt"
 	"html/template"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/gin-gonic/gin/render"
 	"golang.org/x/text/language"
 )
 
@@ -17,7 +16,7 @@ const contentSecurityPolicy = "default-src 'none'; img-src data:; style-src 'uns
 
 var (
 	//go:embed templates
-	templates embed.FS
+	templateFiles embed.FS
 	//go:embed logo.png
 	logo []byte
 
@@ -27,57 +26,42 @@ var (
 	languageMatcher = language.NewMatcher(languages)
 )
 
-// page is one page in one language.
-type page struct {
-	Name     string
-	Language string
-}
-
-// Handler serves pages that it renders once.
 type Handler struct {
-	html map[page][]byte
+	supportEmail string
 }
 
-func NewHandler(supportEmail string) (*Handler, error) {
-	handler := &Handler{html: map[page][]byte{}}
-	for _, name := range pageNames {
-		for _, tag := range languages {
-			key := page{Name: name, Language: tag.String()}
-			html, err := renderPage(key, supportEmail)
-			if err != nil {
-				return nil, fmt.Errorf("render page %s in %s: %w", name, tag, err)
-			}
-			handler.html[key] = html
-		}
-	}
-	return handler, nil
+func NewHandler(supportEmail string) Handler {
+	return Handler{supportEmail: supportEmail}
 }
 
 // RegisterRoutes adds a route per page. The lang parameter, or else Accept-Language, selects the language.
-func (h *Handler) RegisterRoutes(router gin.IRouter) {
+func (h Handler) RegisterRoutes(router gin.IRouter) {
 	for _, name := range pageNames {
-		router.Match([]string{http.MethodGet, http.MethodHead}, "/"+name, func(c *gin.Context) {
-			_, index := language.MatchStrings(languageMatcher, c.Query("lang"), c.GetHeader("Accept-Language"))
-			key := page{Name: name, Language: languages[index].String()}
-			c.Header("Content-Language", key.Language)
-			c.Header("Content-Security-Policy", contentSecurityPolicy)
-			c.Writer.Header().Add("Vary", "Accept-Language")
-			c.Data(http.StatusOK, "text/html; charset=utf-8", h.html[key])
-		})
+		router.Match([]string{http.MethodGet, http.MethodHead}, "/"+name, h.servePage(parseTranslations(name)))
 	}
 }
 
-func renderPage(key page, supportEmail string) ([]byte, error) {
-	directory := "templates/" + key.Language
-	parsed, err := template.ParseFS(templates, "templates/layout.gohtml", directory+"/titles.gohtml", directory+"/"+key.Name+".gohtml")
-	if err != nil {
-		return nil, err
+func (h Handler) servePage(translations []*template.Template) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		_, index := language.MatchStrings(languageMatcher, c.Query("lang"), c.GetHeader("Accept-Language"))
+		c.Header("Content-Language", languages[index].String())
+		c.Header("Content-Security-Policy", contentSecurityPolicy)
+		c.Writer.Header().Add("Vary", "Accept-Language")
+		c.Render(http.StatusOK, render.HTML{Template: translations[index], Data: gin.H{
+			"Language":     languages[index].String(),
+			"SupportEmail": h.supportEmail,
+			"LogoBase64":   base64.StdEncoding.EncodeToString(logo),
+		}})
 	}
-	var html bytes.Buffer
-	err = parsed.Execute(&html, map[string]string{
-		"Language":     key.Language,
-		"SupportEmail": supportEmail,
-		"LogoBase64":   base64.StdEncoding.EncodeToString(logo),
-	})
-	return html.Bytes(), err
+}
+
+// parseTranslations returns a page's template for each of languages.
+func parseTranslations(pageName string) []*template.Template {
+	translations := make([]*template.Template, len(languages))
+	for index, tag := range languages {
+		directory := "templates/" + tag.String() + "/"
+		translations[index] = template.Must(template.ParseFS(templateFiles,
+			"templates/layout.gohtml", directory+"titles.gohtml", directory+pageName+".gohtml"))
+	}
+	return translations
 }

@@ -12,11 +12,9 @@ import (
 
 func getPage(t *testing.T, target, acceptLanguage string) *httptest.ResponseRecorder {
 	t.Helper()
-	handler, err := NewHandler("help&care@example.com")
-	require.NoError(t, err)
 	gin.SetMode(gin.TestMode)
 	router := gin.New()
-	handler.RegisterRoutes(router)
+	NewHandler("help&care@example.com").RegisterRoutes(router)
 	request := httptest.NewRequest(http.MethodGet, target, nil)
 	request.Header.Set("Accept-Language", acceptLanguage)
 	response := httptest.NewRecorder()
