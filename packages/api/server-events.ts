@@ -1,0 +1,41 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { RealtimeService } from '@/packages/platform/realtime';
+
+import type { Resource } from './types';
+
+/** The first element of the key of each query that a change to the resource outdates. */
+const OUTDATED_KEYS: Record<Resource, string[]> = {
+  user: ['user', 'activity', 'teams'],
+  devices: ['devices'],
+  activity: ['activity', 'garden', 'teams'],
+  items: ['items'],
+  teams: ['teams'],
+  inbox: ['inbox'],
+  subscription: ['subscription', 'user', 'items', 'activity', 'teams'],
+};
+
+/** Applies socket events to the query cache. Returns a function that stops doing so. */
+export function applyServerEvents(realtime: RealtimeService, queryClient: QueryClient): () => void {
+  function invalidateKeys(keys: string[]): void {
+    new Set(keys).forEach((key) => void queryClient.invalidateQueries({ queryKey: [key] }));
+  }
+
+  const removeListeners = [
+    // Events emitted while the socket was down are lost.
+    realtime.addListener('connect', () => {
+      void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    }),
+    // The request tells a revoked sign-in from an unreachable server.
+    realtime.addListener('disconnect', () => invalidateKeys(['user'])),
+    realtime.addListener('resource:change', ({ resources }) =>
+      invalidateKeys(resources.flatMap((resource) => OUTDATED_KEYS[resource])),
+    ),
+    realtime.addListener('event:first', () => invalidateKeys(['user', 'devices'])),
+    realtime.addListener('session:update', () => invalidateKeys(['sessions'])),
+    realtime.addListener('garden:actions', () => invalidateKeys(['garden'])),
+    realtime.addListener('feed:update', (feed) => queryClient.setQueryData(['feed'], feed)),
+  ];
+
+  return () => removeListeners.forEach((removeListener) => removeListener());
+}

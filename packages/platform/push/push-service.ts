@@ -1,0 +1,14 @@
+import type { PushData, PushToken } from '@/packages/api/types';
+
+export type PushPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  /** Registers the phone with APNs or FCM and returns its token. */
+  register(): Promise<PushToken>;
+  /** Stops delivery to this phone and removes the alerts already shown. */
+  unregister(): Promise<void>;
+  /** Reports each tapped alert, including the one that launched the app. */
+  addOpenListener(listener: (data: PushData) => void): () => void;
+}
