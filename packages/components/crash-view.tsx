@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './empty-state';
+import { ScreenFrame } from './screen-frame';
+import { Button } from './ui/button';
+
+export function CrashView({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame>
+      <EmptyState
+        slime={{ color: 0, sproutLevel: 1, hat: 'hat_builder', weapon: 'weapon_hammer' }}
+        title={t('common.crashTitle')}
+        message={t('common.crashMessage')}
+      >
+        <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+      </EmptyState>
+    </ScreenFrame>
+  );
+}

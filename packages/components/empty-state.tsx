@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Slime } from '@/packages/api/types';
+import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
+
+import { Text } from './ui/text';
+
+interface EmptyStateProps {
+  slime: Slime;
+  title: string;
+  message: string;
+  /** The next step, usually one button. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ slime, title, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-2 px-4 py-8">
+      <SlimeAvatar slime={slime} scale={4} />
+      <Text role="heading" variant="subheading" className="mt-2 text-center">
+        {title}
+      </Text>
+      <Text className="mb-3 text-center text-muted">{message}</Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { isConnectionError } from '@/packages/api/api-error';
+import { translateError } from '@/packages/lib/i18n/translate-error';
+
+import { Banner } from './ui/banner';
+
+/** Shows a failed request's cause, or nothing when `error` is null. */
+export function ErrorBanner({ error }: { error: Error | null }): ReactNode {
+  if (!error) return null;
+  const icon = isConnectionError(error) ? 'cloud-offline-outline' : 'alert-circle-outline';
+  return <Banner tone="danger" icon={icon} message={translateError(error)} />;
+}

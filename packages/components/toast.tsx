@@ -1,0 +1,63 @@
+import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRequiredContext } from '@/packages/lib/use-required-context';
+
+import { Icon } from './ui/icon';
+import { Text } from './ui/text';
+
+const TOAST_DURATION_MS = 4000;
+const ICONS = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  error: 'alert-circle',
+} as const;
+
+interface Toast {
+  message: string;
+  kind: keyof typeof ICONS;
+}
+
+type ShowToast = (message: string, kind?: Toast['kind']) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useShowToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const insets = useSafeAreaInsets();
+
+  const showToast = useCallback<ShowToast>((message, kind = 'success') => {
+    setToast({ message, kind });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <View
+          className="pointer-events-none absolute inset-x-5 items-center"
+          style={{ top: insets.top + 8 }}
+        >
+          <View className="flex-row items-center gap-2 rounded-3xl bg-foreground px-4 py-3">
+            <Icon name={ICONS[toast.kind]} color="background" />
+            <Text role="alert" variant="label" className="shrink text-background">
+              {toast.message}
+            </Text>
+          </View>
+        </View>
+      )}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { mergeClasses } from '@/packages/lib/class-names';
+import { useColors } from '@/packages/lib/use-colors';
+
+import { Text } from './text';
+
+interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
+  control: Control<Values>;
+  name: Path<Values>;
+  label: string;
+  /** Shown when the form is submitted with the field empty. The server checks everything else. */
+  requiredMessage: string;
+  /** The server's reason for refusing the value. */
+  errorMessage?: string;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  requiredMessage,
+  errorMessage,
+  className,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps<Values>): ReactNode {
+  const colors = useColors();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name, rules: { required: requiredMessage } });
+  const message = fieldState.error?.message ?? errorMessage;
+
+  function handleChangeText(text: string): void {
+    onChange(text);
+    onChangeText?.(text);
+  }
+
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{label}</Text>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={handleChangeText}
+        onBlur={onBlur}
+        placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={1.6}
+        className={mergeClasses(
+          'min-h-[52px] rounded-2xl border-2 bg-surface px-4 py-2 text-[17px] text-foreground outline-none',
+          message ? 'border-danger' : 'border-border focus:border-primary',
+          className,
+        )}
+        {...inputProps}
+      />
+      {message !== undefined && (
+        <Text role="alert" aria-live="polite" variant="caption" className="text-danger">
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}

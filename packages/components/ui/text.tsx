@@ -1,0 +1,33 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { mergeClasses } from '@/packages/lib/class-names';
+
+const textVariants = cva('text-foreground', {
+  variants: {
+    variant: {
+      title: 'text-[32px] font-bold leading-[38px] tracking-[-0.6px]',
+      heading: 'text-[22px] font-bold leading-[28px]',
+      subheading: 'text-[17px] font-semibold leading-[22px]',
+      body: 'text-[15px] leading-[22px]',
+      label: 'text-[15px] font-semibold leading-[20px]',
+      caption: 'text-[13px] leading-[18px] text-muted',
+      footnote: 'text-[11px] leading-[14px] text-muted',
+    },
+  },
+  defaultVariants: { variant: 'body' },
+});
+
+type TextProps = NativeTextProps & VariantProps<typeof textVariants>;
+
+export function Text({ variant, className, ...props }: TextProps): ReactNode {
+  return (
+    <NativeText
+      className={mergeClasses(textVariants({ variant }), className)}
+      maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+      lineBreakStrategyIOS="hangul-word"
+      {...props}
+    />
+  );
+}
