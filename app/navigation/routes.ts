@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+import type { ItemId, ItemType } from '@/packages/api/types';
+
+export type TabParamList = {
+  Garden: { placeItemId?: ItemId } | undefined;
+  Forest: undefined;
+  Activity: { sessionId?: string } | undefined;
+  Teams: undefined;
+};
+
+export type StackParamList = {
+  SignIn: undefined;
+  VerifyCode: { email: string };
+  Profile: undefined;
+  LinkComputer: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Wardrobe: { itemType?: ItemType } | undefined;
+  Decor: { itemType?: ItemType } | undefined;
+  DayDetail: { date: string };
+  WeeklyRecap: undefined;
+  CreateTeam: undefined;
+  JoinTeam: { code?: string } | undefined;
+  TeamDetail: { teamId: string };
+  TeamReport: { teamId: string };
+  Inbox: undefined;
+  LiveFeed: undefined;
+  Settings: undefined;
+  AddDevice: undefined;
+  Country: undefined;
+  BlockedUsers: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+  Paywall: undefined;
+};
+
+export type StackScreens = Partial<Record<keyof StackParamList, ComponentType>>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types `useNavigation`.
+    interface RootParamList extends StackParamList {}
+  }
+}

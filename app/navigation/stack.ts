@@ -1,0 +1,7 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { StackParamList } from './routes';
+
+export const Stack = createNativeStackNavigator<StackParamList>();
+
+export const STACK_OPTIONS = { headerShown: false };

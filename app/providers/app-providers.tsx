@@ -1,0 +1,45 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrashView } from '@/packages/components/crash-view';
+import { ToastProvider } from '@/packages/components/toast';
+import { FONT_ASSETS } from '@/packages/lib/fonts';
+import { i18n } from '@/packages/lib/i18n';
+import { ServicesContext, type Services } from '@/packages/platform/services';
+
+import { AuthProvider } from './auth-provider';
+import { QueryProvider } from './query-provider';
+import { useQueryManagers } from './use-query-managers';
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  useQueryManagers(services.connectivity);
+
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <ErrorBoundary FallbackComponent={CrashView} onError={() => SplashScreen.hide()}>
+            <ToastProvider>
+              <AuthProvider>
+                <QueryProvider>{(areFontsLoaded || fontError) && children}</QueryProvider>
+              </AuthProvider>
+            </ToastProvider>
+          </ErrorBoundary>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}

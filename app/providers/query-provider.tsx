@@ -1,0 +1,94 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider, type Persister } from '@tanstack/react-query-persist-client';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useAuthSessionStore, useSignedInUserId } from '@/packages/api/auth-context';
+import { createApiClient } from '@/packages/api/client';
+import {
+  isQueuedMutation,
+  registerQueuedMutations,
+  resumeQueuedMutations,
+} from '@/packages/api/offline-queue';
+import { createQueryClient } from '@/packages/api/query-client';
+import { useShowToast } from '@/packages/components/toast';
+import { translateError } from '@/packages/lib/i18n/translate-error';
+import { useServices } from '@/packages/platform/services';
+
+const CACHE_KEY = 'query-cache';
+
+/** Gives each account its own query cache, restored from storage before `children` mount. */
+export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
+  const { cacheStorage } = useServices();
+  const userId = useSignedInUserId();
+  const [persister] = useState(() =>
+    createAsyncStoragePersister({ storage: cacheStorage, key: CACHE_KEY, throttleTime: 250 }),
+  );
+
+  useEffect(() => {
+    if (!userId) void persister.removeClient();
+  }, [persister, userId]);
+
+  return (
+    <AccountQueryProvider key={userId} userId={userId} persister={persister}>
+      {children}
+    </AccountQueryProvider>
+  );
+}
+
+interface AccountQueryProviderProps {
+  userId: string | undefined;
+  persister: Persister;
+  children: ReactNode;
+}
+
+function AccountQueryProvider({
+  userId,
+  persister,
+  children,
+}: AccountQueryProviderProps): ReactNode {
+  const services = useServices();
+  const store = useAuthSessionStore();
+  const showToast = useShowToast();
+
+  const [queryClient] = useState(() => {
+    // A retry can outlive its sign-in. It must not use the next account's token or sign it out.
+    const isCurrentAccount = (): boolean => store.getUserId() === userId;
+    const client = createQueryClient({
+      onUnauthorized() {
+        if (isCurrentAccount()) void store.clearSession();
+      },
+      onMutationError(error) {
+        if (isCurrentAccount()) showToast(translateError(error), 'error');
+      },
+    });
+    const api = createApiClient(services, () =>
+      isCurrentAccount() ? store.getToken() : undefined,
+    );
+    registerQueuedMutations(client, api);
+    return client;
+  });
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={{
+        persister,
+        buster: userId,
+        maxAge: Infinity,
+        dehydrateOptions: {
+          // The default drops a query whose last refetch failed, although it still has data.
+          shouldDehydrateQuery: (query) => query.state.data !== undefined,
+          shouldDehydrateMutation: isQueuedMutation,
+        },
+      }}
+      onSuccess={() => resumeQueuedMutations(queryClient)}
+    >
+      <RestoredContent>{children}</RestoredContent>
+    </PersistQueryClientProvider>
+  );
+}
+
+function RestoredContent({ children }: { children: ReactNode }): ReactNode {
+  return useIsRestoring() ? null : children;
+}

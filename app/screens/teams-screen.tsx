@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/packages/components/tab-screen';
+import { InstallCard } from '@/packages/features/devices/install-card';
+
+export function TeamsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('common.tabs.teams')} subtitle="">
+      <InstallCard />
+    </TabScreen>
+  );
+}

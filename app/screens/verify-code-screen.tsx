@@ -1,0 +1,26 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeForm } from '@/packages/features/auth/code-form';
+import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
+import { AnimatedSlime } from '@/packages/sprites/animated-slime';
+
+import type { StackParamList } from '../navigation/routes';
+
+export function VerifyCodeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useRoute<RouteProp<StackParamList, 'VerifyCode'>>().params;
+
+  return (
+    <OnboardingFrame
+      hasBackButton
+      stepNumber={1}
+      title={t('auth.codeTitle')}
+      description={t('auth.codeDescription', { email })}
+      scene={<AnimatedSlime slime={{ color: 0, sproutLevel: 1 }} />}
+    >
+      <CodeForm email={email} />
+    </OnboardingFrame>
+  );
+}
