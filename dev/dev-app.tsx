@@ -1,0 +1,55 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '@/app/app';
+import { writeAuthSession } from '@/packages/api/auth-session-store';
+import { localization } from '@/packages/platform/localization';
+
+import { createDevServices, type DevServices } from './dev-services';
+import { InMemoryServer, SCENARIOS, type Scenario } from './in-memory-server/in-memory-server';
+import { DevMenu } from './menu/dev-menu';
+import { PhoneFrame } from './phone-frame';
+
+/** One start of the app. A new `id` remounts it. */
+interface Launch {
+  id: number;
+  scenario: Scenario | undefined;
+  services: DevServices;
+}
+
+async function prepareLaunch(scenario: Scenario | undefined): Promise<Launch> {
+  const server = scenario && new InMemoryServer(scenario, { locale: localization.getLocale() });
+  const services = createDevServices(server);
+  if (server) await writeAuthSession(services.secureStorage, server.getAuthSession());
+  return { id: Date.now(), scenario, services };
+}
+
+/** In a browser, `?scenario=empty` starts on the in-memory server. */
+function getInitialScenario(): Scenario | undefined {
+  if (Platform.OS !== 'web') return undefined;
+  const name = new URLSearchParams(window.location.search).get('scenario');
+  return SCENARIOS.find((scenario) => scenario === name);
+}
+
+export function DevApp(): ReactNode {
+  const [launch, setLaunch] = useState<Launch>();
+
+  useEffect(() => {
+    void prepareLaunch(getInitialScenario()).then(setLaunch);
+  }, []);
+
+  if (!launch) return null;
+  return (
+    <PhoneFrame>
+      <SafeAreaProvider key={launch.id}>
+        <App services={launch.services} />
+        <DevMenu
+          services={launch.services}
+          scenario={launch.scenario}
+          onRestart={(scenario) => prepareLaunch(scenario).then(setLaunch)}
+        />
+      </SafeAreaProvider>
+    </PhoneFrame>
+  );
+}

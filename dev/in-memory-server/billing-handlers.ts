@@ -1,0 +1,5 @@
+import type { Handlers, ServerState } from './handler-types';
+
+export function createBillingHandlers(_state: ServerState): Handlers {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Handlers, ServerState } from './handler-types';
+
+export function createSocialHandlers(_state: ServerState): Handlers {
+  return {};
+}
