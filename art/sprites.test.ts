@@ -1,7 +1,9 @@
 import { allSprites } from './sprites';
 
 it('has names that stay distinct as Android resources, which drop case and hyphens', () => {
-  const resourceNames = Object.keys(allSprites).map((name) => name.toLowerCase().replaceAll('-', ''));
+  const resourceNames = Object.keys(allSprites).map((name) =>
+    name.toLowerCase().replaceAll('-', ''),
+  );
 
   expect(resourceNames).toEqual([...new Set(resourceNames)]);
 });

@@ -52,5 +52,9 @@ it('keeps a file that has the same pixels in another compression', () => {
 it('removes the files of a sprite that no longer exists', () => {
   writeSpriteImages({ 'glyph/pin': RED_PIXEL }, outputDirectory);
 
-  expect(readdirSync(join(outputDirectory, 'glyph')).sort()).toEqual(['pin.png', 'pin@2x.png', 'pin@3x.png']);
+  expect(readdirSync(join(outputDirectory, 'glyph')).sort()).toEqual([
+    'pin.png',
+    'pin@2x.png',
+    'pin@3x.png',
+  ]);
 });

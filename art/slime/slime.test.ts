@@ -42,9 +42,12 @@ describe.each(Object.entries(HATS))('on %s', (_hatId, hat) => {
   });
 });
 
-it.each(Object.entries({ ...HATS, ...OUTFITS, ...WEAPONS }))('%s stays clear of the eyes and mouth', (_itemId, layer) => {
-  expect(listCoveredPixels(FACES.default.open, layer)).toEqual([]);
-});
+it.each(Object.entries({ ...HATS, ...OUTFITS, ...WEAPONS }))(
+  '%s stays clear of the eyes and mouth',
+  (_itemId, layer) => {
+    expect(listCoveredPixels(FACES.default.open, layer)).toEqual([]);
+  },
+);
 
 it.each(SLIME_COLORS)('the $name swatch is the base tone of its body', ({ name, swatch }) => {
   expect(BODY_PALETTES[name].ramp.base).toBe(swatch);

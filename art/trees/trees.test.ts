@@ -4,13 +4,16 @@ import { mapPixels, trimRaster } from '../lib';
 
 import { treeSprites } from '.';
 
-it.each(treeSpeciesValues)('each size of %s is at least 2 pixels taller than the last', (species) => {
-  const [small, medium, large, extraLarge] = ['S', 'M', 'L', 'XL'].map(
-    (size) => trimRaster(treeSprites[`tree/summer-${species}-${size}`]).height,
-  );
+it.each(treeSpeciesValues)(
+  'each size of %s is at least 2 pixels taller than the last',
+  (species) => {
+    const [small, medium, large, extraLarge] = ['S', 'M', 'L', 'XL'].map(
+      (size) => trimRaster(treeSprites[`tree/summer-${species}-${size}`]).height,
+    );
 
-  expect(Math.min(medium - small, large - medium, extraLarge - large)).toBeGreaterThanOrEqual(2);
-});
+    expect(Math.min(medium - small, large - medium, extraLarge - large)).toBeGreaterThanOrEqual(2);
+  },
+);
 
 it('gives each species its own silhouette', () => {
   const silhouettes = treeSpeciesValues.map((species) =>

@@ -1,0 +1,56 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from '../auth-context';
+import { unwrapResponse, type ApiClient } from '../client';
+import type { Item, ItemId, Slime, User } from '../types';
+
+import { USER_KEY } from './user';
+
+const ITEMS_KEY = ['items'];
+
+export function createItemsQuery(api: ApiClient): UseQueryOptions<Item[]> {
+  return {
+    queryKey: ITEMS_KEY,
+    queryFn: async () => (await unwrapResponse(api.GET('/items'))).items,
+  };
+}
+
+export function useItems(): UseQueryResult<Item[]> {
+  return useQuery(createItemsQuery(useApi()));
+}
+
+export type EquipmentChange = Pick<Item, 'id' | 'type' | 'equipped'>;
+
+export function useUpdateItem(): UseMutationResult<Slime, Error, EquipmentChange> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    // Mutations of one scope run in order, so the last of several quick taps wins.
+    scope: { id: 'equipment' },
+    mutationFn: ({ id, equipped }) =>
+      unwrapResponse(
+        api.PATCH('/items/{itemId}', { params: { path: { itemId: id } }, body: { equipped } }),
+      ),
+    onSuccess(slime) {
+      queryClient.setQueryData<User>(USER_KEY, (user) => user && { ...user, slime });
+      void queryClient.invalidateQueries({ queryKey: ITEMS_KEY });
+    },
+  });
+}
+
+export function useMarkItemsSeen(): UseMutationResult<void, Error, ItemId[]> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { suppressErrorToast: true },
+    mutationFn: (itemIds) => unwrapResponse(api.POST('/items/seen', { body: { itemIds } })),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ITEMS_KEY }),
+  });
+}
