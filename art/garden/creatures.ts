@@ -1,6 +1,8 @@
 import type { CreatureKind } from '@/packages/api/types';
+
 import type { Ramp, SpriteSet } from '../lib';
 import { drawGrid } from '../palette';
+
 import { joinFrames } from './grid';
 import { GARDEN_RAMPS } from './ramps';
 

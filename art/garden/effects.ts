@@ -1,5 +1,6 @@
 import { applyOpacity, fillEllipse, Raster, type SpriteSet } from '../lib';
 import { COLORS, drawGrid } from '../palette';
+
 import { drawOutlinedGrid, joinFrames } from './grid';
 import { drawSailStrip } from './landmarks/windmill';
 import { GARDEN_RAMPS } from './ramps';

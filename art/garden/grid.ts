@@ -1,5 +1,6 @@
 import { type Color, drawGroundShadow, type Ramp, Raster } from '../lib';
 import { COLORS, drawGrid } from '../palette';
+
 import { GARDEN_RAMPS } from './ramps';
 
 /** A grid without an outline. `a`-`e` index `primary` and `A`-`E` index `secondary`. */

@@ -1,4 +1,5 @@
 import type { SpriteSet } from '../lib';
+
 import { agentSprites } from './actors/agents';
 import { equipmentSprites } from './actors/equipment';
 import { gardenerSprites } from './actors/gardeners';

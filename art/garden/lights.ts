@@ -1,7 +1,9 @@
 // These sprites lie above the night tint. Each has the bottom center of its subject, plus a margin.
 import { LIGHT_MARGIN } from '@/packages/sprites/garden-layout';
+
 import { type Color, fillEllipse, mapPixels, type Ramp, Raster, type SpriteSet } from '../lib';
 import { COLORS } from '../palette';
+
 import { decorSprites } from './decor';
 import { drawCottage } from './landmarks/cottage';
 import { extractLights } from './landmarks/fixtures';

@@ -1,6 +1,8 @@
 import { PARTICLE_TILE_SIZE } from '@/packages/sprites/garden-layout';
+
 import { createRandom, pickElement, pickInteger, type Ramp, Raster, type SpriteSet } from '../lib';
 import { drawGrid } from '../palette';
+
 import { GARDEN_RAMPS } from './ramps';
 
 interface ParticleSource {

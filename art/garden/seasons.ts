@@ -1,5 +1,7 @@
 import type { Season } from '@/packages/api/types';
+
 import { type Color, createRamp, type Ramp } from '../lib';
+
 import { GARDEN_RAMPS } from './ramps';
 
 export interface SeasonPalette {

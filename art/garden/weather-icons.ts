@@ -1,5 +1,6 @@
 import type { SpriteSet } from '../lib';
 import { drawGrid } from '../palette';
+
 import { drawOutlinedGrid } from './grid';
 
 export const weatherIconSprites: SpriteSet = {

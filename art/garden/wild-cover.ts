@@ -1,7 +1,9 @@
 // What stands on an empty plot until it is planted. `a`-`e` are petals and `A`-`E` are grass.
 import { type Season, seasonValues } from '@/packages/api/types';
+
 import type { Ramp, Raster, SpriteSet } from '../lib';
 import { drawGrid } from '../palette';
+
 import { GARDEN_RAMPS } from './ramps';
 import { fox, frog, hedgehog, rabbit } from './scenery/animals';
 import { boulder } from './scenery/props';

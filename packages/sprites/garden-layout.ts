@@ -77,7 +77,7 @@ const AREA_LAYOUTS: Record<AreaTheme, AreaLayout> = {
     restPoints: [
       { x: 0, y: 98 },
       { x: 10, y: 62 },
-      { x: -8, y: 150 },
+      { x: 0, y: 154 },
       { x: 24, y: 131 },
       { x: -26, y: 131 },
       { x: 44, y: 129 },
@@ -149,14 +149,16 @@ export function mirrorX(x: number, variant: AreaVariant): number {
   return variant === 0 ? x : -x;
 }
 
-export function getAreaLayout(theme: AreaTheme, variant: AreaVariant): AreaLayout {
-  const layout = AREA_LAYOUTS[theme];
-  const mirrorPoint = ({ x, y }: Point): Point => ({ x: mirrorX(x, variant), y });
+export function mapLayoutPoints(layout: AreaLayout, mapPoint: (point: Point) => Point): AreaLayout {
   return {
-    plots: layout.plots.map(mirrorPoint),
-    landmark: mirrorPoint(layout.landmark),
-    lamps: layout.lamps.map(mirrorPoint),
-    pathX: mirrorX(layout.pathX, variant),
-    restPoints: layout.restPoints.map(mirrorPoint),
+    plots: layout.plots.map(mapPoint),
+    landmark: mapPoint(layout.landmark),
+    lamps: layout.lamps.map(mapPoint),
+    pathX: mapPoint({ x: layout.pathX, y: 0 }).x,
+    restPoints: layout.restPoints.map(mapPoint),
   };
+}
+
+export function getAreaLayout(theme: AreaTheme, variant: AreaVariant): AreaLayout {
+  return mapLayoutPoints(AREA_LAYOUTS[theme], ({ x, y }) => ({ x: mirrorX(x, variant), y }));
 }

@@ -1,7 +1,9 @@
 import type { Tool } from '@/packages/api/types';
+
 import type { Ramp, SpriteSet } from '../../lib';
 import { drawGrid } from '../../palette';
 import { GARDEN_RAMPS } from '../ramps';
+
 import { drawPoseStrip, type Pose } from './bodies';
 
 const TOOL_RAMPS: Record<Tool, Ramp> = {

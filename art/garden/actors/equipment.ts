@@ -1,4 +1,5 @@
 import type { GardenActionKind } from '@/packages/api/types';
+
 import type { Ramp, SpriteSet } from '../../lib';
 import { drawOutlinedGrid, joinFrames } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';

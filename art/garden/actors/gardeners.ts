@@ -1,6 +1,7 @@
 import { createRamp, type SpriteSet } from '../../lib';
 import { COLORS, drawGrid } from '../../palette';
 import { GARDEN_RAMPS } from '../ramps';
+
 import { type Character, drawPoseStrip, type Pose } from './bodies';
 
 const { blue, maple, patina, scarlet, straw, wood } = GARDEN_RAMPS;

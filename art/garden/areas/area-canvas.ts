@@ -8,6 +8,7 @@ import {
   getAreaLayout,
   mirrorX,
 } from '@/packages/sprites/garden-layout';
+
 import { createRandom, type Point, type Random, Raster } from '../../lib';
 import type { GridSource } from '../grid';
 import { drawProp } from '../scenery/snow';

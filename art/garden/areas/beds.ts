@@ -1,5 +1,6 @@
 import type { AreaTheme } from '@/packages/api/types';
 import { PLOT_WIDTH } from '@/packages/sprites/garden-layout';
+
 import { addOutline, mapPixels, type Ramp, Raster, type SpriteSet } from '../../lib';
 import { drawGrid } from '../../palette';
 import { addGroundShadow } from '../grid';

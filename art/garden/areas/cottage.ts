@@ -1,10 +1,12 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
+
 import { lantern } from '../decor/furniture';
 import { drawCottage } from '../landmarks/cottage';
-import { PICKET_FENCE_TILE } from '../scenery/boundaries';
 import { cat } from '../scenery/animals';
+import { PICKET_FENCE_TILE } from '../scenery/boundaries';
 import { addTrunk, drawCanopy } from '../scenery/foliage';
 import { birdbath, snowman, swing, woodpile } from '../scenery/props';
+
 import type { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBush, drawFence } from './planting';

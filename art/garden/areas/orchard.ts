@@ -1,4 +1,5 @@
 import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
+
 import type { Raster } from '../../lib';
 import { drawGrid } from '../../palette';
 import { lantern } from '../decor/furniture';
@@ -7,6 +8,7 @@ import { GARDEN_RAMPS } from '../ramps';
 import { drawFlowerArch, STONE_WALL_TILE } from '../scenery/boundaries';
 import { addTrunk, drawCanopy, scatterDetails } from '../scenery/foliage';
 import { FRUIT_BASKET_GRID, ladder } from '../scenery/props';
+
 import type { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBoundary, drawFence } from './planting';

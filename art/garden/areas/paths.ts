@@ -1,4 +1,5 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
+
 import {
   type Color,
   type Ellipse,
@@ -9,6 +10,7 @@ import {
   Raster,
 } from '../../lib';
 import { drawGrid } from '../../palette';
+
 import type { AreaCanvas } from './area-canvas';
 
 const PATH_RADIUS = 4.6;

@@ -1,9 +1,11 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
+
 import { pickElement, pickInteger, type Point, type Raster } from '../../lib';
 import { addGroundShadow } from '../grid';
 import { repeatTile } from '../scenery/boundaries';
 import { addBlossoms, addTrunk, drawCanopy, drawPine } from '../scenery/foliage';
 import { addSnowCap } from '../scenery/snow';
+
 import type { AreaCanvas } from './area-canvas';
 
 /** The baseline of the fence or hedge at the top of an area. */

@@ -1,12 +1,14 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
+
 import { addOutline, type Ellipse, fillEllipse, mapPixels, Raster } from '../../lib';
 import { drawGrid } from '../../palette';
 import { lantern } from '../decor/furniture';
 import { GARDEN_RAMPS } from '../ramps';
-import { drawFlowerArch } from '../scenery/boundaries';
 import { duck, duckling } from '../scenery/animals';
+import { drawFlowerArch } from '../scenery/boundaries';
 import { drawHedge } from '../scenery/foliage';
 import { boulder, reeds, rowboat } from '../scenery/props';
+
 import type { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBoundary, BOUNDARY_WIDTH } from './planting';

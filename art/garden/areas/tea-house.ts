@@ -1,4 +1,5 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
+
 import { addOutline, forEachEllipsePixel, Raster } from '../../lib';
 import { stoneLantern } from '../decor/stonework';
 import { drawTeaHouse } from '../landmarks/tea-house';
@@ -7,6 +8,7 @@ import { BAMBOO_FENCE_TILE, drawTorii } from '../scenery/boundaries';
 import { addTrunk, drawCanopy } from '../scenery/foliage';
 import { boulder, standingStone } from '../scenery/props';
 import { finishProp } from '../scenery/snow';
+
 import type { AreaCanvas } from './area-canvas';
 import { drawPaving, drawSteppingStones, tracePath } from './paths';
 import { addBoundary, drawFence } from './planting';

@@ -1,13 +1,15 @@
 import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
+
 import { pickInteger, Raster } from '../../lib';
 import { drawGrid } from '../../palette';
 import { lantern } from '../decor/furniture';
 import { drawWindmill } from '../landmarks/windmill';
 import { GARDEN_RAMPS } from '../ramps';
-import { drawFarmGate, RAIL_FENCE_TILE } from '../scenery/boundaries';
 import { hen } from '../scenery/animals';
+import { drawFarmGate, RAIL_FENCE_TILE } from '../scenery/boundaries';
 import { hayBale } from '../scenery/props';
 import { finishProp } from '../scenery/snow';
+
 import type { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBoundary, drawFence } from './planting';

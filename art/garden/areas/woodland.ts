@@ -4,11 +4,13 @@ import {
   AREA_WIDTH,
   GARDEN_END_HEIGHT,
 } from '@/packages/sprites/garden-layout';
+
 import { pickInteger, Raster } from '../../lib';
 import { PICKET_FENCE_TILE } from '../scenery/boundaries';
 import { drawHedge } from '../scenery/foliage';
 import { signpost } from '../scenery/props';
 import type { SeasonPalette } from '../seasons';
+
 import { AreaCanvas } from './area-canvas';
 import { drawLawn } from './lawn';
 import { drawPaving, tracePath } from './paths';

@@ -1,5 +1,6 @@
 import type { SpriteSet } from '../../lib';
 import { addGroundShadow, drawOutlinedGrid, type GridSource } from '../grid';
+
 import { arcade, bench, lantern, mailbox, telescope, wheelbarrow } from './furniture';
 import { beehive, birdhouse, gnome, pinwheel, rubberDuck, scarecrow } from './ornaments';
 import { campfire, fountain, stoneLantern, well } from './stonework';

@@ -3,6 +3,7 @@ import { drawGrid } from '../../palette';
 import { addGroundShadow } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';
 import { repeatTile } from '../scenery/boundaries';
+
 import { drawDoor, GLASS, ROUND_WINDOW } from './fixtures';
 import { drawRoof } from './roof';
 

@@ -3,6 +3,7 @@ import { BASE_LEGEND } from '../../palette';
 import { GARDEN_RAMPS } from '../ramps';
 import { finishProp } from '../scenery/snow';
 import type { SeasonPalette } from '../seasons';
+
 import { PAPER } from './fixtures';
 
 const STALL_GRID = `

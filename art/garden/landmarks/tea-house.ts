@@ -2,6 +2,7 @@ import { mirrorRaster, type Ramp, Raster } from '../../lib';
 import { drawGrid } from '../../palette';
 import { addGroundShadow } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';
+
 import { PAPER } from './fixtures';
 import { drawRoof } from './roof';
 

@@ -1,6 +1,7 @@
 import { addOutline, type Color, fillEllipse, type Ramp, Raster, selectTone } from '../../lib';
 import { addGroundShadow, joinFrames } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';
+
 import { drawDoor, ROUND_WINDOW } from './fixtures';
 import { drawRoof } from './roof';
 

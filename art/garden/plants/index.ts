@@ -1,6 +1,7 @@
 import { Raster, type SpriteSet } from '../../lib';
 import { drawGrid } from '../../palette';
 import { addRampOutline, drawOutlinedGrid, joinFrames } from '../grid';
+
 import * as borderFlowers from './border-flowers';
 import * as crops from './crops';
 import { FOLIAGE_GRIDS, SEED_GRID } from './early-stages';

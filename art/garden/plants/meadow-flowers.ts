@@ -1,4 +1,5 @@
 import { GARDEN_RAMPS } from '../ramps';
+
 import type { PlantSource } from './plant-source';
 
 export const tulip: PlantSource = {

@@ -1,4 +1,5 @@
 import type { Ramp } from '../../lib';
+
 import type { FoliageType } from './early-stages';
 
 export interface PlantSource {

@@ -2,6 +2,7 @@ import { addOutline, drawShadedBlob, type Ramp, type Random, Raster } from '../.
 import { drawGrid } from '../../palette';
 import { GARDEN_RAMPS } from '../ramps';
 import type { SeasonPalette } from '../seasons';
+
 import { addBlossoms } from './foliage';
 
 export const PICKET_FENCE_TILE = drawGrid(
