@@ -40,7 +40,7 @@ type Server struct {
 func ParseConfig(variables map[string]string) (config.Config, error) {
 	merged := map[string]string{
 		"LOG_LEVEL":     "warn",
-		"PORT":          "4000",
+		"PORT":          "8080",
 		"DATABASE_URL":  "postgres:///mossbit_dev",
 		"SUPPORT_EMAIL": "support@mossbit.test",
 		// The secret is constant, so that sign-ins survive a restart.

@@ -15,7 +15,7 @@ const minJWTSecretBytes = 32
 
 // Config is documented in docs/deployment.md.
 type Config struct {
-	Port                   int        `env:"PORT" envDefault:"4000"`
+	Port                   int        `env:"PORT" envDefault:"8080"`
 	PublicURL              string     `env:"PUBLIC_URL,notEmpty"`
 	DatabaseURL            string     `env:"DATABASE_URL,notEmpty"`
 	DatabaseMaxConnections int        `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
