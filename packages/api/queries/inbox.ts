@@ -1,0 +1,32 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApi } from '../auth-context';
+import { unwrapResponse, type ApiClient } from '../client';
+import type { Inbox } from '../types';
+
+const INBOX_KEY = ['inbox'];
+
+export function createInboxQuery(api: ApiClient): UseQueryOptions<Inbox> {
+  return { queryKey: INBOX_KEY, queryFn: () => unwrapResponse(api.GET('/inbox')) };
+}
+
+export function useInbox(): UseQueryResult<Inbox> {
+  return useQuery(createInboxQuery(useApi()));
+}
+
+export function useMarkInboxRead(): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { suppressErrorToast: true },
+    mutationFn: () => unwrapResponse(api.POST('/inbox/read')),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: INBOX_KEY }),
+  });
+}
