@@ -65,6 +65,7 @@ func run(loadsFixtures bool) error {
 		}
 	}
 	fixtures.RegisterRoutes(server.Router, logins)
+	go server.Hook.Binaries.BuildHostBinary(ctx)
 	printBanner(settings.Port, logins)
 	return server.Run(ctx, listener)
 }

@@ -24,10 +24,9 @@ func NewSource() *Source {
 	return &Source{binaries: map[hookrelease.Platform][]byte{}}
 }
 
-// BuildHostBinary builds this machine's binary ahead of its first download.
-func (s *Source) BuildHostBinary(ctx context.Context) error {
-	_, err := s.getBinary(ctx, hookrelease.Platform{OS: runtime.GOOS, Architecture: runtime.GOARCH})
-	return err
+// BuildHostBinary builds this machine's binary ahead of its first download, which reports any error.
+func (s *Source) BuildHostBinary(ctx context.Context) {
+	_, _ = s.getBinary(ctx, hookrelease.Platform{OS: runtime.GOOS, Architecture: runtime.GOARCH})
 }
 
 // OpenBinary implements hookrelease.Source.
