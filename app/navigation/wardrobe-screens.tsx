@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
+import { DecorScreen } from '../screens/decor-screen';
+import { WardrobeScreen } from '../screens/wardrobe-screen';
 
 import type { StackScreens } from './routes';
 
-export const wardrobeScreens: StackScreens = {};
+export { UnlockAnnouncement as WardrobeEffects } from '@/packages/features/wardrobe/unlock-announcement';
 
-export function WardrobeEffects(): ReactNode {
-  return null;
-}
+export const wardrobeScreens: StackScreens = { Wardrobe: WardrobeScreen, Decor: DecorScreen };

@@ -2,6 +2,7 @@ import { type Season, seasonValues, type TreeSpecies } from '@/packages/api/type
 
 import { applyLight, Raster, type SpriteSet } from '../lib';
 import { drawTree } from '../trees';
+
 import { SKY_PALETTES, TERRAIN_PALETTES } from './palettes';
 import { CLOUD_GRIDS, drawCloud, drawSky, drawSun, MOON } from './sky';
 import { drawGround, drawHills, HILLS_HEIGHT, TILE_WIDTH } from './terrain';

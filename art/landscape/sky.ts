@@ -1,5 +1,6 @@
 import { applyOpacity, createRandom, fillEllipse, parseGrid, pickInteger, Raster } from '../lib';
 import { COLORS, drawGrid, RAMPS } from '../palette';
+
 import type { SkyPalette } from './palettes';
 
 const STAR_RANDOM_SEED = 11;

@@ -7,6 +7,7 @@ import {
   type Random,
   Raster,
 } from '../lib';
+
 import type { TerrainPalette } from './palettes';
 
 export const TILE_WIDTH = 144;

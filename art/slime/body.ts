@@ -8,6 +8,7 @@ import {
   trimRaster,
 } from '../lib';
 import { COLORS, drawGrid, RAMPS } from '../palette';
+
 import { BODY_BOTTOM, CENTER_X, createFrame, createLayer, HAND_X } from './frame';
 
 export interface BodyPalette {

@@ -1,5 +1,6 @@
 import type { Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
+
 import { BODY_TOP, createLayer } from './frame';
 
 const FACE_BOTTOM = BODY_TOP + 11;

@@ -1,5 +1,6 @@
 import { createRamp, type Ramp, type Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
+
 import { BODY_TOP, createLayer } from './frame';
 
 const STRAW = createRamp('#6b4428', '#c8984c', '#e6bf6a', '#f7dd8f', '#fff3c2');

@@ -1,4 +1,5 @@
 import { type SpriteSet, trimRaster } from '../lib';
+
 import { BODY_PALETTES, drawBody, drawBodyShadow, drawHand, drawOnBody } from './body';
 import { FACES } from './faces';
 import { HATS } from './hats';

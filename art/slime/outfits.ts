@@ -1,5 +1,6 @@
 import { createRamp, type Ramp, type Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
+
 import { BODY_BOTTOM, createLayer } from './frame';
 
 const DENIM = createRamp('#1f2f5e', '#34529a', '#4672bf', '#6c9be0', '#b5d2f7');

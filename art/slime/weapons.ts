@@ -1,5 +1,6 @@
 import type { Ramp, Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
+
 import { BODY_BOTTOM, createLayer, HAND_X } from './frame';
 
 /** The hand covers the four rows above the last two, so the grip belongs there. */

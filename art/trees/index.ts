@@ -18,6 +18,7 @@ import {
   type SpriteSet,
 } from '../lib';
 import { RAMPS } from '../palette';
+
 import { SPECIES_DESIGNS, type SpeciesDesign } from './species';
 
 const WIDTHS_BY_SIZE: Record<TreeSize, number> = { S: 9, M: 13, L: 15, XL: 19 };

@@ -2,6 +2,7 @@ import type { Season, TreeSpecies } from '@/packages/api/types';
 
 import { type Color, createRamp, type Ramp } from '../lib';
 import { RAMPS } from '../palette';
+
 import {
   type CanopyPainter,
   createClusterPainter,

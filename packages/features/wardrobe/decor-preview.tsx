@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useGarden } from '@/packages/api/queries/garden';
+import { useUser } from '@/packages/api/queries/user';
+import type { ItemId } from '@/packages/api/types';
+import { Chip } from '@/packages/components/ui/chip';
+import { getPlantKind, hasItemType } from '@/packages/sprites/item-ids';
+import { ItemSprite } from '@/packages/sprites/item-sprite';
+import { Sprite } from '@/packages/sprites/sprite';
+
+import { PreviewCard, usePreviewScale } from './preview-card';
+import { SlimePreview } from './slime-preview';
+
+const PLANT_STAGES = [0, 1, 2, 3, 4] as const;
+
+function BalanceChips(): ReactNode {
+  const { t } = useTranslation();
+  const { data: garden } = useGarden();
+  if (!garden) return null;
+  return (
+    <>
+      <Chip
+        leading={<Sprite name="glyph/seed" scale={1.5} />}
+        label={t('wardrobe.seedCount', { count: garden.seedCount })}
+      />
+      <Chip
+        leading={<Sprite name="glyph/bolt" scale={1.5} />}
+        label={t('wardrobe.energy', { energy: garden.energy })}
+      />
+    </>
+  );
+}
+
+/** Shows a seed's five growth stages, or a decor item beside the slime. */
+export function DecorPreview({ itemId }: { itemId: ItemId }): ReactNode {
+  const { slime } = useUser();
+  const scale = usePreviewScale();
+
+  if (hasItemType(itemId, 'seed')) {
+    return (
+      <PreviewCard overlay={<BalanceChips />}>
+        <View className="flex-row items-end gap-2">
+          {PLANT_STAGES.map((stage) => (
+            <Sprite key={stage} name={`plant/${getPlantKind(itemId)}-${stage}`} scale={scale} />
+          ))}
+        </View>
+      </PreviewCard>
+    );
+  }
+  return (
+    <PreviewCard>
+      <ItemSprite itemId={itemId} scale={scale} />
+      <SlimePreview slime={slime} />
+    </PreviewCard>
+  );
+}

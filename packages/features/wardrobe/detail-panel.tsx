@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/packages/components/ui/icon-button';
+import { Text } from '@/packages/components/ui/text';
+
+interface DetailPanelProps {
+  title: string;
+  message?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Docks below the grids. Unlike a modal sheet, it leaves the preview and the tiles usable. */
+export function DetailPanel({ title, message, onClose, children }: DetailPanelProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View aria-live="polite" className="gap-2 border-t border-border bg-background px-5 pb-4 pt-3">
+      <View className="-mr-2 flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {message && (
+            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+              {message}
+            </Text>
+          )}
+        </View>
+        <IconButton variant="ghost" icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+}

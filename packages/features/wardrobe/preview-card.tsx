@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
+
+import { useGarden } from '@/packages/api/queries/garden';
+import { Landscape } from '@/packages/sprites/landscape';
+
+const SHORT_WINDOW_HEIGHT = 700;
+const HEIGHT_IN_ART_PIXELS = 44;
+
+/** Points per art pixel. A short window gets a smaller preview, to leave room for the grids. */
+export function usePreviewScale(): number {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 3 : 4;
+}
+
+interface PreviewCardProps {
+  /** Chips and buttons, spread along the top edge. */
+  overlay?: ReactNode;
+  children: ReactNode;
+}
+
+export function PreviewCard({ overlay, children }: PreviewCardProps): ReactNode {
+  const scale = usePreviewScale();
+  const season = useGarden().data?.season ?? 'spring';
+  const skyPhase = useColorScheme() === 'dark' ? 'night' : 'day';
+  return (
+    <View className="mx-5 overflow-hidden rounded-3xl">
+      <Landscape
+        season={season}
+        skyPhase={skyPhase}
+        scale={scale}
+        height={HEIGHT_IN_ART_PIXELS * scale}
+      >
+        {children}
+      </Landscape>
+      <View
+        className="absolute inset-x-2 top-2 flex-row items-start justify-between"
+        style={{ pointerEvents: 'box-none' }}
+      >
+        {overlay}
+      </View>
+    </View>
+  );
+}
