@@ -1,5 +1,31 @@
-import type { Handlers, ServerState } from './handler-types';
+import { addDays, getLocalDate, getWeekStart } from '@/packages/lib/calendar-dates';
 
-export function createActivityHandlers(_state: ServerState): Handlers {
-  return {};
+import {
+  createActivity,
+  createForest,
+  createSummary,
+  createWeeklyRecap,
+  getDailyStat,
+  isDateLocked,
+} from './activity-fixtures';
+import { createAgentSessions } from './agent-session-fixtures';
+import { HttpError, type Handlers, type ServerState } from './handler-types';
+
+export function createActivityHandlers(state: ServerState): Handlers {
+  return {
+    'GET /activity': () => createActivity(state),
+    'GET /days/{date}': ({ params }) => {
+      if (isDateLocked(state, params.date)) throw new HttpError(403, 'history_locked');
+      return getDailyStat(state, params.date);
+    },
+    'GET /forest/{month}': ({ params }) => createForest(state, params.month),
+    'GET /recaps': () => ({
+      thisWeek: createWeeklyRecap(state, getLocalDate()),
+      lastWeek: createWeeklyRecap(state, addDays(getWeekStart(getLocalDate()), -1)),
+    }),
+    'GET /summary': () => createSummary(state),
+    'GET /sessions': () => ({ sessions: state.isEmpty ? [] : createAgentSessions() }),
+    'POST /push-tokens': () => {},
+    'DELETE /push-tokens': () => {},
+  };
 }

@@ -1,0 +1,63 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+
+import { useLocalDate } from '@/packages/lib/use-local-date';
+
+import { useApi } from '../auth-context';
+import { unwrapResponse, type ApiClient } from '../client';
+import type { Activity, DailyStat, Forest, Summary, WeeklyRecaps } from '../types';
+
+export function createActivityQuery(api: ApiClient): UseQueryOptions<Activity> {
+  return {
+    queryKey: ['activity', 'overview'],
+    queryFn: () => unwrapResponse(api.GET('/activity')),
+  };
+}
+
+/** A cached `today` may be an earlier day: compare its `date` with `useToday()`. */
+export function useActivity(): UseQueryResult<Activity> {
+  return useQuery(createActivityQuery(useApi()));
+}
+
+/** The phone's date, or the server's if the phone's clock is behind. */
+export function useToday(): string {
+  const localDate = useLocalDate();
+  const serverDate = useActivity().data?.today.date ?? localDate;
+  return serverDate > localDate ? serverDate : localDate;
+}
+
+export function useDailyStat(date: string): UseQueryResult<DailyStat> {
+  const api = useApi();
+  const latestStat = useActivity().data?.today;
+  return useQuery({
+    queryKey: ['activity', 'days', date],
+    queryFn: () => unwrapResponse(api.GET('/days/{date}', { params: { path: { date } } })),
+    placeholderData: latestStat?.date === date ? latestStat : undefined,
+  });
+}
+
+export function createForestQuery(api: ApiClient, month: string): UseQueryOptions<Forest> {
+  return {
+    queryKey: ['activity', 'forest', month],
+    queryFn: () => unwrapResponse(api.GET('/forest/{month}', { params: { path: { month } } })),
+  };
+}
+
+export function useForest(month: string): UseQueryResult<Forest> {
+  return useQuery(createForestQuery(useApi(), month));
+}
+
+export function createWeeklyRecapsQuery(api: ApiClient): UseQueryOptions<WeeklyRecaps> {
+  return { queryKey: ['activity', 'recaps'], queryFn: () => unwrapResponse(api.GET('/recaps')) };
+}
+
+export function useWeeklyRecaps(): UseQueryResult<WeeklyRecaps> {
+  return useQuery(createWeeklyRecapsQuery(useApi()));
+}
+
+export function createSummaryQuery(api: ApiClient): UseQueryOptions<Summary> {
+  return { queryKey: ['activity', 'summary'], queryFn: () => unwrapResponse(api.GET('/summary')) };
+}
+
+export function useSummary(): UseQueryResult<Summary> {
+  return useQuery(createSummaryQuery(useApi()));
+}
