@@ -1,7 +1,17 @@
 package main
 
-import "github.com/mossbit/mossbit/apps/server/internal/server"
+import (
+	"github.com/caarlos0/env/v11"
+
+	"github.com/mossbit/mossbit/apps/server/internal/push"
+	"github.com/mossbit/mossbit/apps/server/internal/server"
+)
 
 func loadSocialDependencies() (server.SocialDependencies, error) {
-	return server.SocialDependencies{}, nil
+	config, err := env.ParseAs[push.Config]()
+	if err != nil {
+		return server.SocialDependencies{}, err
+	}
+	gateway, err := push.NewGateway(config)
+	return server.SocialDependencies{Push: gateway}, err
 }

@@ -24,20 +24,49 @@ type Message struct {
 	SentAt time.Time        `json:"sentAt"`
 }
 
-// Sender is a push.Sender that accepts every token.
+// Sender implements push.Sender.
 type Sender struct {
 	now      func() time.Time
 	mutex    sync.Mutex
 	messages []Message
+	respond  ResponseFunc
 }
+
+// ResponseFunc gives the push service's result for one token.
+type ResponseFunc func(ctx context.Context, token push.Token) error
+
+// AcceptToken is the default ResponseFunc.
+func AcceptToken(context.Context, push.Token) error { return nil }
 
 // NewSender returns a Sender that reads each message's SentAt from now.
 func NewSender(now func() time.Time) *Sender {
-	return &Sender{now: now, messages: []Message{}}
+	return &Sender{now: now, messages: []Message{}, respond: AcceptToken}
 }
 
-// Send implements push.Sender. It records one message however many tokens the recipient has.
-func (s *Sender) Send(_ context.Context, recipient push.Recipient, message push.Message) []error {
+// SetResponse makes later sends fail, block or succeed as respond does.
+func (s *Sender) SetResponse(respond ResponseFunc) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.respond = respond
+}
+
+// Send records one message if any of the recipient's tokens is accepted.
+func (s *Sender) Send(ctx context.Context, recipient push.Recipient, message push.Message) []error {
+	s.mutex.Lock()
+	respond := s.respond
+	s.mutex.Unlock()
+
+	results := make([]error, len(recipient.Tokens))
+	for i, token := range recipient.Tokens {
+		results[i] = respond(ctx, token)
+	}
+	if slices.Contains(results, nil) {
+		s.recordMessage(recipient, message)
+	}
+	return results
+}
+
+func (s *Sender) recordMessage(recipient push.Recipient, message push.Message) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	s.messages = append(s.messages, Message{
@@ -47,7 +76,6 @@ func (s *Sender) Send(_ context.Context, recipient push.Recipient, message push.
 		Data:   message.Data,
 		SentAt: s.now(),
 	})
-	return make([]error, len(recipient.Tokens))
 }
 
 // ListMessages returns the messages sent to a user, oldest first.

@@ -13,18 +13,29 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"github.com/mossbit/mossbit/apps/server/internal/apperror"
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
-// maxConcurrentExports bounds the database connections that slow downloads can hold on a replica.
-const maxConcurrentExports = 2
+const (
+	// maxConcurrentExports bounds the database connections that slow downloads can hold on a replica.
+	maxConcurrentExports = 3
+	// exportTimeout replaces the request's timeout, which is too short for a large download.
+	exportTimeout = 5 * time.Minute
+)
+
+var errTooManyExports = apperror.New(openapi.ErrorCodeRateLimited, "too many exports in progress").WithRetryAfter(5 * time.Second)
 
 // Export writes a user's data to output as one JSON object. It streams the rows from a single
 // snapshot, because a month of raw events can be too large for memory.
 func (s *Service) Export(ctx context.Context, userID uuid.UUID, output io.Writer) error {
 	if err := s.exportSlots.Acquire(ctx, 1); err != nil {
-		return fmt.Errorf("wait for an export slot: %w", err)
+		return errTooManyExports
 	}
 	defer s.exportSlots.Release(1)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), exportTimeout)
+	defer cancel()
 
 	// A bufio.Writer keeps its first error and returns it from every later call.
 	writer := bufio.NewWriter(output)

@@ -1,4 +1,10 @@
 package api
 
 // SocialHandlers implements the notification, team, feed, moderation and account operations.
-type SocialHandlers struct{}
+type SocialHandlers struct {
+	NotificationHandler
+	TeamHandler
+	FeedHandler
+	ModerationHandler
+	AccountHandler
+}

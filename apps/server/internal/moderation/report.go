@@ -2,6 +2,7 @@ package moderation
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -31,6 +32,8 @@ Reported by
   Email: %s
   ID: %s
 `
+
+var errMailUnavailable = apperror.New(openapi.ErrorCodeMailUnavailable, "the report could not be sent")
 
 // abuseReport is a row of abuse_reports.
 type abuseReport struct {
@@ -92,18 +95,16 @@ func (r abuseReport) isDuplicateOf(other abuseReport) bool {
 
 // mailReport deletes a report that it cannot mail, so that the user's retry is not a duplicate.
 func (s *Service) mailReport(ctx context.Context, report abuseReport, reporter, reported user.User) error {
-	err := s.mailSender.Send(ctx, mail.Message{
+	// A client that disconnects must not interrupt the delivery or the cleanup.
+	ctx = context.WithoutCancel(ctx)
+	err := s.mailer.Send(ctx, mail.Message{
 		To:      s.supportEmail,
 		Subject: "Mossbit user report: " + string(report.Reason),
 		Text: fmt.Sprintf(reportTextFormat, report.Reason, report.CreatedAt.Format(time.RFC3339),
 			reported.DisplayName, reported.ID, reporter.Email, reporter.ID),
 	})
-	if err == nil {
-		return nil
+	if err != nil {
+		return errors.Join(errMailUnavailable, err, s.db.WithContext(ctx).Delete(&report).Error)
 	}
-	s.logger.ErrorContext(ctx, "report not mailed", "error", err)
-	if err := s.db.WithContext(context.WithoutCancel(ctx)).Delete(&report).Error; err != nil {
-		return fmt.Errorf("delete unmailed report: %w", err)
-	}
-	return apperror.New(openapi.ErrorCodeMailUnavailable, "report could not be mailed")
+	return nil
 }

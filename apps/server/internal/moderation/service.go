@@ -2,8 +2,6 @@
 package moderation
 
 import (
-	"log/slog"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -18,13 +16,12 @@ import (
 type Service struct {
 	db           *gorm.DB
 	clock        clock.Clock
-	mailSender   mail.Sender
+	mailer       mail.Sender
 	supportEmail string
-	logger       *slog.Logger
 }
 
-func NewService(db *gorm.DB, clock clock.Clock, mailSender mail.Sender, supportEmail string, logger *slog.Logger) *Service {
-	return &Service{db: db, clock: clock, mailSender: mailSender, supportEmail: supportEmail, logger: logger}
+func NewService(db *gorm.DB, clock clock.Clock, mailer mail.Sender, supportEmail string) *Service {
+	return &Service{db: db, clock: clock, mailer: mailer, supportEmail: supportEmail}
 }
 
 // lockUsers locks the acting user, and keeps the target from being deleted until tx ends.

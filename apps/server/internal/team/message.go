@@ -57,7 +57,7 @@ func (s *Service) SendMessage(ctx context.Context, message Message) error {
 		return fmt.Errorf("send %s: %w", message.Kind, err)
 	}
 	if !isReplay {
-		s.dispatcher.Wake()
+		s.wakeAlertDispatcher()
 		s.hub.EmitResourceChange(message.ToUserID, openapi.ResourceInbox)
 		s.hub.EmitResourceChange(message.FromUserID, openapi.ResourceTeams)
 	}

@@ -15,7 +15,6 @@ import (
 
 	"github.com/mossbit/mossbit/apps/server/internal/apperror"
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
-	"github.com/mossbit/mossbit/apps/server/internal/notification"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/realtime"
 )
@@ -39,14 +38,14 @@ type Team struct {
 }
 
 type Service struct {
-	db         *gorm.DB
-	clock      clock.Clock
-	hub        *realtime.Hub
-	dispatcher *notification.Dispatcher
+	db                  *gorm.DB
+	clock               clock.Clock
+	hub                 *realtime.Hub
+	wakeAlertDispatcher func()
 }
 
-func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, dispatcher *notification.Dispatcher) *Service {
-	return &Service{db: db, clock: clock, hub: hub, dispatcher: dispatcher}
+func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, wakeAlertDispatcher func()) *Service {
+	return &Service{db: db, clock: clock, hub: hub, wakeAlertDispatcher: wakeAlertDispatcher}
 }
 
 // takeTeam returns the team that query selects, or notFoundErr.
