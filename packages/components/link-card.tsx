@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from './ui/icon';
+import { Text } from './ui/text';
+
+interface LinkCardProps {
+  /** A sprite before the text. */
+  leading: ReactNode;
+  title: string;
+  description: string;
+  /** Shown before the chevron. */
+  trailing?: ReactNode;
+  isTinted?: boolean;
+  onPress: () => void;
+}
+
+/** A card that opens another screen. */
+export function LinkCard({
+  leading,
+  title,
+  description,
+  trailing,
+  isTinted = false,
+  onPress,
+}: LinkCardProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`flex-row items-center gap-3 rounded-3xl px-4 py-3.5 active:opacity-70 ${isTinted ? 'bg-primary-tint' : 'bg-surface'}`}
+    >
+      {leading}
+      <View className="flex-1">
+        <Text variant="subheading">{title}</Text>
+        <Text variant="caption">{description}</Text>
+      </View>
+      {trailing}
+      <Icon name="chevron-forward" size={18} />
+    </Pressable>
+  );
+}

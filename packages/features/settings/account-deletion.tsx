@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDeleteAccount } from '@/packages/api/queries/account';
+import { useUser } from '@/packages/api/queries/user';
+import { Confirmation } from '@/packages/components/confirmation';
+import { useShowToast } from '@/packages/components/toast';
+import { Banner } from '@/packages/components/ui/banner';
+import { Button } from '@/packages/components/ui/button';
+import { ListGroup, ListRow } from '@/packages/components/ui/list-row';
+import { Sheet } from '@/packages/components/ui/sheet';
+import { Text } from '@/packages/components/ui/text';
+import { Landscape } from '@/packages/sprites/landscape';
+import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
+
+import { ExportRow } from './export-row';
+
+export function AccountDeletion(): ReactNode {
+  const { t } = useTranslation();
+  const { slime, isPro } = useUser();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <View className="overflow-hidden rounded-3xl">
+        <Landscape season="autumn" skyPhase="dusk" height={144}>
+          <SlimeAvatar slime={{ ...slime, eyes: 'eyes_sleepy' }} />
+        </Landscape>
+      </View>
+      <Text role="heading" variant="heading" className="mt-2">
+        {t('settings.delete.headline')}
+      </Text>
+      <ListGroup>
+        <ListRow icon="flower-outline" title={t('settings.delete.garden')} />
+        <ListRow icon="leaf-outline" title={t('settings.delete.history')} />
+        <ListRow icon="laptop-outline" title={t('settings.delete.devices')} />
+        <ListRow
+          icon="people-outline"
+          title={t('settings.delete.teams')}
+          description={t('settings.delete.teamsDescription')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ExportRow />
+      </ListGroup>
+      <View className="grow justify-end gap-3">
+        {isPro && (
+          <Banner
+            tone="warning"
+            icon="card-outline"
+            message={t('settings.delete.billingWarning')}
+          />
+        )}
+        <Button
+          variant="destructive"
+          label={t('settings.delete.action')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
+      {isConfirming && <DeletionSheet onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}
+
+function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useUser();
+  const showToast = useShowToast();
+  const deleteAccount = useDeleteAccount(() => showToast(t('settings.delete.done')));
+
+  return (
+    <Sheet title={t('settings.delete.confirmTitle')} onClose={onClose}>
+      <Confirmation
+        message={t('settings.delete.confirmMessage', { email })}
+        confirmLabel={t('settings.delete.confirm')}
+        mutation={deleteAccount}
+        onConfirm={deleteAccount.mutate}
+        onCancel={onClose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import en from 'i18n-iso-countries/langs/en.json';
+import ja from 'i18n-iso-countries/langs/ja.json';
+import ko from 'i18n-iso-countries/langs/ko.json';
+
+import type { Locale } from '@/packages/api/types';
+
+type NamesByCode = Partial<Record<string, string | string[]>>;
+
+const ISO_NAMES: Record<Locale, NamesByCode> = {
+  en: en.countries,
+  ko: ko.countries,
+  ja: ja.countries,
+};
+
+/** Displayed where the ISO name is not the one in common use. The ISO name stays searchable. */
+const COMMON_NAMES: Record<Locale, NamesByCode> = {
+  en: {
+    CN: 'China',
+    GM: 'Gambia',
+    IR: 'Iran',
+    LA: 'Laos',
+    MD: 'Moldova',
+    MK: 'North Macedonia',
+    PS: 'Palestine',
+    RU: 'Russia',
+    SY: 'Syria',
+    TW: 'Taiwan',
+    TZ: 'Tanzania',
+    US: 'United States',
+  },
+  ko: {
+    AU: '호주',
+    CZ: '체코',
+    KR: ['대한민국', '한국'],
+    RU: '러시아',
+    TR: '튀르키예',
+    TW: '대만',
+  },
+  ja: { CN: '中国', IR: 'イラン', KP: '北朝鮮', KR: '韓国', RU: 'ロシア', US: 'アメリカ' },
+};
+
+const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+
+export interface Country {
+  /** ISO 3166-1 alpha-2. */
+  code: string;
+  name: string;
+}
+
+function listNames(code: string, locale: Locale): string[] {
+  return [COMMON_NAMES[locale][code] ?? [], ISO_NAMES[locale][code] ?? []].flat();
+}
+
+/** Removes differences of case, accents, width, kana script, spacing and punctuation. */
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|[\s.,'’・-]/g, '')
+    .replace(/[ぁ-ゖ]/g, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
+    );
+}
+
+export function getCountryName(code: string, locale: Locale): string {
+  return listNames(code, locale)[0] ?? code;
+}
+
+/** Returns the countries whose name in `locale` or in English contains `searchText`, by name. */
+export function searchCountries(searchText: string, locale: Locale): Country[] {
+  const normalizedText = normalizeSearchText(searchText);
+  const collator = new Intl.Collator(locale);
+
+  return Object.keys(ISO_NAMES.en)
+    .filter((code) =>
+      [...listNames(code, locale), ...listNames(code, 'en')].some((name) =>
+        normalizeSearchText(name).includes(normalizedText),
+      ),
+    )
+    .map((code) => ({ code, name: getCountryName(code, locale) }))
+    .sort((first, second) => collator.compare(first.name, second.name));
+}
