@@ -9,6 +9,7 @@ import { creatureSprites } from './creatures';
 import { decorSprites } from './decor';
 import { effectSprites } from './effects';
 import { lightSprites } from './lights';
+import { mountainSprites } from './mountains';
 import { particleSprites } from './particles';
 import { plantSprites } from './plants';
 import { skySprites } from './sky';
@@ -25,6 +26,7 @@ export const gardenSprites: SpriteSet = {
   ...equipmentSprites,
   ...gardenerSprites,
   ...lightSprites,
+  ...mountainSprites,
   ...particleSprites,
   ...plantSprites,
   ...skySprites,

@@ -32,7 +32,7 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
     hedge: leaf,
     canopies: [blossom, leaf, deepLeaf],
     flowerColors: ['#ffffff', '#ffbdd0', '#fff08a', '#f08fb2'],
-    hillColors: ['#a9cfe0', '#98d2ae', '#69b786'],
+    hillColors: ['#8db4dc', '#98d2ae', '#69b786'],
   },
   summer: {
     hasSnow: false,
@@ -42,7 +42,7 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
     hedge: deepLeaf,
     canopies: [leaf, deepLeaf, deepLeaf],
     flowerColors: ['#ffffff', '#ffd84a', '#ff7f68', '#a3dcff'],
-    hillColors: ['#92c2dc', '#74bd9c', '#459c70'],
+    hillColors: ['#78a8d4', '#74bd9c', '#459c70'],
   },
   autumn: {
     hasSnow: false,
@@ -52,7 +52,7 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
     hedge: createRamp('#35402c', '#566b35', '#7f913c', '#b0b64c', '#e3d873'),
     canopies: [maple, gold, createRamp('#531a33', '#922a3a', '#c8443c', '#ea7446', '#fbb069')],
     flowerColors: ['#e56f2e', '#f7a23c', '#c8443c', '#ffd979'],
-    hillColors: ['#bdb6d2', '#d8b184', '#bd834f'],
+    hillColors: ['#a39fcb', '#d8b184', '#bd834f'],
   },
   winter: {
     hasSnow: true,
@@ -62,6 +62,6 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
     hedge: SNOWY_FOLIAGE,
     canopies: [FROSTED_FOLIAGE, SNOWY_FOLIAGE, SNOWY_FOLIAGE],
     flowerColors: ['#ee4848', '#d92f5c'],
-    hillColors: ['#b4c6ea', '#dbe6f8', '#86a5c4'],
+    hillColors: ['#93aade', '#dbe6f8', '#86a5c4'],
   },
 };

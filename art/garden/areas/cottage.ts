@@ -1,6 +1,7 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
 
 import { lantern } from '../decor/furniture';
+import { addGroundShadow, drawOutlinedGrid } from '../grid';
 import { drawCottage } from '../landmarks/cottage';
 import { cat } from '../scenery/animals';
 import { PICKET_FENCE_TILE } from '../scenery/boundaries';
@@ -36,6 +37,6 @@ export function drawCottageArea(canvas: AreaCanvas): void {
   canvas.addProp(birdbath, { x: PLAZA.x, y: PLAZA.y + 4 });
   for (const lamp of layout.lamps) canvas.addProp(lantern, lamp);
 
-  if (palette.hasSnow) canvas.addProp(snowman, { x: 15, y: 33 });
+  if (palette.hasSnow) canvas.addObject(addGroundShadow(drawOutlinedGrid(snowman)), { x: 15, y: 33 });
   else addBush(canvas, { x: 12, y: 15 });
 }

@@ -2,17 +2,19 @@ import type { GridSource } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';
 
 export const bench: GridSource = {
+  primary: GARDEN_RAMPS.wood,
   grid: `
-    .999999999998.
-    .887888887877.
-    ..5........5..
-    ..5........5..
-    ..5........5..
-    99999999999998
-    99899999899888
-    77777777777766
-    .n..........n.
-    .n..........n.
+    ...eeeeeedd...
+    .eeddddddddcc.
+    .dadadadadacb.
+    .dadadadadacb.
+    .dadadadadacb.
+    9cbcbcbcbcbcb8
+    8eeeeeeeeeddd7
+    8dddddddddccc7
+    7bbbbbbbbbbbb6
+    76..........76
+    76..........76
   `,
 };
 

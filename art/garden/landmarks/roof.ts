@@ -34,8 +34,8 @@ export function drawRoof({ rowWidths, ramp, pattern, hasSnow }: RoofOptions): Ra
       Math.floor(rowWidths.length * SNOW_COVERAGE) -
       1 +
       SNOW_EDGE_OFFSETS[x % SNOW_EDGE_OFFSETS.length];
-    if (hasSnow && y <= snowEdge)
-      return y === snowEdge ? snow.shadow : y > snowEdge - 3 ? snow.light : snow.highlight;
+    if (hasSnow && y === snowEdge) return snow.shadow;
+    if (hasSnow && y < snowEdge) return y > snowEdge - 3 ? snow.light : snow.highlight;
     return y === rowWidths.length - 1 ? ramp.shadow : getTileColor(ramp, x, y);
   };
   rowWidths.forEach((width, y) => {
