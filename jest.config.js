@@ -3,6 +3,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['<rootDir>/dev/testing/hermes-intl.ts'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],

@@ -13,6 +13,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'data:image/png;base64,'),
 }));
+// Endless animations keep timers busy. A test of motion overrides `useReducedMotion`.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(() => true),
+}));
 
 setUpTests();
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 3000 });

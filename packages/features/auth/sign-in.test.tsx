@@ -14,8 +14,6 @@ async function requestCode() {
   await pressButton('Email me a code');
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('takes a returning user straight to the garden', async () => {
   renderSignedOut();
 
@@ -67,7 +65,6 @@ it('keeps the typed email when the server is unreachable', async () => {
 });
 
 it('offers a retry when the server is too slow', async () => {
-  jest.useFakeTimers();
   renderSignedOut({ handlers: { 'POST /auth/request': () => new Promise(() => {}) } });
   await requestCode();
   await screen.findByRole('button', { busy: true });
