@@ -1,14 +1,20 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/packages/components/tab-screen';
 import { InstallCard } from '@/packages/features/devices/install-card';
+import { GardenTab } from '@/packages/features/garden/garden-tab';
 
-export function GardenScreen(): ReactNode {
-  const { t } = useTranslation();
+import type { TabParamList } from '../navigation/routes';
+
+export function GardenScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Garden'>): ReactNode {
   return (
-    <TabScreen title={t('common.tabs.garden')} subtitle="">
-      <InstallCard />
-    </TabScreen>
+    <GardenTab
+      placeItemId={route.params?.placeItemId}
+      onPlacementEnd={() => navigation.setParams({ placeItemId: undefined })}
+      installCard={<InstallCard />}
+    />
   );
 }

@@ -20,13 +20,13 @@ const DECOR_ITEM_IDS = itemIdValues.filter((itemId) => hasItemType(itemId, 'deco
 const [FIRST_THEME, ...REPEATING_THEMES] = areaThemeValues;
 
 const ENERGY_TODAY: EnergyToday = {
-  earned: 372,
-  spent: 352,
+  earned: 378,
+  spent: 358,
   sources: [
     { kind: 'minutes', count: 206, energy: 206, unitCount: 1, unitEnergy: 1 },
     { kind: 'commits', count: 5, energy: 100, unitCount: 1, unitEnergy: 20 },
     { kind: 'tests', count: 6, energy: 60, unitCount: 1, unitEnergy: 10 },
-    { kind: 'edits', count: 64, energy: 6, unitCount: 10, unitEnergy: 1, dailyCap: 30 },
+    { kind: 'edits', count: 124, energy: 12, unitCount: 10, unitEnergy: 1, dailyCap: 30 },
   ],
 };
 

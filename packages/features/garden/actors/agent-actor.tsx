@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import type { AgentSession, GardenActionKind } from '@/packages/api/types';
+import { TOOL_NAMES } from '@/packages/lib/tool-names';
+import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
+
+import { describeAgentState } from '../descriptions';
+
+import type { Assignment } from './assignment';
+import { Character } from './character';
+
+export const AGENT_POSES = { active: 'work', waiting: 'wave', idle: 'nap', ended: 'nap' } as const;
+
+function getStateSprite({ state, reason }: AgentSession): SpriteName | undefined {
+  if (state === 'active') return undefined;
+  if (state !== 'waiting') return 'effect/sleep';
+  return reason === 'turn_finished' ? 'effect/turn-bubble' : 'effect/alert-bubble';
+}
+
+interface AgentActorProps {
+  session: AgentSession;
+  assignment: Assignment;
+  /** What it does while the session is active. */
+  actionKind: GardenActionKind;
+  onPress: () => void;
+}
+
+export function AgentActor({
+  session,
+  assignment,
+  actionKind,
+  onPress,
+}: AgentActorProps): ReactNode {
+  const { t } = useTranslation();
+  const { tool, project, state } = session;
+  const pose = AGENT_POSES[state];
+  const stateSprite = getStateSprite(session);
+
+  return (
+    <Character
+      destination={assignment.destination}
+      direction={assignment.direction}
+      walkSprite={`agent/${tool}-walk`}
+      poseSprite={`agent/${tool}-${pose}`}
+      poseFrameDuration={pose === 'nap' ? 8 : 2}
+      actionKind={pose === 'work' ? actionKind : undefined}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('garden.agent.label', {
+          tool: TOOL_NAMES[tool],
+          project,
+          state: describeAgentState(t, session),
+        })}
+        onPress={onPress}
+        className="flex-1 items-center rounded-lg active:bg-white/30"
+      >
+        {stateSprite && (
+          <Sprite name={stateSprite} style={{ position: 'absolute', bottom: '88%' }} />
+        )}
+      </Pressable>
+    </Character>
+  );
+}

@@ -1,0 +1,125 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useAgentSessions } from '@/packages/api/queries/sessions';
+import type { Garden, ItemId } from '@/packages/api/types';
+import { playSelectionHaptic } from '@/packages/platform/haptics';
+import type { SkyPhase } from '@/packages/sprites/landscape';
+
+import { SkipOverlay } from './highlight/skip-overlay';
+import { useHighlight } from './highlight/use-highlight';
+import { NoticeCard } from './notices/notice-card';
+import { useNotices } from './notices/use-notices';
+import { EnergySummary } from './panel/energy-summary';
+import { FocusSelector } from './panel/focus-selector';
+import { Panel } from './panel/panel';
+import { PlacementPrompt } from './panel/placement-prompt';
+import { SelectionDetails } from './panel/selection-details';
+import { GardenScene } from './scene/garden-scene';
+import { getLighting } from './scene/lighting';
+import { SceneClockProvider } from './scene/scene-clock';
+import type { Selection } from './selection';
+import { useAutomaticTick } from './use-automatic-tick';
+import { usePlacement } from './use-placement';
+
+export interface GardenTabProps {
+  /** Starts the placing mode with this seed or decor item. */
+  placeItemId: ItemId | undefined;
+  onPlacementEnd: () => void;
+  installCard: ReactNode;
+}
+
+interface GardenContentProps extends GardenTabProps {
+  garden: Garden;
+  skyPhase: SkyPhase;
+  isVisible: boolean;
+}
+
+export function GardenContent({
+  garden,
+  skyPhase,
+  isVisible,
+  placeItemId,
+  onPlacementEnd,
+  installCard,
+}: GardenContentProps): ReactNode {
+  const isAnimated = !useReducedMotion() && isVisible;
+  const sessions = useAgentSessions().data ?? [];
+  const [selection, setSelection] = useState<Selection>();
+  const { placement, isSaving, startMove, placeOnPlot, endPlacement } = usePlacement(
+    placeItemId,
+    () => {
+      setSelection(undefined);
+      onPlacementEnd();
+    },
+  );
+  const { highlight, playHighlight, skipHighlight } = useHighlight(
+    isAnimated && !placement && !selection,
+  );
+  const { notice, addNotices, dismissNotice } = useNotices();
+
+  // A tick during placing would spend the energy that planting the chosen seed needs.
+  useAutomaticTick(garden, isVisible && !placement, (result, trigger) => {
+    playHighlight(result.actions);
+    addNotices(result, trigger);
+  });
+
+  function handleSelect(nextSelection: Selection): void {
+    playSelectionHaptic();
+    if (placement && nextSelection.type === 'plot') placeOnPlot(nextSelection.plotId);
+    else setSelection(nextSelection);
+  }
+
+  function renderPanelContent(): ReactNode {
+    if (placement) {
+      return (
+        <PlacementPrompt
+          garden={garden}
+          placement={placement}
+          isSaving={isSaving}
+          onCancel={endPlacement}
+        />
+      );
+    }
+    if (selection) {
+      return (
+        <SelectionDetails
+          selection={selection}
+          garden={garden}
+          sessions={sessions}
+          onMove={startMove}
+          onClose={() => setSelection(undefined)}
+        />
+      );
+    }
+    return (
+      <>
+        <EnergySummary garden={garden} />
+        {installCard}
+        <FocusSelector focus={garden.focus} />
+      </>
+    );
+  }
+
+  return (
+    <SceneClockProvider isRunning={isAnimated}>
+      <View className="flex-1">
+        <GardenScene
+          garden={garden}
+          sessions={sessions}
+          lighting={getLighting(skyPhase, garden.weather)}
+          highlight={highlight}
+          selectedPlotId={selection?.type === 'plot' ? selection.plotId : undefined}
+          isPlacing={placement !== undefined}
+          onSelect={handleSelect}
+        />
+        {highlight && <SkipOverlay step={highlight.steps[0]} onSkip={skipHighlight} />}
+        {notice && !highlight && !placement && !selection && (
+          <NoticeCard notice={notice} onDismiss={dismissNotice} />
+        )}
+      </View>
+      <Panel>{renderPanelContent()}</Panel>
+    </SceneClockProvider>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { AwaySummary } from './away-summary';
+import { SproutCelebration } from './sprout-celebration';
+import type { Notice } from './use-notices';
+
+const CARD_STYLE = { boxShadow: '0 4px 16px rgba(15, 23, 42, 0.2)' };
+
+export function NoticeCard({
+  notice,
+  onDismiss,
+}: {
+  notice: Notice;
+  onDismiss: () => void;
+}): ReactNode {
+  return (
+    <View
+      aria-live="polite"
+      className="absolute inset-x-2.5 bottom-9 max-h-[60%] rounded-3xl bg-background"
+      style={CARD_STYLE}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4 py-3">
+        {notice.type === 'sprout' ? (
+          <SproutCelebration
+            level={notice.level}
+            plantCount={notice.plantCount}
+            onClose={onDismiss}
+          />
+        ) : (
+          <AwaySummary summary={notice.summary} onClose={onDismiss} />
+        )}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AgentSession } from '@/packages/api/types';
+import { Button } from '@/packages/components/ui/button';
+import { useFormatters } from '@/packages/lib/formatters';
+import { TOOL_NAMES } from '@/packages/lib/tool-names';
+
+import { AGENT_POSES } from '../actors/agent-actor';
+import { describeAgentState } from '../descriptions';
+import { SpriteAnimation } from '../scene/scene-sprite';
+
+import { DetailsHeader } from './details-header';
+
+export function AgentDetails({
+  session,
+  onClose,
+}: {
+  session: AgentSession;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const navigation = useNavigation();
+  const { id, tool, project, state, deviceName, activeMinutes } = session;
+
+  function openSession(): void {
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Activity', params: { sessionId: id } });
+  }
+
+  return (
+    <>
+      <DetailsHeader
+        title={`${TOOL_NAMES[tool]} · ${project}`}
+        subtitle={[describeAgentState(t, session), formatDuration(activeMinutes), deviceName].join(
+          ' · ',
+        )}
+        onClose={onClose}
+      >
+        <SpriteAnimation name={`agent/${tool}-${AGENT_POSES[state]}`} frameDuration={3} />
+      </DetailsHeader>
+      <Button
+        variant="secondary"
+        size="compact"
+        icon="pulse-outline"
+        label={t('garden.agent.open')}
+        onPress={openSession}
+      />
+    </>
+  );
+}

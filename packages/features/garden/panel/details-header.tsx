@@ -1,0 +1,41 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { IconButton } from '@/packages/components/ui/icon-button';
+import { Text } from '@/packages/components/ui/text';
+
+interface DetailsHeaderProps {
+  title: string;
+  subtitle: string;
+  onClose: () => void;
+  /** A picture before the title. */
+  children?: ReactNode;
+}
+
+export function DetailsHeader({
+  title,
+  subtitle,
+  onClose,
+  children,
+}: DetailsHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  // Screen reader focus stays in the scene, so the new content is announced.
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${title}\n${subtitle}`),
+    [title, subtitle],
+  );
+
+  return (
+    <View className="-mr-2 flex-row items-center gap-3">
+      {children}
+      <View className="flex-1">
+        <Text role="heading" variant="subheading">
+          {title}
+        </Text>
+        <Text variant="caption">{subtitle}</Text>
+      </View>
+      <IconButton variant="ghost" icon="close" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+}

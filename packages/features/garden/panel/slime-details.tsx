@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Garden } from '@/packages/api/types';
+import { ProgressBar } from '@/packages/components/ui/progress-bar';
+import { StatRow, StatTile } from '@/packages/components/ui/stat-tile';
+import { useFormatters } from '@/packages/lib/formatters';
+
+import { DetailsHeader } from './details-header';
+
+export function SlimeDetails({
+  garden,
+  onClose,
+}: {
+  garden: Garden;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { sproutLevel, plantCount, nextSproutPlantCount, seedCount, harvestCount } = garden;
+
+  return (
+    <>
+      <DetailsHeader
+        title={t('garden.sprout.level', { level: sproutLevel })}
+        subtitle={
+          nextSproutPlantCount
+            ? t('garden.sprout.remaining', { count: nextSproutPlantCount - plantCount })
+            : t('garden.sprout.fullyGrown')
+        }
+        onClose={onClose}
+      />
+      <ProgressBar fraction={nextSproutPlantCount ? plantCount / nextSproutPlantCount : 1} />
+      <StatRow>
+        <StatTile
+          value={formatNumber(plantCount)}
+          label={t('garden.slime.plants', { count: plantCount })}
+        />
+        <StatTile
+          value={formatNumber(seedCount)}
+          label={t('garden.slime.seeds', { count: seedCount })}
+        />
+        <StatTile
+          value={formatNumber(harvestCount)}
+          label={t('garden.slime.harvests', { count: harvestCount })}
+        />
+      </StatRow>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Weather } from '@/packages/api/types';
+import type { SkyPhase } from '@/packages/sprites/landscape';
+
+export type Lighting = SkyPhase | 'overcast';
+
+/** `ground` covers the sky and the scenery. `plots` is fainter, so that plants stay vivid. */
+export const LIGHTING_TINTS: Record<Lighting, { ground?: string; plots?: string }> = {
+  dawn: { ground: '#ff8f8f24' },
+  day: {},
+  overcast: { ground: '#2c3e661f' },
+  dusk: { ground: '#4a148c24', plots: '#ff7a2e0d' },
+  night: { ground: '#06187a73', plots: '#06146024' },
+};
+
+export function getSkyPhase(hour: number): SkyPhase {
+  if (hour < 5 || hour >= 20) return 'night';
+  if (hour < 8) return 'dawn';
+  return hour < 17 ? 'day' : 'dusk';
+}
+
+export function getLighting(phase: SkyPhase, weather: Weather): Lighting {
+  return phase === 'day' && weather === 'rain' ? 'overcast' : phase;
+}

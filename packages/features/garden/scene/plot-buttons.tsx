@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import type { Area, Plot } from '@/packages/api/types';
+import { PLOT_HEIGHT, PLOT_WIDTH } from '@/packages/sprites/garden-layout';
+import { Sprite } from '@/packages/sprites/sprite';
+
+import { describePlot } from '../descriptions';
+import { getContentSprite } from '../plot-sprites';
+
+import { getAnchoredStyle, getPlotPoint, getSceneLayout, toPoints } from './geometry';
+
+const BUTTON_SIZE = { width: toPoints(PLOT_WIDTH), height: toPoints(PLOT_HEIGHT) };
+
+interface PlotButtonsProps {
+  area: Area;
+  /** Every plot of the garden. */
+  plots: Plot[];
+  selectedPlotId: number | undefined;
+  /** Marks the empty plots. */
+  isPlacing: boolean;
+  onPress: (plotId: number) => void;
+}
+
+export function PlotButtons({
+  area,
+  plots,
+  selectedPlotId,
+  isPlacing,
+  onPress,
+}: PlotButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const layout = getSceneLayout(area);
+
+  return plots
+    .filter((plot) => plot.areaIndex === area.index)
+    .map((plot) => (
+      <Pressable
+        key={plot.id}
+        role="button"
+        aria-label={describePlot(t, plot)}
+        onPress={() => onPress(plot.id)}
+        className="items-center justify-end rounded-lg active:bg-white/30"
+        style={getAnchoredStyle(getPlotPoint(layout, plot), BUTTON_SIZE)}
+      >
+        {plot.id === selectedPlotId && (
+          <Sprite
+            name="effect/plot-cursor"
+            style={{ position: 'absolute', bottom: toPoints(-1) }}
+          />
+        )}
+        {isPlacing && !getContentSprite(plot) && <Sprite name="effect/plot-target" />}
+      </Pressable>
+    ));
+}
