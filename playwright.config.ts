@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { METRO_PORT, SERVER_PORT, SERVER_URL } from './e2e/support/addresses';
+import { PREVIEW_PORT, SERVER_PORT, SERVER_URL } from './e2e/support/addresses';
+
+const BUILD_TIMEOUT_MS = 600_000;
 
 function getDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');
@@ -16,7 +18,7 @@ export default defineConfig({
   workers: 1,
   reporter: 'list',
   use: {
-    baseURL: `http://localhost:${METRO_PORT}`,
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'UTC',
@@ -26,15 +28,22 @@ export default defineConfig({
       args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
     },
   },
-  projects: [
-    { name: 'bundle', testMatch: 'bundle.setup.ts' },
-    { name: 'flows', testMatch: '*.spec.ts', dependencies: ['bundle'] },
+  projects: [{ name: 'flows', testMatch: '*.spec.ts' }],
+  webServer: [
+    {
+      command: 'go run ./dev -fixtures',
+      cwd: 'apps/server',
+      env: { PORT: SERVER_PORT, DATABASE_URL: getDatabaseUrl() },
+      url: `${SERVER_URL}/health`,
+      reuseExistingServer: true,
+      timeout: BUILD_TIMEOUT_MS,
+    },
+    {
+      command: `npm run export:preview && npx expo serve dist/preview --port ${PREVIEW_PORT}`,
+      env: { EXPO_PUBLIC_DEV_SERVER_PORT: SERVER_PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      port: Number(PREVIEW_PORT),
+      reuseExistingServer: true,
+      timeout: BUILD_TIMEOUT_MS,
+    },
   ],
-  webServer: {
-    command: 'npm run dev',
-    url: `${SERVER_URL}/health`,
-    env: { PORT: SERVER_PORT, METRO_PORT, DATABASE_URL: getDatabaseUrl(), CI: '1' },
-    reuseExistingServer: true,
-    timeout: 600_000,
-  },
 });
