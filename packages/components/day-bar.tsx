@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { DayMinutes } from '@/packages/api/types';
+import { useFormatters } from '@/packages/lib/formatters';
+
+import { Text } from './ui/text';
+
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 84;
+/** Keeps a week of a few minutes from filling the chart. */
+const MIN_SCALE_MINUTES = 60;
+
+/** "3:26", which fits above a bar in every language. */
+function formatHoursMinutes(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+function getBarClass(minutes: number, isHighlighted: boolean): string {
+  if (minutes === 0) return 'bg-border';
+  return isHighlighted ? 'bg-success-fill' : 'bg-success-subtle';
+}
+
+interface DayBarProps {
+  day: DayMinutes;
+  /** Every day of the chart, which sets the scale. */
+  days: DayMinutes[];
+  isHighlighted: boolean;
+}
+
+/** One column of a 7-day chart. Its parent carries the accessibility label. */
+export function DayBar({ day, days, isHighlighted }: DayBarProps): ReactNode {
+  const { formatDate } = useFormatters();
+  const maxMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map(({ minutes }) => minutes));
+  const labelClass = isHighlighted ? 'font-bold text-foreground' : undefined;
+
+  return (
+    <View className="items-center gap-1 px-1">
+      {day.minutes > 0 && (
+        <Text variant="footnote" maxFontSizeMultiplier={1.1} className={labelClass}>
+          {formatHoursMinutes(day.minutes)}
+        </Text>
+      )}
+      <View
+        className={`self-stretch rounded-lg ${getBarClass(day.minutes, isHighlighted)}`}
+        style={{ height: Math.max(MIN_BAR_HEIGHT, (day.minutes / maxMinutes) * MAX_BAR_HEIGHT) }}
+      />
+      <Text variant="footnote" className={labelClass}>
+        {formatDate(day.date, 'weekdayNarrow')}
+      </Text>
+    </View>
+  );
+}

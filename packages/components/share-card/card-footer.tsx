@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useUser } from '@/packages/api/queries/user';
+import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
+
+import { CardText } from './card-text';
+import { CARD_COLORS, CARD_FOOTER_HEIGHT } from './card-theme';
+
+/** The regular face has the kana and kanji that a name may contain in any language. */
+const REGULAR_FACE = { fontFamily: 'Galmuri11' };
+const BOLD_FACE = { fontFamily: 'Galmuri11-Bold' };
+
+interface CardStat {
+  glyph: SpriteName;
+  value: string;
+  label: string;
+}
+
+/** A card's three figures above the user's name and, unless the user has Pro, the watermark. */
+export function CardFooter({ stats }: { stats: CardStat[] }): ReactNode {
+  const { displayName, isPro } = useUser();
+  return (
+    <View
+      className="px-5"
+      style={{ height: CARD_FOOTER_HEIGHT, backgroundColor: CARD_COLORS.dark }}
+    >
+      <View className="flex-1 flex-row items-center justify-between">
+        {stats.map(({ glyph, value, label }) => (
+          <View key={label}>
+            <View className="flex-row items-center gap-1.5">
+              <Sprite name={glyph} scale={2} />
+              <CardText size="large">{value}</CardText>
+            </View>
+            <CardText color="muted" style={REGULAR_FACE}>
+              {label}
+            </CardText>
+          </View>
+        ))}
+      </View>
+      <View
+        className="h-10 flex-row items-center gap-1.5 border-t-2"
+        style={{ borderColor: CARD_COLORS.divider }}
+      >
+        <CardText numberOfLines={1} className="flex-1 py-2" style={REGULAR_FACE}>
+          {displayName}
+        </CardText>
+        {!isPro && (
+          <>
+            <Sprite name="glyph/seed" scale={2} />
+            <CardText color="success" style={BOLD_FACE}>
+              Mossbit
+            </CardText>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
