@@ -7,8 +7,11 @@ import { writeAuthSession } from '@/packages/api/auth-session-store';
 import { localization } from '@/packages/platform/localization';
 
 import { createDevServices, type DevServices } from './dev-services';
+import { FakeSharingService } from './fakes/fake-sharing-service';
 import { InMemoryServer, SCENARIOS, type Scenario } from './in-memory-server/in-memory-server';
 import { DevMenu } from './menu/dev-menu';
+import { PushBanner } from './overlays/push-banner';
+import { ShareSheet } from './overlays/share-sheet';
 import { PhoneFrame } from './phone-frame';
 
 /** One start of the app. A new `id` remounts it. */
@@ -40,15 +43,20 @@ export function DevApp(): ReactNode {
   }, []);
 
   if (!launch) return null;
+  const { services } = launch;
   return (
     <PhoneFrame>
       <SafeAreaProvider key={launch.id}>
-        <App services={launch.services} />
+        <App services={services} />
         <DevMenu
-          services={launch.services}
+          services={services}
           scenario={launch.scenario}
           onRestart={(scenario) => prepareLaunch(scenario).then(setLaunch)}
         />
+        {!launch.scenario && <PushBanner services={services} />}
+        {services.sharing instanceof FakeSharingService && (
+          <ShareSheet sharing={services.sharing} />
+        )}
       </SafeAreaProvider>
     </PhoneFrame>
   );

@@ -1,12 +1,17 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useInbox } from '@/packages/api/queries/inbox';
 import { Icon, type IconName } from '@/packages/components/ui/icon';
+import { AgentBar } from '@/packages/features/sessions/agent-bar';
+import { useWaitingCount } from '@/packages/features/sessions/use-waiting-count';
 import { useColors } from '@/packages/lib/use-colors';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 
@@ -35,16 +40,33 @@ function createTabOptions(
   };
 }
 
+function createBadgeOptions(count: number, label: string): BottomTabNavigationOptions {
+  return count > 0 ? { tabBarBadge: count, tabBarAccessibilityLabel: label } : {};
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return (
+    <>
+      <AgentBar onPress={(sessionId) => props.navigation.navigate('Activity', { sessionId })} />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const waitingCount = useWaitingCount();
+  const unreadCount = useInbox().data?.unreadCount ?? 0;
 
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenListeners={{ tabPress: playSelectionHaptic }}
       screenOptions={{
         headerShown: false,
+        tabBarBadgeStyle: { color: colors.terminal, fontSize: 11, fontWeight: '700' },
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
@@ -64,12 +86,18 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Activity"
         component={ActivityScreen}
-        options={createTabOptions(t('common.tabs.activity'), 'pulse-outline', 'pulse')}
+        options={{
+          ...createTabOptions(t('common.tabs.activity'), 'pulse-outline', 'pulse'),
+          ...createBadgeOptions(waitingCount, t('alerts.activityBadge', { count: waitingCount })),
+        }}
       />
       <Tab.Screen
         name="Teams"
         component={TeamsScreen}
-        options={createTabOptions(t('common.tabs.teams'), 'people-outline', 'people')}
+        options={{
+          ...createTabOptions(t('common.tabs.teams'), 'people-outline', 'people'),
+          ...createBadgeOptions(unreadCount, t('alerts.teamsBadge', { count: unreadCount })),
+        }}
       />
     </Tab.Navigator>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '@/packages/components/stack-screen';
+import { PushPermissionCard } from '@/packages/features/alerts/push-permission-card';
 import { DeviceList } from '@/packages/features/devices/device-list';
 import { FeedVisibilityRow } from '@/packages/features/feed/feed-visibility-row';
 import { AboutFooter } from '@/packages/features/settings/about-footer';
@@ -19,7 +20,9 @@ export function SettingsScreen(): ReactNode {
       <ProfileCard />
       <ProRow />
       <DeviceList />
-      <AlertSection />
+      <AlertSection>
+        <PushPermissionCard />
+      </AlertSection>
       <LanguageSection />
       <PrivacySection>
         <FeedVisibilityRow />

@@ -13,16 +13,28 @@ export interface SharedContent {
 export class FakeSharingService implements SharingService {
   readonly sharedContents: SharedContent[] = [];
 
+  private readonly listeners = new Set<(content: SharedContent) => void>();
+
   async shareText(text: string): Promise<void> {
-    this.sharedContents.push({ kind: 'text', content: text });
+    this.recordContent({ kind: 'text', content: text });
   }
 
   async shareViewAsImage(view: RefObject<View | null>): Promise<void> {
     const content = await captureRef(view, { format: 'png', result: 'data-uri' });
-    this.sharedContents.push({ kind: 'image', content });
+    this.recordContent({ kind: 'image', content });
   }
 
   async shareJsonFile(_fileName: string, json: string): Promise<void> {
-    this.sharedContents.push({ kind: 'file', content: json });
+    this.recordContent({ kind: 'file', content: json });
+  }
+
+  addShareListener(listener: (content: SharedContent) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private recordContent(content: SharedContent): void {
+    this.sharedContents.push(content);
+    this.listeners.forEach((listener) => listener(content));
   }
 }

@@ -33,6 +33,7 @@ export function applyServerEvents(realtime: RealtimeService, queryClient: QueryC
     ),
     realtime.addListener('event:first', () => invalidateKeys(['user', 'devices'])),
     realtime.addListener('session:update', () => invalidateKeys(['sessions'])),
+    realtime.addListener('session:waiting', () => invalidateKeys(['sessions'])),
     realtime.addListener('garden:actions', () => invalidateKeys(['garden'])),
     realtime.addListener('feed:update', (feed) => queryClient.setQueryData(['feed'], feed)),
   ];

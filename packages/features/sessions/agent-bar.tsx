@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { useAgentSessions } from '@/packages/api/queries/sessions';
+import { Icon } from '@/packages/components/ui/icon';
+import { Text } from '@/packages/components/ui/text';
+import { TONE_STYLES } from '@/packages/components/ui/tone';
+import { TOOL_NAMES } from '@/packages/lib/tool-names';
+
+import { AgentAvatar } from './agent-avatar';
+import { listLiveSessions, STATUS_STYLES } from './session-status';
+
+/** Shows the most urgent live session, or nothing when there is none. */
+export function AgentBar({ onPress }: { onPress: (sessionId: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { data: sessions = [] } = useAgentSessions();
+  const [mostUrgent, ...otherSessions] = listLiveSessions(sessions);
+
+  if (!mostUrgent) return null;
+  const { session, status } = mostUrgent;
+  const { backgroundClass, textClass, iconColor } = TONE_STYLES[STATUS_STYLES[status].tone];
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(session.id)}
+      className={`mx-3 my-1.5 min-h-11 flex-row items-center gap-2 rounded-2xl px-3 active:opacity-70 ${backgroundClass}`}
+    >
+      <AgentAvatar session={session} scale={1.5} />
+      <Text numberOfLines={1} maxFontSizeMultiplier={1.4} className={`flex-1 text-sm ${textClass}`}>
+        <Text maxFontSizeMultiplier={1.4} className={`text-sm font-semibold ${textClass}`}>
+          {t(`sessions.headline.${status}`, { tool: TOOL_NAMES[session.tool] })}
+        </Text>
+        {session.project !== '' && ` · ${session.project}`}
+      </Text>
+      {otherSessions.length > 0 && (
+        <Text variant="caption" className={`font-semibold ${textClass}`}>
+          +{otherSessions.length}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={16} color={iconColor} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { AgentSession } from '@/packages/api/types';
+import { Chip } from '@/packages/components/ui/chip';
+import { Text } from '@/packages/components/ui/text';
+import { mergeClasses } from '@/packages/lib/class-names';
+import { useFormatters } from '@/packages/lib/formatters';
+import { TOOL_NAMES } from '@/packages/lib/tool-names';
+import { useNow } from '@/packages/lib/use-now';
+import { Sprite } from '@/packages/sprites/sprite';
+
+import { AgentAvatar } from './agent-avatar';
+import { getSessionStatus, STATUS_STYLES } from './session-status';
+
+interface SessionRowProps {
+  session: AgentSession;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const status = getSessionStatus(session);
+  const { tone, icon } = STATUS_STYLES[status];
+
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      className={mergeClasses(
+        'gap-2.5 rounded-2xl px-2.5 py-2 active:opacity-70',
+        isExpanded ? 'bg-raised' : 'bg-surface',
+      )}
+    >
+      <View className="flex-row items-center gap-2.5">
+        <AgentAvatar session={session} scale={2} />
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={isExpanded ? undefined : 1}>
+            {session.project || t('sessions.noProject')}
+          </Text>
+          <Text variant="caption">
+            {TOOL_NAMES[session.tool]} · {formatDuration(session.activeMinutes)}
+          </Text>
+        </View>
+        <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />
+      </View>
+      {isExpanded && <SessionDetails session={session} />}
+    </Pressable>
+  );
+}
+
+function SessionDetails({ session }: { session: AgentSession }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTimeAgo } = useFormatters();
+  const nowMs = useNow(30_000);
+
+  return (
+    <View className="flex-row items-center gap-2.5 border-t border-border pb-1 pt-2.5">
+      <View className="w-9 items-center">
+        <Sprite name="glyph/computer" scale={2} />
+      </View>
+      <View className="flex-1">
+        <Text variant="caption" className="font-semibold text-foreground">
+          {t(`sessions.detail.${getSessionStatus(session)}`, { device: session.deviceName })}
+        </Text>
+        <Text variant="caption">
+          {t('sessions.timeline', {
+            started: formatTimeAgo(session.startedAt, nowMs),
+            updated: formatTimeAgo(session.lastEventAt, nowMs),
+          })}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { AgentSession, AgentSessionState } from '@/packages/api/types';
+import type { IconName } from '@/packages/components/ui/icon';
+import type { Tone } from '@/packages/components/ui/tone';
+
+/** The session's state, with a finished turn told apart from a wait for permission. */
+export type SessionStatus = AgentSessionState | 'turnFinished';
+
+interface StatusStyle {
+  tone: Tone;
+  icon: IconName;
+  pose: 'work' | 'wave' | 'walk' | 'nap';
+}
+
+export const STATUS_STYLES: Record<SessionStatus, StatusStyle> = {
+  waiting: { tone: 'warning', icon: 'hand-left', pose: 'wave' },
+  turnFinished: { tone: 'neutral', icon: 'chatbubble-ellipses', pose: 'walk' },
+  active: { tone: 'success', icon: 'play', pose: 'work' },
+  idle: { tone: 'neutral', icon: 'moon', pose: 'nap' },
+  ended: { tone: 'neutral', icon: 'checkmark', pose: 'nap' },
+};
+
+const LIVE_STATUSES_BY_PRIORITY = ['waiting', 'turnFinished', 'active'] as const;
+
+interface LiveSession {
+  session: AgentSession;
+  status: (typeof LIVE_STATUSES_BY_PRIORITY)[number];
+}
+
+export function getSessionStatus({ state, reason }: AgentSession): SessionStatus {
+  return state === 'waiting' && reason === 'turn_finished' ? 'turnFinished' : state;
+}
+
+/** The sessions that are neither idle nor ended, the most urgent first. */
+export function listLiveSessions(sessions: AgentSession[]): LiveSession[] {
+  return LIVE_STATUSES_BY_PRIORITY.flatMap((status) =>
+    sessions
+      .filter((session) => getSessionStatus(session) === status)
+      .map((session) => ({ session, status })),
+  );
+}

@@ -1,0 +1,9 @@
+import { useAgentSessions } from '@/packages/api/queries/sessions';
+
+import { getSessionStatus } from './session-status';
+
+/** The number of sessions blocked on the user. A finished turn does not count. */
+export function useWaitingCount(): number {
+  const { data: sessions = [] } = useAgentSessions();
+  return sessions.filter((session) => getSessionStatus(session) === 'waiting').length;
+}
