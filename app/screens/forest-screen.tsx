@@ -1,14 +1,68 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useForest, useToday } from '@/packages/api/queries/activity';
+import { PeriodStepper } from '@/packages/components/period-stepper';
+import { QueryView } from '@/packages/components/query-view';
+import { CardCaptureLayer } from '@/packages/components/share-card/card-capture-layer';
+import { useCardSharing } from '@/packages/components/share-card/use-card-sharing';
 import { TabScreen } from '@/packages/components/tab-screen';
+import { IconButton } from '@/packages/components/ui/icon-button';
+import { Skeleton } from '@/packages/components/ui/skeleton';
 import { InstallCard } from '@/packages/features/devices/install-card';
+import { ForestCard } from '@/packages/features/forest/forest-card';
+import { ForestMonth } from '@/packages/features/forest/forest-month';
+import { addMonths, getMonth } from '@/packages/lib/calendar-dates';
+import { useFormatters } from '@/packages/lib/formatters';
+
+const SKELETON = (
+  <>
+    <Skeleton className="mt-5 h-[476px]" />
+    <Skeleton className="h-16" />
+  </>
+);
 
 export function ForestScreen(): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  // An offset, so that the screen follows the current month when it changes at midnight.
+  const [monthOffset, setMonthOffset] = useState(0);
+  const month = addMonths(getMonth(today), monthOffset);
+  const query = useForest(month);
+  const { cardRef, shareCard, isSharing } = useCardSharing();
+
   return (
-    <TabScreen title={t('common.tabs.forest')} subtitle="">
-      <InstallCard />
-    </TabScreen>
+    <CardCaptureLayer cardRef={cardRef} card={query.data && <ForestCard forest={query.data} />}>
+      <TabScreen
+        title={t('common.tabs.forest')}
+        subtitle={t('forest.subtitle')}
+        actions={
+          <IconButton
+            icon="share-outline"
+            label={t('common.share')}
+            isDisabled={!query.data}
+            isLoading={isSharing}
+            onPress={shareCard}
+          />
+        }
+      >
+        <InstallCard />
+        <View className="-mx-3 -my-2">
+          <PeriodStepper
+            title={formatDate(month, 'yearMonth')}
+            previousLabel={t('forest.previousMonth')}
+            nextLabel={t('forest.nextMonth')}
+            hasPrevious={query.data?.hasEarlierMonth ?? false}
+            hasNext={monthOffset < 0}
+            onStep={(offset) => setMonthOffset(monthOffset + offset)}
+          />
+        </View>
+        <QueryView query={query} skeleton={SKELETON}>
+          {(forest) => <ForestMonth forest={forest} today={today} />}
+        </QueryView>
+      </TabScreen>
+    </CardCaptureLayer>
   );
 }

@@ -1,0 +1,34 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '@/packages/api/queries/activity';
+import { PeriodStepper } from '@/packages/components/period-stepper';
+import { StackScreen } from '@/packages/components/stack-screen';
+import { DayDetail } from '@/packages/features/activity/day-detail';
+import { addDays } from '@/packages/lib/calendar-dates';
+import { useFormatters } from '@/packages/lib/formatters';
+
+import type { StackParamList } from '../navigation/routes';
+
+export function DayDetailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { params } = useRoute<RouteProp<StackParamList, 'DayDetail'>>();
+  const [date, setDate] = useState(params.date);
+  const today = useToday();
+
+  return (
+    <StackScreen title={t('activity.day.title')}>
+      <PeriodStepper
+        title={formatDate(date, 'full')}
+        previousLabel={t('activity.day.previous')}
+        nextLabel={t('activity.day.next')}
+        hasPrevious
+        hasNext={date < today}
+        onStep={(offset) => setDate(addDays(date, offset))}
+      />
+      <DayDetail date={date} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useToday } from '@/packages/api/queries/activity';
+import { useUser } from '@/packages/api/queries/user';
+import type { DailyStat } from '@/packages/api/types';
+import { EmptyState } from '@/packages/components/empty-state';
+import { Card } from '@/packages/components/ui/card';
+import { Chip } from '@/packages/components/ui/chip';
+import { PixelText } from '@/packages/components/ui/pixel-text';
+import { Text } from '@/packages/components/ui/text';
+import { useFormatters } from '@/packages/lib/formatters';
+import { translateTreeName } from '@/packages/lib/i18n/translate-tree-name';
+import { AnimatedSlime } from '@/packages/sprites/animated-slime';
+import { Meadow } from '@/packages/sprites/meadow';
+import { Sprite } from '@/packages/sprites/sprite';
+import { TreeSprite } from '@/packages/sprites/tree-sprite';
+
+import { HourlyChart } from './hourly-chart';
+import { TotalsSummary } from './totals-summary';
+
+export function DayOverview({ stat }: { stat: DailyStat }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { slime } = useUser();
+  const emptyKey = stat.date === useToday() ? 'emptyToday' : 'emptyPast';
+  const { tree } = stat;
+
+  if (!tree) {
+    return (
+      <EmptyState
+        slime={{ ...slime, eyes: 'eyes_sleepy' }}
+        title={t(`activity.day.${emptyKey}.title`)}
+        message={t(`activity.day.${emptyKey}.message`)}
+      />
+    );
+  }
+  return (
+    <>
+      <Card className="overflow-hidden p-0">
+        <Meadow season={tree.season}>
+          <View className="-mt-9 flex-row items-end justify-center gap-1.5 pb-3">
+            <Sprite name={`wild/flowers-${tree.season}`} />
+            <AnimatedSlime slime={slime} />
+            <TreeSprite {...tree} />
+            <Sprite name={`wild/animal-${tree.season}`} style={{ marginLeft: 18 }} />
+          </View>
+        </Meadow>
+        <View className="gap-1 p-4">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="label" className="text-muted">
+              {translateTreeName(tree)}
+            </Text>
+            <Chip
+              tone="warning"
+              leading={<Sprite name="glyph/bolt" scale={1.5} />}
+              label={t('activity.day.energy', { energy: stat.energy })}
+            />
+          </View>
+          <PixelText size="display">{formatDuration(stat.minutes)}</PixelText>
+          <HourlyChart hourly={stat.hourly} />
+        </View>
+      </Card>
+      <TotalsSummary totals={stat} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Forest } from '@/packages/api/types';
+import { DayButton } from '@/packages/components/day-button';
+import { PixelText } from '@/packages/components/ui/pixel-text';
+import { getDayOfMonth } from '@/packages/lib/calendar-dates';
+import { mergeClasses } from '@/packages/lib/class-names';
+import { translateTreeName } from '@/packages/lib/i18n/translate-tree-name';
+import { Sprite } from '@/packages/sprites/sprite';
+import { TreeSprite } from '@/packages/sprites/tree-sprite';
+
+const CELL_CLASSES = 'h-[84px] items-center justify-end';
+/** Drawn on days of rest. None of them can be mistaken for a small or felled tree. */
+const REST_DAY_SCENERY = ['grass', 'animal', 'grass', 'rock', 'grass'] as const;
+
+interface ForestDayProps {
+  forest: Forest;
+  date: string;
+  today: string;
+}
+
+export function ForestDay({ forest, date, today }: ForestDayProps): ReactNode {
+  const tree = forest.trees.find((candidate) => candidate.date === date);
+  const isLocked = forest.lockedDates.includes(date);
+  const dayNumber = <DayNumber date={date} isToday={date === today} />;
+
+  function renderSprite(): ReactNode {
+    if (tree) return <TreeSprite {...tree} />;
+    if (isLocked) return <Sprite name="glyph/lock" scale={2} />;
+    if (date === today) return <Sprite name="glyph/seed" />;
+    const scenery = REST_DAY_SCENERY[getDayOfMonth(date) % REST_DAY_SCENERY.length];
+    return <Sprite name={`wild/${scenery}-${forest.season}`} />;
+  }
+
+  // After a flight west, a date later than today can already have a tree.
+  if (date > today && !tree) {
+    return (
+      <View aria-hidden className={`${CELL_CLASSES} opacity-70`}>
+        {dayNumber}
+      </View>
+    );
+  }
+  return (
+    <DayButton
+      day={{ date, minutes: tree?.minutes ?? 0, isLocked }}
+      description={tree && translateTreeName(tree)}
+      className={CELL_CLASSES}
+    >
+      {renderSprite()}
+      {dayNumber}
+    </DayButton>
+  );
+}
+
+function DayNumber({ date, isToday }: { date: string; isToday: boolean }): ReactNode {
+  return (
+    <View className={mergeClasses('rounded-md px-1.5', isToday && 'bg-terminal')}>
+      <PixelText
+        size="small"
+        maxFontSizeMultiplier={1.2}
+        className={isToday ? 'text-white' : 'text-terminal'}
+      >
+        {getDayOfMonth(date)}
+      </PixelText>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { useUser } from '@/packages/api/queries/user';
+import type { WeeklyRecap } from '@/packages/api/types';
+import { LinkCard } from '@/packages/components/link-card';
+import { Sprite } from '@/packages/sprites/sprite';
+import { EmptyState } from '@/packages/components/empty-state';
+import { Button } from '@/packages/components/ui/button';
+import { Text } from '@/packages/components/ui/text';
+import { useFormatters } from '@/packages/lib/formatters';
+
+import { RecapCard } from './recap-card';
+import { RecapHighlights } from './recap-highlights';
+
+interface RecapContentProps {
+  recap: WeeklyRecap;
+  isSharing: boolean;
+  onShare: () => void;
+}
+
+export function RecapContent({ recap, isSharing, onShare }: RecapContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const navigation = useNavigation();
+  const { slime, isPro } = useUser();
+  const { minutes, commits, testsPassed, streak } = recap;
+
+  if (minutes === 0) {
+    return (
+      <EmptyState
+        slime={{ ...slime, eyes: 'eyes_sleepy' }}
+        title={t('recap.emptyTitle')}
+        message={t('recap.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={t('recap.cardLabel', {
+          duration: formatDuration(minutes),
+          commits,
+          testsPassed,
+          streak,
+        })}
+        className="overflow-hidden rounded-3xl"
+      >
+        <RecapCard recap={recap} />
+      </View>
+      <Button
+        icon="share-outline"
+        label={t('recap.share')}
+        isLoading={isSharing}
+        onPress={onShare}
+      />
+      <Text variant="caption" className="text-center">
+        {t('recap.privacyNote')}
+      </Text>
+      <RecapHighlights recap={recap} />
+      {!isPro && (
+        <LinkCard
+          leading={<Sprite name="glyph/crown" />}
+          title={t('recap.watermarkTitle')}
+          description={t('recap.watermarkDescription')}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+    </>
+  );
+}
