@@ -3,7 +3,7 @@ import type { Device } from '@/packages/api/types';
 import { HttpError, type Handlers, type ServerState } from './handler-types';
 import { getTimestampMinutesAgo } from './timestamps';
 
-const PAIRING_TOKEN = 'K7QM-2XPD-9F4T';
+const PAIRING_TOKEN = 'K7QM-2XPD';
 
 export function createDevice(name: string, os: Device['os'], idleMinutes = 0): Device {
   const lastSeenAt = getTimestampMinutesAgo(idleMinutes);

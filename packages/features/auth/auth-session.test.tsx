@@ -1,0 +1,50 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { HttpError } from '@/dev/in-memory-server/handler-types';
+import { createTestContext, renderApp, renderScreen } from '@/dev/testing/render-app';
+
+function rejectConnection() {
+  return Promise.reject(new TypeError('Network request failed'));
+}
+
+it('returns to sign-in when the server has revoked the session', async () => {
+  const { server } = renderApp(createTestContext({ scenario: 'empty' }));
+  await screen.findByLabelText('Forest');
+  server.handlers['GET /me'] = () => Promise.reject(new HttpError(401, 'unauthorized'));
+
+  act(() => server.realtime.emitServerEvent('disconnect'));
+
+  expect(await screen.findByLabelText('Email')).toBeVisible();
+});
+
+it("reports the phone's time zone when it differs from the account's", async () => {
+  const { server } = renderScreen(
+    'Settings',
+    createTestContext({ user: { timeZone: 'Asia/Seoul' } }),
+  );
+
+  await waitFor(() => expect(server.getRequestBodies('PATCH /me')).toEqual([{ timeZone: 'UTC' }]));
+});
+
+it('says that the data is saved data while the server is unreachable', async () => {
+  const { server } = renderScreen('Settings');
+  await screen.findByText('MacBook Pro');
+  server.handlers['GET /me'] = rejectConnection;
+
+  act(() => server.realtime.emitServerEvent('disconnect'));
+
+  expect(await screen.findByText('Can’t reach Mossbit. Showing saved data.')).toBeVisible();
+});
+
+it('keeps cached data across a restart after its refetch failed', async () => {
+  const context = renderScreen('Settings');
+  await screen.findByText('MacBook Pro');
+  context.server.handlers['GET /devices'] = rejectConnection;
+  act(() => context.server.realtime.emitServerEvent('connect'));
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await screen.unmountAsync();
+
+  renderScreen('Settings', context);
+
+  expect(await screen.findByText('MacBook Pro')).toBeVisible();
+});

@@ -1,0 +1,66 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createDevice } from '@/dev/in-memory-server/device-handlers';
+import { HttpError } from '@/dev/in-memory-server/handler-types';
+import { fillField, pressButton } from '@/dev/testing/actions';
+import { createTestContext, renderApp } from '@/dev/testing/render-app';
+
+function renderOnboarding(handlers = {}) {
+  return renderApp(createTestContext({ scenario: 'empty', user: { displayName: '' }, handlers }));
+}
+
+async function submitProfile() {
+  await fillField('Your name', 'Robin');
+  await pressButton('Continue');
+}
+
+it('saves the name and the slime color', async () => {
+  const { server } = renderOnboarding();
+  fireEvent.press(await screen.findByRole('radio', { name: 'Pink' }));
+
+  await submitProfile();
+  await screen.findByText('Step 3 of 3');
+
+  expect(server.getRequestBodies('PATCH /me')).toEqual([{ displayName: 'Robin', slimeColor: 5 }]);
+});
+
+it('shows why the server refused the name', async () => {
+  renderOnboarding({
+    'PATCH /me': () => Promise.reject(new HttpError(400, 'invalid_display_name')),
+  });
+
+  await submitProfile();
+
+  expect(await screen.findByText('Use 2 to 24 characters.')).toBeVisible();
+});
+
+it('names the computer once it is paired', async () => {
+  const { server } = renderOnboarding();
+  await submitProfile();
+  await screen.findByText(/^curl /);
+  server.handlers['GET /devices'] = () => ({ devices: [createDevice('studio', 'macos')] });
+
+  act(() => server.realtime.emitServerEvent('resource:change', { resources: ['devices'] }));
+
+  expect(await screen.findByText('Linked to studio')).toBeVisible();
+});
+
+it('moves to the garden on the first event', async () => {
+  const { server } = renderOnboarding();
+  await submitProfile();
+  await screen.findByText(/^curl /);
+  server.state.user.hasActivity = true;
+
+  act(() => server.realtime.emitServerEvent('event:first', { tool: 'claude_code' }));
+
+  expect(await screen.findByLabelText('Garden')).toBeSelected();
+});
+
+it('lets the user skip to the garden', async () => {
+  renderOnboarding();
+  await submitProfile();
+
+  await pressButton('Skip for now');
+
+  expect(await screen.findByLabelText('Garden')).toBeSelected();
+});
