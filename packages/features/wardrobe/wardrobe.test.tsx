@@ -39,12 +39,15 @@ describe('Wardrobe', () => {
   });
 
   it('shows a change before the server answers', async () => {
-    const handlers = { 'PATCH /items/{itemId}': () => new Promise(() => {}) };
+    let sendResponse;
+    const response = new Promise((resolve) => (sendResponse = resolve));
+    const handlers = { 'PATCH /items/{itemId}': () => response };
     renderScreen('Wardrobe', createTestContext({ handlers }));
 
     await pressButton('Beanie');
 
     expect(await findButton('Beanie, Wearing')).toBeOnTheScreen();
+    await act(async () => sendResponse({ color: 0, sproutLevel: 4, hat: 'hat_beanie' }));
   });
 
   it('restores the saved hat when the change fails', async () => {
