@@ -1,5 +1,106 @@
-import type { Handlers, ServerState } from './handler-types';
+import {
+  toolValues,
+  type Feed,
+  type TeamMessage,
+  type TeamMessageKind,
+} from '@/packages/api/types';
 
-export function createSocialHandlers(_state: ServerState): Handlers {
-  return {};
+import { CODERS } from './coder-fixtures';
+import type { Handlers, ServerState } from './handler-types';
+import { createTeamHandlers } from './team-handlers';
+import { getTimestampMinutesAgo } from './timestamps';
+
+const UNLISTED_CODER_COUNT = 78;
+const COUNTRY_CODES = [
+  'KR',
+  'JP',
+  'US',
+  undefined,
+  'NG',
+  'BR',
+  'IN',
+  'KR',
+  'DE',
+  'JP',
+  'MX',
+  'NO',
+  'GH',
+  'FR',
+  'SG',
+  'SE',
+  'AE',
+  'KR',
+  'ES',
+];
+
+function createMessage(
+  kind: TeamMessageKind,
+  coderIndex: number,
+  teamName: string,
+  minutesAgo: number,
+): TeamMessage {
+  const { userId, displayName, slime } = CODERS[coderIndex];
+  return {
+    id: `message-${minutesAgo}`,
+    kind,
+    fromUserId: userId,
+    fromDisplayName: displayName,
+    fromSlime: slime,
+    teamName,
+    at: getTimestampMinutesAgo(minutesAgo),
+    isRead: minutesAgo > 180,
+  };
+}
+
+function createMessages(): TeamMessage[] {
+  return [
+    createMessage('kudos', 0, 'Night Owls', 12),
+    createMessage('kudos', 4, 'Checkout Squad', 135),
+    createMessage('kudos', 2, 'Night Owls', 1500),
+    createMessage('kudos', 8, 'Weekend Open Source Collective', 4400),
+    createMessage('kudos', 5, 'Checkout Squad', 9000),
+    createMessage('nudge', 1, 'Night Owls', 19_000),
+  ];
+}
+
+function createFeed({ isEmpty, user }: ServerState, blockedUserIds: Set<string>): Feed {
+  if (isEmpty) return { entries: [], totalCount: 0 };
+  const coders = CODERS.map((coder, index) => ({ ...coder, countryCode: COUNTRY_CODES[index] }));
+  if (user.feedVisible) {
+    const { id: userId, displayName, slime, countryCode } = user;
+    coders[2] = { userId, displayName, slime, countryCode: countryCode ?? undefined };
+  }
+  const entries = coders
+    .map((coder, index) => ({
+      ...coder,
+      tool: toolValues[index % toolValues.length],
+      minutes: Math.ceil(142 * 0.91 ** index),
+    }))
+    .filter(({ userId }) => !blockedUserIds.has(userId));
+  return { entries, totalCount: entries.length + UNLISTED_CODER_COUNT };
+}
+
+export function createSocialHandlers(state: ServerState): Handlers {
+  const blockedUserIds = new Set(state.isEmpty ? [] : ['coder-49']);
+  let messages = state.isEmpty ? [] : createMessages();
+
+  return {
+    ...createTeamHandlers(state, blockedUserIds),
+    'GET /inbox': () => ({
+      messages,
+      unreadCount: messages.filter(({ isRead }) => !isRead).length,
+    }),
+    'POST /inbox/read': () => {
+      messages = messages.map((message) => ({ ...message, isRead: true }));
+    },
+    'GET /feed': () => createFeed(state, blockedUserIds),
+    'GET /blocks': () => ({ users: CODERS.filter(({ userId }) => blockedUserIds.has(userId)) }),
+    'PUT /blocks/{userId}': ({ params }) => {
+      blockedUserIds.add(params.userId);
+    },
+    'DELETE /blocks/{userId}': ({ params }) => {
+      blockedUserIds.delete(params.userId);
+    },
+    'POST /reports': () => {},
+  };
 }

@@ -1,0 +1,69 @@
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type MutationStatus,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import {
+  isTeamMessageMutation,
+  TEAM_MESSAGE_MUTATION_KEY,
+  type QueuedTeamMessage,
+} from '../offline-queue';
+
+export interface OutgoingMessage extends QueuedTeamMessage {
+  status: MutationStatus;
+  /** Whether it waits for the network or for a retry. */
+  isDelayed: boolean;
+  /** In epoch milliseconds. */
+  submittedAt: number;
+  error: Error | null;
+}
+
+export function useSendTeamMessage(): UseMutationResult<void, Error, QueuedTeamMessage> {
+  return useMutation({ mutationKey: TEAM_MESSAGE_MUTATION_KEY });
+}
+
+/** The queued kudos and nudges, and those sent or rejected since the app started. */
+export function useOutgoingMessages(): OutgoingMessage[] {
+  return useMutationState({
+    filters: { mutationKey: TEAM_MESSAGE_MUTATION_KEY },
+    select: ({ state }) => ({
+      ...(state.variables as QueuedTeamMessage),
+      status: state.status,
+      isDelayed: state.status === 'pending' && (state.isPaused || state.failureCount > 0),
+      submittedAt: state.submittedAt,
+      error: state.error,
+    }),
+  });
+}
+
+/** Returns a function that removes a settled message from `useOutgoingMessages`. */
+export function useDismissOutgoingMessage(): (messageId: string) => void {
+  const cache = useQueryClient().getMutationCache();
+  return (messageId) =>
+    cache
+      .findAll({ mutationKey: TEAM_MESSAGE_MUTATION_KEY })
+      .filter(({ state }) => (state.variables as QueuedTeamMessage).id === messageId)
+      .forEach((mutation) => cache.remove(mutation));
+}
+
+/** Calls `listener` when the server accepts a message (`error` is null) or rejects it. */
+export function useMessageSettledListener(
+  listener: (message: QueuedTeamMessage, error: Error | null) => void,
+): void {
+  const cache = useQueryClient().getMutationCache();
+  const onSettled = useEffectEvent(listener);
+
+  useEffect(
+    () =>
+      cache.subscribe((event) => {
+        if (event.type !== 'updated' || !isTeamMessageMutation(event.mutation)) return;
+        const { variables, error } = event.mutation.state;
+        if (['success', 'error'].includes(event.action.type)) onSettled(variables, error);
+      }),
+    [cache],
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Feed } from '@/packages/api/types';
+import { LiveDot } from '@/packages/components/live-dot';
+import { ListGroup } from '@/packages/components/ui/list-row';
+import { PixelText } from '@/packages/components/ui/pixel-text';
+import { Text } from '@/packages/components/ui/text';
+import { useFormatters } from '@/packages/lib/formatters';
+import { GroupScene } from '@/packages/sprites/group-scene';
+
+import { FeedVisibilityRow } from './feed-visibility-row';
+
+const SCENE_SLIME_COUNT = 20;
+
+export function FeedHeader({ feed }: { feed: Feed | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const sceneEntries = feed?.entries.slice(0, SCENE_SLIME_COUNT) ?? [];
+
+  return (
+    <View className="gap-3 pb-2">
+      <GroupScene
+        season="summer"
+        skyPhase="night"
+        members={sceneEntries.map(({ userId, slime }) => ({ id: userId, slime }))}
+      />
+      <ListGroup>
+        <FeedVisibilityRow />
+      </ListGroup>
+      {feed && feed.entries.length > 0 && (
+        <View accessible className="mt-1 flex-row flex-wrap items-center gap-x-2">
+          <LiveDot />
+          <PixelText size="large">{formatNumber(feed.totalCount)}</PixelText>
+          <Text variant="subheading">{t('feed.codingNow')}</Text>
+        </View>
+      )}
+    </View>
+  );
+}

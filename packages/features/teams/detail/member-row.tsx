@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { OutgoingMessage } from '@/packages/api/queries/team-messages';
+import { useUser } from '@/packages/api/queries/user';
+import { teamMessageKindValues, type Team, type TeamMember } from '@/packages/api/types';
+import { Chip } from '@/packages/components/ui/chip';
+import { PixelText } from '@/packages/components/ui/pixel-text';
+import { Text } from '@/packages/components/ui/text';
+import { useFormatters } from '@/packages/lib/formatters';
+import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
+import { Sprite } from '@/packages/sprites/sprite';
+
+import { MessageButton } from '../messages/message-button';
+import { PendingMessages } from '../messages/pending-messages';
+
+import { MemberStatus } from './member-status';
+
+interface MemberRowProps {
+  team: Team;
+  member: TeamMember;
+  /** The recent messages addressed to `member`. */
+  outgoingMessages: OutgoingMessage[];
+  onPress: () => void;
+}
+
+export function MemberRow({ team, member, outgoingMessages, onPress }: MemberRowProps): ReactNode {
+  const { t } = useTranslation();
+  const isSelf = member.userId === useUser().id;
+
+  return (
+    <View className="py-1">
+      <View className="flex-row items-center gap-2">
+        <Pressable
+          role="button"
+          disabled={isSelf}
+          onPress={onPress}
+          className="flex-1 flex-row items-center gap-2 active:opacity-60"
+        >
+          <View className="pb-2">
+            <SlimeAvatar slime={member.slime} scale={1.5} />
+          </View>
+          <MemberSummary member={member} isOwner={member.userId === team.ownerId} />
+        </Pressable>
+        {isSelf ? (
+          <Chip label={t('teams.member.you')} />
+        ) : (
+          teamMessageKindValues.map((kind) => (
+            <MessageButton
+              key={kind}
+              kind={kind}
+              teamId={team.id}
+              member={member}
+              outgoingMessages={outgoingMessages}
+            />
+          ))
+        )}
+      </View>
+      <PendingMessages messages={outgoingMessages} />
+    </View>
+  );
+}
+
+function MemberSummary({ member, isOwner }: { member: TeamMember; isOwner: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+
+  return (
+    <View className="flex-1 gap-0.5">
+      <View className="flex-row items-center gap-1.5">
+        <Text variant="subheading" numberOfLines={1} className="shrink">
+          {member.displayName}
+        </Text>
+        {isOwner && (
+          <View role="img" aria-label={t('teams.member.owner')}>
+            <Sprite name="glyph/star" scale={1.5} />
+          </View>
+        )}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <PixelText size="small">{formatDuration(member.todayMinutes)}</PixelText>
+        {member.streak > 0 && (
+          <View
+            role="img"
+            aria-label={t('teams.member.streakLabel', { value: member.streak })}
+            className="flex-row items-center gap-0.5"
+          >
+            <Sprite name="glyph/flame" scale={1.5} />
+            <PixelText size="small">{member.streak}</PixelText>
+          </View>
+        )}
+        <MemberStatus member={member} />
+      </View>
+    </View>
+  );
+}

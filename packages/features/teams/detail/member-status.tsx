@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TeamMember } from '@/packages/api/types';
+import { LiveDot } from '@/packages/components/live-dot';
+import { Text } from '@/packages/components/ui/text';
+import { useFormatters } from '@/packages/lib/formatters';
+import { useNow } from '@/packages/lib/use-now';
+
+/** "Coding now", or when the member was last active. */
+export function MemberStatus({ member }: { member: TeamMember }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTimeAgo } = useFormatters();
+  const now = useNow(60_000);
+
+  if (member.isCodingNow) {
+    return (
+      <View className="flex-row items-center gap-1.5">
+        <LiveDot />
+        <Text variant="caption" className="shrink text-success">
+          {t('teams.member.codingNow')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Text variant="caption">
+      {member.lastActiveAt
+        ? formatTimeAgo(member.lastActiveAt, now)
+        : t('teams.member.neverActive')}
+    </Text>
+  );
+}

@@ -1,0 +1,88 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorCode } from '@/packages/api/api-error';
+import { useUser } from '@/packages/api/queries/user';
+import type { Team, TeamMember } from '@/packages/api/types';
+import { EmptyState } from '@/packages/components/empty-state';
+import { ListContent } from '@/packages/components/list-content';
+import { QueryView } from '@/packages/components/query-view';
+import { RowSkeletons } from '@/packages/components/row-skeletons';
+import { Skeleton } from '@/packages/components/ui/skeleton';
+
+import { useRecentMessages } from '../messages/use-recent-messages';
+
+import { MemberRow } from './member-row';
+import { MemberSheet } from './member-sheet';
+import { TeamControls } from './team-controls';
+import { TeamHeader } from './team-header';
+
+/** A cached team outlives the membership, whose end shows only as `not_found` on a refetch. */
+export function isMembershipEnded(teamQuery: UseQueryResult<Team>): boolean {
+  return getErrorCode(teamQuery.error) === 'not_found';
+}
+
+export function TeamDetail({ teamQuery }: { teamQuery: UseQueryResult<Team> }): ReactNode {
+  const getRecentMessages = useRecentMessages();
+  const [selectedMember, setSelectedMember] = useState<TeamMember | null>(null);
+  const team = teamQuery.data;
+
+  if (isMembershipEnded(teamQuery)) return <MembershipEnded />;
+  return (
+    <>
+      <ListContent
+        data={team?.members}
+        keyExtractor={({ userId }) => userId}
+        renderItem={
+          team &&
+          (({ item }) => (
+            <MemberRow
+              team={team}
+              member={item}
+              outgoingMessages={getRecentMessages(item.userId)}
+              onPress={() => setSelectedMember(item)}
+            />
+          ))
+        }
+        ListHeaderComponent={team && <TeamHeader team={team} />}
+        ListFooterComponent={team && <TeamControls team={team} />}
+        ListEmptyComponent={
+          <QueryView query={teamQuery} skeleton={<TeamSkeleton />}>
+            {() => null}
+          </QueryView>
+        }
+      />
+      {team && selectedMember && (
+        <MemberSheet team={team} member={selectedMember} onClose={() => setSelectedMember(null)} />
+      )}
+    </>
+  );
+}
+
+function MembershipEnded(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      slime={useUser().slime}
+      title={t('teams.detail.removedTitle')}
+      message={t('teams.detail.removedMessage')}
+    />
+  );
+}
+
+function TeamSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton className="h-36" />
+      <View className="flex-row gap-2">
+        <Skeleton className="h-16 flex-1" />
+        <Skeleton className="h-16 flex-1" />
+        <Skeleton className="h-16 flex-1" />
+      </View>
+      <Skeleton className="mb-3 h-16" />
+      <RowSkeletons rowCount={4} />
+    </>
+  );
+}

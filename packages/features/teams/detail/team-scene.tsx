@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OutgoingMessage } from '@/packages/api/queries/team-messages';
+import type { Team, TeamMember } from '@/packages/api/types';
+import { GroupScene, type GroupMember } from '@/packages/sprites/group-scene';
+
+import { MESSAGE_GLYPHS } from '../messages/message-symbols';
+import { useRecentMessages } from '../messages/use-recent-messages';
+import { getTeamSkyPhase } from '../sky-phase';
+
+/** A slime hops at each message and shows the last one. An idle member's slime sleeps. */
+function createGroupMember(member: TeamMember, messages: OutgoingMessage[]): GroupMember {
+  const groupMember = { id: member.userId, slime: member.slime, hopCount: messages.length };
+  const lastMessage = messages.at(-1);
+  if (lastMessage) return { ...groupMember, emote: MESSAGE_GLYPHS[lastMessage.kind] };
+  if (!member.canNudge) return groupMember;
+  return { ...groupMember, emote: 'effect/sleep', slime: { ...member.slime, eyes: 'eyes_sleepy' } };
+}
+
+export function TeamScene({ team }: { team: Team }): ReactNode {
+  const { t } = useTranslation();
+  const getRecentMessages = useRecentMessages();
+  const members = team.members.map((member) =>
+    createGroupMember(member, getRecentMessages(member.userId)),
+  );
+
+  return (
+    <View accessible role="img" aria-label={t('teams.detail.scene', { name: team.name })}>
+      <GroupScene season={team.season} skyPhase={getTeamSkyPhase(team.id)} members={members} />
+    </View>
+  );
+}

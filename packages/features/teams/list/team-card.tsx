@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { usePrefetchTeam } from '@/packages/api/queries/teams';
+import type { Season, TeamSummary } from '@/packages/api/types';
+import { LiveDot } from '@/packages/components/live-dot';
+import { PixelText } from '@/packages/components/ui/pixel-text';
+import { Text } from '@/packages/components/ui/text';
+import { useFormatters } from '@/packages/lib/formatters';
+import { Landscape } from '@/packages/sprites/landscape';
+import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
+
+import { getTeamSkyPhase } from '../sky-phase';
+
+export function TeamCard({ team, season }: { team: TeamSummary; season: Season }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const navigation = useNavigation();
+  usePrefetchTeam(team.id);
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })}
+      className="overflow-hidden rounded-3xl bg-surface active:opacity-70"
+    >
+      <Landscape season={season} skyPhase={getTeamSkyPhase(team.id)} height={88} scale={2}>
+        {team.slimes.map((slime, index) => (
+          <View key={index} className="-mx-2">
+            <SlimeAvatar slime={slime} scale={2} />
+          </View>
+        ))}
+      </Landscape>
+      <View className="gap-0.5 px-4 py-3">
+        <View className="flex-row items-center gap-3">
+          <Text variant="subheading" numberOfLines={2} className="flex-1">
+            {team.name}
+          </Text>
+          <PixelText>{formatDuration(team.todayMinutes)}</PixelText>
+        </View>
+        <View className="flex-row gap-3">
+          <View className="flex-1 flex-row flex-wrap gap-x-3">
+            <Text variant="caption">{t('teams.memberCount', { count: team.memberCount })}</Text>
+            {team.codingNowCount > 0 && (
+              <View className="flex-row items-center gap-1.5">
+                <LiveDot />
+                <Text variant="caption" className="text-success">
+                  {t('teams.codingNowCount', { value: team.codingNowCount })}
+                </Text>
+              </View>
+            )}
+          </View>
+          <Text variant="caption">{t('teams.today')}</Text>
+        </View>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTeams } from '@/packages/api/queries/teams';
+import type { TeamList } from '@/packages/api/types';
+import { QueryView } from '@/packages/components/query-view';
+import { Button } from '@/packages/components/ui/button';
+import { Section } from '@/packages/components/ui/section';
+import { Skeleton } from '@/packages/components/ui/skeleton';
+import { Text } from '@/packages/components/ui/text';
+
+import { InvitationScene } from './invitation-scene';
+import { TeamCard } from './team-card';
+import { TeamLimitNotice } from './team-limit-notice';
+import { useSeason } from './use-season';
+
+export function TeamOverview(): ReactNode {
+  return (
+    <QueryView
+      query={useTeams()}
+      skeleton={
+        <>
+          <Skeleton className="mt-2 h-5 w-28" />
+          <Skeleton className="h-40" />
+          <Skeleton className="h-40" />
+        </>
+      }
+    >
+      {(teamList) => (teamList.teams.length > 0 ? <TeamCards teamList={teamList} /> : <NoTeams />)}
+    </QueryView>
+  );
+}
+
+function TeamCards({ teamList }: { teamList: TeamList }): ReactNode {
+  const { t } = useTranslation();
+  const season = useSeason();
+  const { teams, teamLimit, canAddTeam } = teamList;
+  const usage = t('teams.teamCount', { teamCount: teams.length, teamLimit });
+
+  return (
+    <Section title={t('teams.yourTeams')} trailing={<Text variant="caption">{usage}</Text>}>
+      <View className="gap-3">
+        {teams.map((team) => (
+          <TeamCard key={team.id} team={team} season={season} />
+        ))}
+        {canAddTeam ? <AddTeamButtons /> : <TeamLimitNotice />}
+      </View>
+    </Section>
+  );
+}
+
+function NoTeams(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="grow justify-center gap-2 pb-6">
+      <InvitationScene skyPhase="day" />
+      <Text role="heading" variant="heading" className="mt-3 text-center">
+        {t('teams.empty.title')}
+      </Text>
+      <Text className="mb-3 text-center text-muted">{t('teams.empty.message')}</Text>
+      <AddTeamButtons />
+    </View>
+  );
+}
+
+function AddTeamButtons(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        className="grow px-3"
+        label={t('teams.create.title')}
+        onPress={() => navigation.navigate('CreateTeam')}
+      />
+      <Button
+        variant="secondary"
+        className="grow px-3"
+        label={t('teams.join.title')}
+        onPress={() => navigation.navigate('JoinTeam')}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTeamReport } from '@/packages/api/queries/teams';
+import { LinkCard } from '@/packages/components/link-card';
+import { ListContent } from '@/packages/components/list-content';
+import { PeriodStepper } from '@/packages/components/period-stepper';
+import { QueryView } from '@/packages/components/query-view';
+import { RowSkeletons } from '@/packages/components/row-skeletons';
+import { Skeleton } from '@/packages/components/ui/skeleton';
+import { Sprite } from '@/packages/sprites/sprite';
+
+import { MemberShareRow } from './member-share-row';
+import { ReportSummary } from './report-summary';
+
+const RECENT_WEEK_KEYS = ['teams.report.thisWeek', 'teams.report.lastWeek'] as const;
+
+export function WeeklyReport({ teamId }: { teamId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const reportQuery = useTeamReport(teamId, weeksAgo);
+  const report = reportQuery.data;
+
+  return (
+    <ListContent
+      data={report?.members}
+      keyExtractor={({ userId }) => userId}
+      renderItem={
+        report &&
+        (({ item }) => <MemberShareRow member={item} teamMinutes={report.totals.minutes} />)
+      }
+      ListHeaderComponent={
+        <View className="gap-3 pb-2">
+          <PeriodStepper
+            title={t(RECENT_WEEK_KEYS.at(weeksAgo) ?? 'teams.report.weeksAgo', { value: weeksAgo })}
+            previousLabel={t('teams.report.previous')}
+            nextLabel={t('teams.report.next')}
+            hasPrevious={report?.hasEarlierWeek === true && !report.isEarlierWeekLocked}
+            hasNext={weeksAgo > 0}
+            onStep={(offset) => setWeeksAgo(weeksAgo - offset)}
+          />
+          {report?.isEarlierWeekLocked && <LockedWeeksCard />}
+          {report && <ReportSummary report={report} isCurrentWeek={weeksAgo === 0} />}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryView query={reportQuery} skeleton={<ReportSkeleton />}>
+          {() => null}
+        </QueryView>
+      }
+    />
+  );
+}
+
+function LockedWeeksCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <LinkCard
+      isTinted
+      leading={<Sprite name="glyph/lock" />}
+      title={t('teams.report.lockedTitle')}
+      description={t('teams.report.lockedDescription')}
+      onPress={() => navigation.navigate('Paywall')}
+    />
+  );
+}
+
+function ReportSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton className="h-72" />
+      <Skeleton className="mb-3 h-24" />
+      <RowSkeletons rowCount={3} />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Season, Slime } from '@/packages/api/types';
+
+import { AnimatedSlime } from './animated-slime';
+import { calculateGroupLayout } from './group-layout';
+import { Landscape, type SkyPhase } from './landscape';
+import { getSpriteSize, Sprite, type SpriteName } from './sprite';
+import { TiledSprite } from './tiled-sprite';
+
+// In art pixels.
+const LANDSCAPE_HEIGHT = 48;
+const ROW_HEIGHT = 12;
+const BOTTOM_MARGIN = 4;
+
+const MAX_ANIMATED_SLIME_COUNT = 12;
+
+export interface GroupMember {
+  id: string;
+  slime: Slime;
+  /** Drawn beside the slime's head. */
+  emote?: SpriteName;
+  hopCount?: number;
+}
+
+interface GroupSceneProps {
+  /** The first members stand in front. */
+  members: GroupMember[];
+  season: Season;
+  skyPhase: SkyPhase;
+}
+
+/** Up to 50 slimes standing together in a landscape. The ground grows with each row. */
+export function GroupScene({ members, season, skyPhase }: GroupSceneProps): ReactElement {
+  const isFocused = useIsFocused();
+  const { scale, rowCount, positions } = calculateGroupLayout(members.length);
+
+  return (
+    <View className="self-stretch overflow-hidden rounded-3xl">
+      <Landscape
+        season={season}
+        skyPhase={skyPhase}
+        scale={scale}
+        height={LANDSCAPE_HEIGHT * scale}
+      />
+      {rowCount > 1 && (
+        <TiledSprite
+          name={`landscape/ground-${season}-${skyPhase}`}
+          scale={scale}
+          style={{ height: (rowCount - 1) * ROW_HEIGHT * scale }}
+        />
+      )}
+      {members.map(({ id, slime, emote, hopCount }, index) => (
+        <View
+          key={id}
+          className="absolute"
+          style={{
+            left: `${positions[index].leftPercent}%`,
+            bottom: (BOTTOM_MARGIN + positions[index].rowIndex * ROW_HEIGHT) * scale,
+            marginLeft: -getSpriteSize('slime/shadow', scale).width / 2,
+            zIndex: rowCount - positions[index].rowIndex,
+          }}
+        >
+          <AnimatedSlime
+            slime={slime}
+            scale={scale}
+            hopCount={hopCount}
+            isPaused={!isFocused || index >= MAX_ANIMATED_SLIME_COUNT}
+          />
+          {emote && (
+            <Sprite
+              name={emote}
+              scale={scale}
+              style={{ position: 'absolute', right: 0, top: 5 * scale }}
+            />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
