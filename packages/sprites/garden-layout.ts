@@ -52,11 +52,11 @@ const AREA_LAYOUTS: Record<AreaTheme, AreaLayout> = {
     pathX: 0,
     restPoints: [
       { x: 0, y: 55 },
-      { x: -43, y: 52 },
-      { x: 0, y: 110 },
-      { x: 24, y: 55 },
-      { x: -24, y: 56 },
-      { x: 43, y: 52 },
+      { x: -44, y: 47 },
+      { x: 43, y: 46 },
+      { x: 25, y: 58 },
+      { x: -23, y: 58 },
+      { x: -13, y: 125 },
     ],
   },
   pond: {
@@ -76,7 +76,7 @@ const AREA_LAYOUTS: Record<AreaTheme, AreaLayout> = {
     pathX: 0,
     restPoints: [
       { x: 0, y: 98 },
-      { x: 10, y: 62 },
+      { x: 13, y: 62 },
       { x: 0, y: 154 },
       { x: 24, y: 131 },
       { x: -26, y: 131 },
@@ -136,11 +136,11 @@ const AREA_LAYOUTS: Record<AreaTheme, AreaLayout> = {
     pathX: 0,
     restPoints: [
       { x: -2, y: 82 },
-      { x: 8, y: 60 },
-      { x: 0, y: 142 },
+      { x: 0, y: 42 },
+      { x: 0, y: 160 },
       { x: -24, y: 85 },
       { x: -43, y: 85 },
-      { x: 12, y: 106 },
+      { x: 6, y: 112 },
     ],
   },
 };

@@ -20,16 +20,16 @@ const FIELD_HEIGHT = 30;
 
 const WHEAT_STALK = drawGrid(
   `
-  .e.
-  edb
-  dcb
-  edb
-  .c.
-  .c.
-  bcb
-  bcb
-  bba
-  `,
+  .e..
+  edc.
+  ded.
+  edc.
+  dcc.
+  cdcc
+  cdbc
+  bcbb
+  bcbb
+`,
   GARDEN_RAMPS.straw,
 );
 

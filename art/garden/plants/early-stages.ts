@@ -1,11 +1,11 @@
-/** Stage 0 of every kind: a germinating seed on a mound. */
+/** Stage 0 of every kind: a germinating seed. */
 export const SEED_GRID = `
-  ....4...
-  ...93...
-  ..9998..
-  ..9887..
-  .678776.
-  67777666
+  .....4
+  ...992
+  .9Y98.
+  9Y988.
+  99887.
+  .877..
 `;
 
 /** Stages 1 and 2, shared by the kinds that have the same foliage type. */

@@ -21,12 +21,12 @@ const NO_OFFSET: Point = { x: 0, y: 0 };
 /** Between actions, a gardener cycles through `patrolOffsets` from its rest point. */
 const GARDENERS = [
   { actorIndex: 1, spriteIndex: 0, patrolOffsets: [NO_OFFSET, NO_OFFSET, { x: 0, y: -8 }] },
-  { actorIndex: 2, spriteIndex: 1, patrolOffsets: [NO_OFFSET, { x: 0, y: -22 }] },
+  { actorIndex: 2, spriteIndex: 1, patrolOffsets: [NO_OFFSET, { x: 0, y: -12 }] },
 ] as const;
 const PATROL_INTERVAL_MS = 5000;
 
 /** One entry per agent that the scene has room for. */
-const AGENT_ACTION_KINDS: GardenActionKind[] = ['water', 'build', 'prune'];
+const AGENT_ACTION_KINDS: GardenActionKind[] = ['water', 'plant', 'prune'];
 
 function usePatrolIndex(): number {
   const { isRunning } = useSceneClock();
@@ -73,7 +73,7 @@ export function Actors({
     return (
       workAssignment ?? {
         destination: { x: x + offset.x, y: y + offset.y, pathX },
-        direction: x > pathX ? -1 : 1,
+        direction: x < pathX ? -1 : 1,
       }
     );
   }

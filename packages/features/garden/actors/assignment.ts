@@ -5,8 +5,8 @@ import { getPlotPoint, getSceneLayout } from '../scene/geometry';
 
 import type { Destination } from './use-walk';
 
-/** Art pixels between an actor and the center of the plot that it works on. */
-const WORK_DISTANCE = 15;
+/** An actor works from the aisle in front of a plot, on the side of the main path. */
+const WORK_OFFSET = { x: 18, y: 4 };
 
 /** Where an actor goes and what it does there. */
 export interface Assignment {
@@ -31,8 +31,8 @@ export function getWorkAssignment(
   const isWorking = step === highlight.steps[0] && highlight.phase !== 'travel';
   return {
     destination: {
-      x: x - direction * WORK_DISTANCE,
-      y,
+      x: x - direction * WORK_OFFSET.x,
+      y: y + WORK_OFFSET.y,
       pathX: layout.pathX,
       maxDurationMs: PHASE_DURATIONS_MS.travel,
     },

@@ -6,6 +6,9 @@ import type { GardenActionKind } from '@/packages/api/types';
 import { toPoints } from '../scene/geometry';
 import { SpriteAnimation } from '../scene/scene-sprite';
 
+/** Art pixels above the actor's feet. */
+const ELEVATION = 3;
+
 interface EquipmentProps {
   actionKind: GardenActionKind;
   /** Art pixels from the left edge of the actor's frame to its hand. */
@@ -17,7 +20,7 @@ export function Equipment({ actionKind, handX }: EquipmentProps): ReactNode {
   return (
     <View
       className="pointer-events-none absolute"
-      style={{ left: toPoints(handX), bottom: toPoints(1) }}
+      style={{ left: toPoints(handX), bottom: toPoints(ELEVATION) }}
     >
       <SpriteAnimation name={`equipment/${actionKind}`} frameDuration={2} />
     </View>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useActivity, useToday } from '@/packages/api/queries/activity';
 import type { Garden } from '@/packages/api/types';
 import { Icon } from '@/packages/components/ui/icon';
 import { PixelText } from '@/packages/components/ui/pixel-text';
@@ -20,11 +21,22 @@ function LegendEntry({ label, colorClass }: { label: string; colorClass: string 
   );
 }
 
+/** Offline after midnight, the cached figure belongs to an earlier date. */
+function useEnergyCaption(): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const cachedDate = useActivity().data?.today.date ?? today;
+  if (cachedDate === today) return t('garden.energy.today');
+  return t('garden.energy.onDate', { date: formatDate(cachedDate, 'monthDay') });
+}
+
 /** Today's energy and how much of it is spent. A tap lists its sources. */
 export function EnergySummary({ garden }: { garden: Garden }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const caption = useEnergyCaption();
   const { earned, spent } = garden.energyToday;
   const unspent = earned - spent;
 
@@ -32,14 +44,14 @@ export function EnergySummary({ garden }: { garden: Garden }): ReactNode {
     <>
       <Pressable
         role="button"
-        aria-label={t('garden.energy.label', { earned, spent, unspent })}
+        aria-label={t('garden.energy.label', { caption, earned, spent, unspent })}
         onPress={() => setIsSheetOpen(true)}
         className="gap-1 active:opacity-70"
       >
         <View className="flex-row items-center gap-2">
           <Sprite name="glyph/bolt" />
           <PixelText size="display">{formatNumber(earned)}</PixelText>
-          <Text className="flex-1 pt-2 text-muted">{t('garden.energy.today')}</Text>
+          <Text className="flex-1 pt-2 text-muted">{caption}</Text>
           <Icon name="information-circle-outline" size={22} color="primary" />
         </View>
         {earned > 0 && (

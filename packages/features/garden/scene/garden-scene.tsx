@@ -1,14 +1,9 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AgentSession, Garden, Plot } from '@/packages/api/types';
-import {
-  AREA_HEIGHT,
-  AREA_WIDTH,
-  GARDEN_END_HEIGHT,
-  type Point,
-} from '@/packages/sprites/garden-layout';
+import { AREA_HEIGHT, GARDEN_END_HEIGHT } from '@/packages/sprites/garden-layout';
 
 import { Actors } from '../actors/actors';
 import { Creatures } from '../actors/creatures';
@@ -17,20 +12,36 @@ import { ResultSparkles } from '../highlight/result-sparkles';
 import { getPendingSteps, type Highlight } from '../highlight/use-highlight';
 import type { Selection } from '../selection';
 
-import { AreaLights } from './area-lights';
-import { AreaPlots } from './area-plots';
-import { AreaScenery, GardenEnd } from './area-scenery';
 import { AreaShortcut } from './area-shortcut';
-import { getPlotPoint, getSceneLayout, toPoints } from './geometry';
-import { Layer, Tint } from './layer';
-import { LIGHTING_TINTS, type Lighting } from './lighting';
+import { locatePlot, toPoints } from './geometry';
+import { Layer } from './layer';
+import { isAfterSunset, type Lighting } from './lighting';
 import { Particles } from './particles';
 import { PlotButtons } from './plot-buttons';
-import { MoonAndStars, Sky } from './sky';
+import { SceneryLayers } from './scenery-layers';
 import { useSceneViewport } from './use-scene-viewport';
 
 /** Art pixels between the status bar and the horizon. */
-const SKY_HEIGHT = 56;
+const SKY_HEIGHTS = { regular: 56, compact: 35 };
+/** In a shorter window, the regular sky would push the slime out of view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 720;
+
+function useSkyHeight(): number {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const insets = useSafeAreaInsets();
+  return Math.round(insets.top) + toPoints(isCompact ? SKY_HEIGHTS.compact : SKY_HEIGHTS.regular);
+}
+
+/** Keeps the status bar legible once scenery has scrolled under it. */
+function StatusBarScrim({ isNight }: { isNight: boolean }): ReactNode {
+  const colorClass = isNight ? 'bg-black/40' : 'bg-white/70';
+  return (
+    <View
+      className={`absolute inset-x-0 top-0 ${colorClass}`}
+      style={{ height: useSafeAreaInsets().top }}
+    />
+  );
+}
 
 interface GardenSceneProps {
   garden: Garden;
@@ -52,19 +63,16 @@ export function GardenScene({
   onSelect,
 }: GardenSceneProps): ReactNode {
   const { areas, season, weather } = garden;
-  const skyHeight = Math.round(useSafeAreaInsets().top) + toPoints(SKY_HEIGHT);
+  const skyHeight = useSkyHeight();
   const viewport = useSceneViewport(skyHeight, areas.length);
 
+  const contentHeight = skyHeight + toPoints(areas.length * AREA_HEIGHT + GARDEN_END_HEIGHT);
   const mountedAreas = areas.slice(viewport.firstAreaIndex, viewport.lastAreaIndex + 1);
   const centerArea = areas[viewport.centerAreaIndex];
-  const sideTileCount = Math.max(0, Math.ceil((viewport.width / toPoints(AREA_WIDTH) - 1) / 2));
   const plots = rewindPlots(garden.plots, getPendingSteps(highlight));
-  const isDark = lighting === 'dusk' || lighting === 'night';
 
-  const locatePlot = (plot: Plot): Point =>
-    getPlotPoint(getSceneLayout(areas[plot.areaIndex]), plot);
   const activePlot = highlight?.steps[0].plot;
-  const followPlot = useEffectEvent((plot: Plot) => viewport.followRow(locatePlot(plot).y));
+  const followPlot = useEffectEvent((plot: Plot) => viewport.followRow(locatePlot(areas, plot).y));
   useEffect(() => {
     if (activePlot) followPlot(activePlot);
   }, [activePlot]);
@@ -78,39 +86,15 @@ export function GardenScene({
         showsVerticalScrollIndicator={false}
         {...viewport.scrollViewProps}
       >
-        <View
-          className="overflow-hidden"
-          style={{ height: skyHeight + toPoints(areas.length * AREA_HEIGHT + GARDEN_END_HEIGHT) }}
-        >
-          <Sky height={skyHeight} season={season} weather={weather} lighting={lighting} />
-          <Layer top={skyHeight}>
-            {mountedAreas.map((area) => (
-              <AreaScenery
-                key={area.index}
-                area={area}
-                season={season}
-                sideTileCount={sideTileCount}
-              />
-            ))}
-            {viewport.lastAreaIndex === areas.length - 1 && (
-              <GardenEnd areaIndex={areas.length} season={season} sideTileCount={sideTileCount} />
-            )}
-          </Layer>
-          <Tint color={LIGHTING_TINTS[lighting].ground} />
-          <Layer top={skyHeight}>
-            {mountedAreas.map((area) => (
-              <AreaPlots key={area.index} area={area} plots={plots} season={season} />
-            ))}
-          </Layer>
-          <Tint color={LIGHTING_TINTS[lighting].plots} />
-          {isDark && (
-            <Layer top={skyHeight}>
-              {lighting === 'night' && <MoonAndStars weather={weather} />}
-              {mountedAreas.map((area) => (
-                <AreaLights key={area.index} area={area} plots={plots} />
-              ))}
-            </Layer>
-          )}
+        <View className="overflow-hidden" style={{ height: contentHeight }}>
+          <SceneryLayers
+            garden={garden}
+            mountedAreas={mountedAreas}
+            plots={plots}
+            lighting={lighting}
+            skyHeight={skyHeight}
+            width={viewport.width}
+          />
           <Layer top={skyHeight} isInteractive>
             {mountedAreas.map((area) => (
               <PlotButtons
@@ -119,32 +103,35 @@ export function GardenScene({
                 plots={plots}
                 selectedPlotId={selectedPlotId}
                 isPlacing={isPlacing}
-                onPress={(plotId) => onSelect({ type: 'plot', plotId })}
+                onSelect={onSelect}
               />
             ))}
           </Layer>
-          <Layer top={skyHeight} isInteractive={!isPlacing}>
-            <Actors
-              garden={garden}
-              restArea={centerArea}
-              sessions={sessions}
-              highlight={highlight}
-              onSelect={onSelect}
-            />
-          </Layer>
+          {!isPlacing && (
+            <Layer top={skyHeight} isInteractive>
+              <Actors
+                garden={garden}
+                restArea={centerArea}
+                sessions={sessions}
+                highlight={highlight}
+                onSelect={onSelect}
+              />
+            </Layer>
+          )}
           <Layer top={skyHeight}>
             {activePlot && highlight.phase === 'result' && (
-              <ResultSparkles point={locatePlot(activePlot)} />
+              <ResultSparkles point={locatePlot(areas, activePlot)} />
             )}
             <Creatures
               creatures={garden.creatures}
               areaIndex={centerArea.index}
-              hasFireflies={isDark && season !== 'winter'}
+              hasFireflies={isAfterSunset(lighting) && season !== 'winter'}
             />
           </Layer>
         </View>
       </ScrollView>
       <Particles season={season} weather={weather} />
+      {viewport.isScrolled && <StatusBarScrim isNight={lighting === 'night'} />}
       {!highlight && (
         <AreaShortcut
           area={centerArea}

@@ -33,6 +33,10 @@ export function getPlotPoint({ plots }: AreaLayout, plot: Plot): Point {
   return plots[plot.id % plots.length];
 }
 
+export function locatePlot(areas: Area[], plot: Plot): Point {
+  return getPlotPoint(getSceneLayout(areas[plot.areaIndex]), plot);
+}
+
 export interface AnchoredStyle extends Size {
   position: 'absolute';
   left: number;

@@ -21,3 +21,7 @@ export function getSkyPhase(hour: number): SkyPhase {
 export function getLighting(phase: SkyPhase, weather: Weather): Lighting {
   return phase === 'day' && weather === 'rain' ? 'overcast' : phase;
 }
+
+export function isAfterSunset(lighting: Lighting): boolean {
+  return lighting === 'dusk' || lighting === 'night';
+}

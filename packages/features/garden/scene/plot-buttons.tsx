@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Sprite } from '@/packages/sprites/sprite';
 
 import { describePlot } from '../descriptions';
 import { getContentSprite } from '../plot-sprites';
+import type { Selection } from '../selection';
 
 import { getAnchoredStyle, getPlotPoint, getSceneLayout, toPoints } from './geometry';
 
@@ -20,15 +21,15 @@ interface PlotButtonsProps {
   selectedPlotId: number | undefined;
   /** Marks the empty plots. */
   isPlacing: boolean;
-  onPress: (plotId: number) => void;
+  onSelect: (selection: Selection) => void;
 }
 
-export function PlotButtons({
+export const PlotButtons = memo(function PlotButtons({
   area,
   plots,
   selectedPlotId,
   isPlacing,
-  onPress,
+  onSelect,
 }: PlotButtonsProps): ReactNode {
   const { t } = useTranslation();
   const layout = getSceneLayout(area);
@@ -40,7 +41,7 @@ export function PlotButtons({
         key={plot.id}
         role="button"
         aria-label={describePlot(t, plot)}
-        onPress={() => onPress(plot.id)}
+        onPress={() => onSelect({ type: 'plot', plotId: plot.id })}
         className="items-center justify-end rounded-lg active:bg-white/30"
         style={getAnchoredStyle(getPlotPoint(layout, plot), BUTTON_SIZE)}
       >
@@ -53,4 +54,4 @@ export function PlotButtons({
         {isPlacing && !getContentSprite(plot) && <Sprite name="effect/plot-target" />}
       </Pressable>
     ));
-}
+});

@@ -18,6 +18,7 @@ const FOLLOW_DELAY_AFTER_DRAG_MS = 15_000;
 
 export interface SceneViewport {
   width: number;
+  isScrolled: boolean;
   firstAreaIndex: number;
   lastAreaIndex: number;
   centerAreaIndex: number;
@@ -58,6 +59,7 @@ export function useSceneViewport(skyHeight: number, areaCount: number): SceneVie
 
   return {
     width,
+    isScrolled: offset > 0,
     firstAreaIndex: getAreaIndex(offset - OVERSCAN),
     lastAreaIndex: getAreaIndex(offset + height + OVERSCAN),
     centerAreaIndex: getAreaIndex(offset + height / 2),
