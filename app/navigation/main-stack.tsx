@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { useScreenPrefetch } from '@/packages/api/use-screen-prefetch';
+
 import { AddDeviceScreen } from '../screens/add-device-screen';
 
 import { ActivityEffects, activityScreens } from './activity-screens';
 import { ProEffects, proScreens } from './pro-screens';
 import type { StackParamList, StackScreens } from './routes';
-import { socialScreens } from './social-screens';
+import { SocialEffects, socialScreens } from './social-screens';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './tab-navigator';
 import { WardrobeEffects, wardrobeScreens } from './wardrobe-screens';
@@ -20,6 +22,8 @@ const screens: StackScreens = {
 };
 
 export function MainStack(): ReactNode {
+  useScreenPrefetch();
+
   return (
     <>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -29,6 +33,7 @@ export function MainStack(): ReactNode {
       </Stack.Navigator>
       <ActivityEffects />
       <ProEffects />
+      <SocialEffects />
       <WardrobeEffects />
     </>
   );
