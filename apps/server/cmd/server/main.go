@@ -22,7 +22,7 @@ import (
 
 func main() {
 	var logLevel slog.LevelVar
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: &logLevel})))
+	configureLogging(&logLevel)
 	if err := run(&logLevel); err != nil {
 		slog.Error("server failed", "error", err)
 		os.Exit(1)
