@@ -18,6 +18,7 @@ const (
 
 	eventRetention        = 30 * 24 * time.Hour
 	activeMinuteRetention = MaxEventAge + time.Hour
+	purgeBatchSize        = 10_000
 )
 
 // insertEventsSQL is raw because GORM's slice insert cannot report which rows were new.
@@ -63,11 +64,24 @@ func selectEventsByID(events []openapi.ActivityEvent, ids []uuid.UUID) []openapi
 // PurgeExpired deletes the raw events and active minutes that are past retention. Aggregates stay.
 func (s *Service) PurgeExpired(ctx context.Context) error {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
-	if err := db.Exec("DELETE FROM activity_events WHERE at < ?", now.Add(-eventRetention)).Error; err != nil {
+	if err := deleteEventsBefore(db, now.Add(-eventRetention)); err != nil {
 		return fmt.Errorf("purge events: %w", err)
 	}
 	if err := db.Where("minute < ?", now.Add(-activeMinuteRetention)).Delete(&activeMinute{}).Error; err != nil {
 		return fmt.Errorf("purge active minutes: %w", err)
 	}
 	return nil
+}
+
+// deleteEventsBefore works in batches, so that an interrupted purge keeps its progress.
+func deleteEventsBefore(db *gorm.DB, cutoff time.Time) error {
+	for {
+		deletion := db.Exec(`
+			DELETE FROM activity_events
+			WHERE (user_id, id) IN (SELECT user_id, id FROM activity_events WHERE at < ? LIMIT ?)`,
+			cutoff, purgeBatchSize)
+		if deletion.Error != nil || deletion.RowsAffected < purgeBatchSize {
+			return deletion.Error
+		}
+	}
 }

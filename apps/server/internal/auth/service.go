@@ -22,6 +22,8 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
+const defaultLocale = openapi.LocaleEn
+
 var errMailUnavailable = apperror.New(openapi.ErrorCodeMailUnavailable, "the sign-in code could not be sent")
 
 // Service signs users in and out. Every field is required.
@@ -45,12 +47,16 @@ func (s *Service) RequestCode(ctx context.Context, request openapi.SignInCodeReq
 	ctx = context.WithoutCancel(ctx)
 	db := s.DB.WithContext(ctx)
 
+	locale, err := getMailLocale(db, email, request.Locale)
+	if err != nil {
+		return err
+	}
 	code := text.GenerateCode(text.DigitAlphabet, codeLength)
 	codeID, err := createCode(db, email, s.Secret.hashCode(email, code), s.Clock.Now())
 	if err != nil {
 		return err
 	}
-	if err := s.Mailer.Send(ctx, buildCodeMessage(email, code, getLocaleOrDefault(request.Locale))); err != nil {
+	if err := s.Mailer.Send(ctx, buildCodeMessage(email, code, locale)); err != nil {
 		return errors.Join(errMailUnavailable, err, deleteUnsentCode(db, codeID))
 	}
 	return nil
@@ -66,7 +72,8 @@ func (s *Service) VerifyCode(ctx context.Context, request openapi.SignInRequest)
 	if err := consumeCode(s.DB.WithContext(ctx), email, codeHash, s.Clock.Now()); err != nil {
 		return user.User{}, "", err
 	}
-	return s.SignIn(ctx, email, getLocaleOrDefault(request.Locale), parseOptionalTimeZone(request.TimeZone))
+	locale := *cmp.Or(request.Locale, new(defaultLocale))
+	return s.SignIn(ctx, email, locale, parseOptionalTimeZone(request.TimeZone))
 }
 
 // SignIn opens a session for a verified email and returns its token, creating the account if it
@@ -145,11 +152,16 @@ func buildCodeMessage(email, code string, locale openapi.Locale) mail.Message {
 	}
 }
 
-func getLocaleOrDefault(locale *openapi.Locale) openapi.Locale {
-	if locale == nil {
-		return openapi.LocaleEn
+// getMailLocale prefers the language that the app is showing to that of the email's account.
+func getMailLocale(db *gorm.DB, email string, requested *openapi.Locale) (openapi.Locale, error) {
+	if requested != nil {
+		return *requested, nil
 	}
-	return *locale
+	account, err := user.GetByEmail(db, email)
+	if errors.Is(err, user.ErrNotFound) {
+		return defaultLocale, nil
+	}
+	return account.Locale, err
 }
 
 // parseOptionalTimeZone returns "" for a missing or unknown name. The phone reports the name, and

@@ -96,7 +96,7 @@ func (d Date) String() string { return d.Time().Format(time.DateOnly) }
 func (d Date) MarshalText() ([]byte, error) { return []byte(d.String()), nil }
 
 // Value implements driver.Valuer.
-func (d Date) Value() (driver.Value, error) { return d.String(), nil }
+func (d Date) Value() (driver.Value, error) { return d.Time(), nil }
 
 // Scan implements sql.Scanner.
 func (d *Date) Scan(value any) error {

@@ -24,7 +24,7 @@ func (s *Service) publishOutcome(sender device.Device, result outcome, now time.
 }
 
 func (s *Service) publishSessionUpdate(sender device.Device, update agentsession.Update, now time.Time) {
-	// A session that continued on another device keeps its state, and must keep that device's name.
+	// If the newest event is from another device, this batch changed no state, and sender.Name would be wrong.
 	if !update.IsVisible() || update.Session.DeviceID != sender.ID {
 		return
 	}

@@ -12,7 +12,7 @@ import (
 // offensiveWords match only as whole words, because ordinary names contain them:
 // Scunthorpe, Yoshito, Nazir, 시발점.
 var offensiveWords = strings.Fields(`
-	anus arse ass bastard chink cock cunt dildo fag gook hitler jizz kike kkk nazi nigga nigger
+	anus arse ass bastard chink cock cunt dildo fag hitler jizz kkk nazi nigga nigger
 	paedo pedo penis porn porno pussy rape rapist retard retarded shit shitty slut spic tits tranny
 	twat vagina wank wanker whore
 	시발 보지 자지 섹스 좆 しね ちんこ ちんぽ まんこ レイプ`)
@@ -26,6 +26,8 @@ var offensiveSubstrings = strings.Fields(`
 var (
 	lookalikeReplacer = strings.NewReplacer(
 		"0", "o", "1", "i", "3", "e", "4", "a", "5", "s", "7", "t", "@", "a", "$", "s", "!", "i")
+	// obfuscatedText matches digits only between letters, so that a number is never read as a word.
+	obfuscatedText    = regexp.MustCompile(`\pL[\pL\d!]*\pL|[@$]`)
 	camelCaseBoundary = regexp.MustCompile(`(\p{Ll})(\p{Lu})`)
 	accentOrInvisible = regexp.MustCompile(`[\x{0300}-\x{036f}\p{Cf}]`)
 )
@@ -34,7 +36,7 @@ func isOffensive(name string) bool {
 	unaccented := norm.NFC.String(accentOrInvisible.ReplaceAllString(norm.NFKD.String(name), ""))
 	words := slices.Concat(
 		splitWords(unaccented),
-		splitWords(lookalikeReplacer.Replace(unaccented)),
+		splitWords(obfuscatedText.ReplaceAllStringFunc(unaccented, lookalikeReplacer.Replace)),
 		splitWords(camelCaseBoundary.ReplaceAllString(unaccented, "$1 $2")),
 	)
 	return slices.ContainsFunc(words, isOffensiveWord)

@@ -1,0 +1,126 @@
+package api_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"github.com/mossbit/mossbit/apps/server/dev/apitest"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+)
+
+func TestReadinessDependsOnTheDatabaseAndHealthDoesNot(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.Get("/ready").RequireSuccess()
+
+	require.NoError(t, database.Close(server.DB))
+
+	assert.Equal(t, 503, server.Get("/ready").Status)
+	assert.Equal(t, 200, server.Get("/health").Status)
+}
+
+func TestDatabaseFaultIsNeitherRevealedNorReportedAsUnauthorized(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+	require.NoError(t, database.Close(alice.server.DB))
+
+	for _, response := range []apitest.Response{alice.Get("/me"), alice.device.Get("/device")} {
+		assert.Equal(t, "internal server error", response.RequireError(500, openapi.ErrorCodeInternalError).Message)
+	}
+}
+
+func TestUnknownRouteGetsAnErrorBodyAndARequestID(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	response := server.Get("/unknown")
+
+	response.RequireError(404, openapi.ErrorCodeNotFound)
+	assert.NoError(t, uuid.Validate(response.Header.Get("X-Request-Id")))
+}
+
+func TestMalformedParametersAreRefused(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+
+	for _, path := range []string{"/days/today", "/days/2027-02-30", "/days/%00", "/forest/2027-13", "/teams/42"} {
+		alice.Get(path).RequireError(400, openapi.ErrorCodeInvalidRequest)
+	}
+}
+
+func TestExtremeDatesAreEmpty(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+
+	for _, month := range []string{"0000-01", "0001-01", "9999-12"} {
+		assert.Empty(t, alice.getForest(month).Trees)
+		assert.Zero(t, alice.getDay(month+"-01").Minutes)
+	}
+}
+
+func TestMalformedBodiesAreRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	for _, body := range []string{"", "{", "null", "[]", `{"email": 1}`, "\xff"} {
+		server.Post("/auth/request", []byte(body)).RequireError(400, openapi.ErrorCodeInvalidRequest)
+	}
+}
+
+func TestValidationErrorNamesTheFieldButNoValue(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	body := server.Post("/devices", apitest.JSON{"pairingToken": "ABCD2345", "name": "Desktop", "os": "plan9"}).
+		RequireError(400, openapi.ErrorCodeInvalidRequest)
+
+	assert.Equal(t, `invalid os: value is not one of the allowed values ["macos","linux","windows"]`, body.Message)
+}
+
+func TestDifferentlyCasedKeyDoesNotEscapeValidation(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+
+	alice.Patch("/me", []byte(`{"slimeColor": 2, "SLIMECOLOR": 99}`)).RequireSuccess()
+
+	assert.Equal(t, 2, getProfile(alice.User).SlimeColor)
+}
+
+func TestBodyOverOneMegabyteIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	server.Post("/auth/request", apitest.JSON{"email": strings.Repeat("a", 1<<20)}).RequireError(413, openapi.ErrorCodeBodyTooLarge)
+}
+
+func TestPairingIsRateLimitedPerAddress(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for range 500 {
+		server.Post("/devices", nil).RequireError(400, openapi.ErrorCodeInvalidRequest)
+	}
+
+	// The limit refills in real time, so a slow run allows a few more.
+	countByStatus := sendConcurrently(50, func() apitest.Response { return server.Post("/devices", nil) })
+
+	assert.Positive(t, countByStatus[429])
+}
+
+func TestRateLimitsAllowABurstOf5000EventsAnd100Requests(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+
+	for range 10 {
+		alice.device.Ingest(alice.newEvents(500, openapi.EventKindEdit)...)
+	}
+	for range 100 {
+		alice.Get("/devices").RequireSuccess()
+	}
+
+	assert.Equal(t, 5000, alice.getActivity().Today.Edits)
+}
