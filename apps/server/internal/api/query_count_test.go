@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"github.com/mossbit/mossbit/apps/server/dev/apitest"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 

@@ -25,7 +25,6 @@ type Handlers struct {
 	ActivityHandler
 	GardenHandlers
 	SocialHandlers
-	pendingOperations
 }
 
 // RouterOptions holds what NewRouter needs. Only TrustedProxies is optional.
