@@ -49,10 +49,10 @@ const BODY_GRID = `
   `;
 
 const HAND_GRID = `
-  .aaaa.
-  cddcca
-  bccbba
-  .aaaa.
+  .aaa.
+  addca
+  accba
+  .aaa.
   `;
 
 export function drawBody({ ramp, cheekColor }: BodyPalette): Raster {

@@ -13,6 +13,8 @@ const GROUND_HEIGHT_RATIO = 0.3;
 const BASELINE_RATIO = 0.1;
 /** How far the groves reach past the side edges and below the horizon, in art pixels. */
 const GROVE_OVERHANG = 7;
+/** In art pixels. A narrow banner pushes the groves outward to keep this much room for children. */
+const MIN_GROVE_GAP = 58;
 
 interface LayerProps {
   season: Season;
@@ -65,14 +67,11 @@ function Ground({
         scale={scale}
         style={StyleSheet.absoluteFill}
       />
-      {(['left', 'right'] as const).map((side) => (
-        <Sprite
-          key={side}
-          name={`landscape/grove-${side}-${season}-${skyPhase}`}
-          scale={scale}
-          style={{ position: 'absolute', [side]: -overhang, bottom: height - overhang }}
-        />
-      ))}
+      <View className="absolute flex-row justify-center" style={{ left: -overhang, right: -overhang, bottom: height - overhang }}>
+        <Sprite name={`landscape/grove-left-${season}-${skyPhase}`} scale={scale} />
+        <View className="grow" style={{ width: MIN_GROVE_GAP * scale }} />
+        <Sprite name={`landscape/grove-right-${season}-${skyPhase}`} scale={scale} />
+      </View>
     </View>
   );
 }

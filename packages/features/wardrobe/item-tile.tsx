@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -9,16 +10,21 @@ import { mergeClasses } from '@/packages/lib/class-names';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 import { Sprite } from '@/packages/sprites/sprite';
 
+function describeRequirement({ unlockRule, proOnly }: Item, t: TFunction): string {
+  if (unlockRule) return t(`wardrobe.goals.${unlockRule.metric}`, { count: unlockRule.threshold });
+  return t(proOnly ? 'wardrobe.sections.pro' : 'wardrobe.starter');
+}
+
 function TileBadge({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
   if (item.isLocked) {
     return (
-      <Sprite name="glyph/lock" scale={1.5} style={{ position: 'absolute', right: 8, top: 8 }} />
+      <Sprite name="glyph/lock" scale={1.5} style={{ position: 'absolute', left: 8, top: 8 }} />
     );
   }
   if (!item.isNew) return null;
   return (
-    <View className="absolute right-1 top-1 rounded-full bg-warning-tint px-1.5 py-0.5">
+    <View className="absolute left-1 top-1 rounded-full bg-warning-tint px-1.5 py-0.5">
       <Text variant="footnote" className="font-bold text-warning">
         {t('wardrobe.new')}
       </Text>
@@ -28,7 +34,7 @@ function TileBadge({ item }: { item: Item }): ReactNode {
 
 interface ItemTileProps {
   item: Item;
-  /** The line under an unlocked item's name, such as "Wearing". */
+  /** Replaces the requirement under the name, as "Wearing" does. */
   status?: string;
   isSelected: boolean;
   onPress: () => void;
@@ -46,7 +52,7 @@ export function ItemTile({
   const { t } = useTranslation();
   const name = t(`items.names.${item.id}`);
   const rule = item.isLocked ? item.unlockRule : undefined;
-  const caption = rule ? t(`wardrobe.goals.${rule.metric}`, { count: rule.threshold }) : status;
+  const caption = status ?? describeRequirement(item, t);
   const labelParts = [
     name,
     item.isNew && t('wardrobe.new'),
@@ -69,7 +75,7 @@ export function ItemTile({
         isSelected ? 'border-primary bg-primary-tint' : 'border-surface bg-surface',
       )}
     >
-      <View className={mergeClasses('h-16 justify-end', rule ? 'opacity-50' : 'opacity-100')}>
+      <View className={mergeClasses('min-h-16 justify-end', rule ? 'opacity-50' : 'opacity-100')}>
         {children}
       </View>
       <Text variant="caption" className="mt-1 text-center font-semibold text-foreground">

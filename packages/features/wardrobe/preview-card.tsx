@@ -5,7 +5,7 @@ import { useGarden } from '@/packages/api/queries/garden';
 import { Landscape } from '@/packages/sprites/landscape';
 
 const SHORT_WINDOW_HEIGHT = 700;
-const HEIGHT_IN_ART_PIXELS = 44;
+const HEIGHT_IN_ART_PIXELS = 46;
 
 /** Points per art pixel. A short window gets a smaller preview, to leave room for the grids. */
 export function usePreviewScale(): number {

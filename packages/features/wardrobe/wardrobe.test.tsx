@@ -24,7 +24,7 @@ describe('Wardrobe', () => {
   it('puts an owned hat on in place of the last one', async () => {
     const { server } = renderScreen('Wardrobe');
 
-    await pressButton('Beanie');
+    await pressButton(/^Beanie/);
 
     expect(await findButton('Your slime, Green, Beanie, Trowel')).toBeOnTheScreen();
     await waitFor(() => expect(server.state.user.slime.hat).toBe('hat_beanie'));
@@ -44,7 +44,7 @@ describe('Wardrobe', () => {
     const handlers = { 'PATCH /items/{itemId}': () => response };
     renderScreen('Wardrobe', createTestContext({ handlers }));
 
-    await pressButton('Beanie');
+    await pressButton(/^Beanie/);
 
     expect(await findButton('Beanie, Wearing')).toBeOnTheScreen();
     await act(async () => sendResponse({ color: 0, sproutLevel: 4, hat: 'hat_beanie' }));
@@ -56,7 +56,7 @@ describe('Wardrobe', () => {
     };
     renderScreen('Wardrobe', createTestContext({ handlers }));
 
-    await pressButton('Beanie');
+    await pressButton(/^Beanie/);
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
     expect(await findButton('Straw hat, Wearing')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ describe('Wardrobe', () => {
   it('offers Pro for a Pro hat', async () => {
     renderScreen('Wardrobe');
 
-    await pressButton('Crown, Locked');
+    await pressButton('Crown, Locked, Pro');
 
     expect(await findButton('Unlock with Pro')).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('Wardrobe', () => {
 
   it('saves a new color', async () => {
     const { server } = renderScreen('Wardrobe');
-    await pressButton('Color');
+    await pressButton('Slime color');
 
     await selectOption('Pink');
 
@@ -145,7 +145,7 @@ describe('Unlock announcement', () => {
   it('announces an item that unlocks while the app is open', async () => {
     const newItemIds = [];
     const { server } = renderScreen('Wardrobe', createContextWithNewItems(newItemIds));
-    await findButton('Cap');
+    await findButton('Cap, First commit');
 
     newItemIds.push('hat_cap');
     act(() => server.realtime.emitServerEvent('resource:change', { resources: ['items'] }));
@@ -177,7 +177,7 @@ describe('Unlock announcement', () => {
       'Wardrobe',
       createContextWithNewItems(['hat_cap', 'eyes_wink']),
     );
-    await findButton('Cap, New');
+    await findButton('Cap, New, First commit');
 
     await selectOption('Outfits');
 

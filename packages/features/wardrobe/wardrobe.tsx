@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Item, ItemType } from '@/packages/api/types';
-import { Button } from '@/packages/components/ui/button';
+import { IconButton } from '@/packages/components/ui/icon-button';
 import { Chip } from '@/packages/components/ui/chip';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 import { SlimeColorPicker } from '@/packages/sprites/slime-color-picker';
@@ -12,15 +13,20 @@ import { ItemBrowser } from './item-browser';
 import { ItemTile } from './item-tile';
 import { isWearableType, WEARABLE_TYPES } from './item-types';
 import { LockedItemPanel } from './locked-item-panel';
-import { PreviewCard } from './preview-card';
+import { PreviewCard, usePreviewScale } from './preview-card';
 import { SlimePreview } from './slime-preview';
 import { useSlimeEditor } from './use-slime-editor';
+
+/** A small sprout keeps the attention on the item. */
+const TILE_SPROUT_LEVEL = 2;
 
 export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode {
   const { t } = useTranslation();
   const { slime, trialItem, changeCount, toggleItem, endTrial, setColor } = useSlimeEditor();
   const [type, setType] = useState(isWearableType(initialType) ? initialType : 'hat');
   const [isColorPickerOpen, setIsColorPickerOpen] = useState(false);
+  const tileScale = usePreviewScale() - 1;
+  const previewSlime = trialItem ? { ...slime, [trialItem.type]: trialItem.id } : slime;
 
   function toggleColorPicker(): void {
     endTrial();
@@ -41,26 +47,15 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
         isSelected={previewSlime[type] === item.id}
         onPress={() => selectItem(item)}
       >
-        <SlimeAvatar
-          slime={{ color: slime.color, sproutLevel: slime.sproutLevel, [type]: item.id }}
-          scale={2}
-        />
+        <View className="-mt-2"><SlimeAvatar slime={{ color: slime.color, sproutLevel: TILE_SPROUT_LEVEL, [type]: item.id }} scale={tileScale} /></View>
       </ItemTile>
     );
   }
 
-  const previewSlime = trialItem ? { ...slime, [trialItem.type]: trialItem.id } : slime;
   const overlay = (
     <>
       {trialItem && <Chip tone="warning" icon="lock-closed" label={t('wardrobe.tryingOn')} />}
-      <Button
-        variant="ghost"
-        size="compact"
-        icon="color-palette-outline"
-        label={t('wardrobe.color')}
-        onPress={toggleColorPicker}
-        className="ml-auto bg-background/90 px-3"
-      />
+      <View className="ml-auto"><IconButton variant="overlay" icon="color-palette-outline" label={t('items.slimeColor')} onPress={toggleColorPicker} /></View>
     </>
   );
 
