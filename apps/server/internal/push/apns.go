@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/url"
 	"strconv"
+	"strings"
 	"sync"
 	"time"
 
@@ -64,7 +65,8 @@ type apnsResponse struct {
 }
 
 func newAPNsClient(config APNsConfig, httpClient *http.Client) (*apnsClient, error) {
-	privateKey, err := jwt.ParseECPrivateKeyFromPEM([]byte(config.PrivateKey))
+	// An env file holds the key on one line, with escaped line breaks.
+	privateKey, err := jwt.ParseECPrivateKeyFromPEM([]byte(strings.ReplaceAll(config.PrivateKey, `\n`, "\n")))
 	if err != nil {
 		return nil, fmt.Errorf("parse APNS_PRIVATE_KEY: %w", err)
 	}

@@ -2,6 +2,8 @@ package push
 
 import (
 	"context"
+	"crypto/tls"
+	"crypto/x509"
 	"net/http"
 	"strings"
 	"testing"
@@ -19,6 +21,18 @@ func TestResultsFollowTheOrderOfTheTokens(t *testing.T) {
 	results := mock.gateway.Send(t.Context(), Recipient{Tokens: []Token{androidToken, iosToken}}, testMessage)
 
 	assert.Equal(t, []error{&UnregisteredError{}, nil}, results)
+}
+
+func TestProductionClientNegotiatesHTTP2(t *testing.T) {
+	mock := startMockServices(t, respondWith(http.StatusOK, ""))
+	client, roots := newHTTPClient(), x509.NewCertPool()
+	roots.AddCert(mock.server.Certificate())
+	client.Transport.(*http.Transport).TLSClientConfig = &tls.Config{RootCAs: roots}
+	mock.gateway.apns.httpClient = client
+
+	require.NoError(t, mock.sendMessage(t, iosToken))
+
+	assert.Equal(t, "HTTP/2.0", (<-mock.requests).Proto)
 }
 
 func TestCancellationEndsARequestThatHangs(t *testing.T) {
