@@ -3,6 +3,7 @@ package feed
 
 import (
 	"context"
+	"database/sql"
 	"log/slog"
 	"slices"
 	"sync"
@@ -85,12 +86,17 @@ func (s *Service) broadcastPages(ctx context.Context) error {
 
 // getRanking reuses a truncated ranking for updateInterval, because its query reads every active
 // coder. A complete ranking is cheap, so it is always current.
-func (s *Service) getRanking(db *gorm.DB) (_ ranking, err error) {
+func (s *Service) getRanking(db *gorm.DB) (ranking, error) {
 	s.cacheMutex.Lock()
 	defer s.cacheMutex.Unlock()
 	now := s.clock.Now()
-	if !s.cachedRanking.isTruncated() || now.Sub(s.cachedRanking.loadedAt).Abs() >= updateInterval {
-		s.cachedRanking, err = loadRanking(db, now)
+	if s.cachedRanking.isTruncated() && now.Sub(s.cachedRanking.loadedAt).Abs() < updateInterval {
+		return s.cachedRanking, nil
 	}
+	// One snapshot gives every ranked coder a slime, even if the account is deleted meanwhile.
+	err := db.Transaction(func(tx *gorm.DB) (err error) {
+		s.cachedRanking, err = loadRanking(tx, now)
+		return err
+	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 	return s.cachedRanking, err
 }

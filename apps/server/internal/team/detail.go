@@ -25,7 +25,9 @@ type teamDetail struct {
 // Get returns a team as one of its members sees it.
 func (s *Service) Get(ctx context.Context, viewer user.User, teamID uuid.UUID) (openapi.Team, error) {
 	now := s.clock.Now()
-	detail, err := loadTeamDetail(s.db.WithContext(ctx), viewer, teamID, now)
+	detail, err := readSnapshot(ctx, s.db, func(tx *gorm.DB) (teamDetail, error) {
+		return loadTeamDetail(tx, viewer, teamID, now)
+	})
 	if err != nil {
 		return openapi.Team{}, fmt.Errorf("read team: %w", err)
 	}
@@ -45,7 +47,6 @@ func (s *Service) Get(ctx context.Context, viewer user.User, teamID uuid.UUID) (
 }
 
 func loadTeamDetail(db *gorm.DB, viewer user.User, teamID uuid.UUID, now time.Time) (detail teamDetail, err error) {
-	// The team is read first, so a member who is being removed never gets a later invite code.
 	if detail.team, err = takeTeam(db.Where("id = ?", teamID), errTeamNotFound); err != nil {
 		return teamDetail{}, err
 	}

@@ -27,7 +27,12 @@ type inboxRow struct {
 
 // GetInbox returns the newest kudos and nudges that a user received.
 func (s *Service) GetInbox(ctx context.Context, userID uuid.UUID) (openapi.Inbox, error) {
-	db := s.db.WithContext(ctx)
+	return readSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.Inbox, error) {
+		return loadInbox(tx, userID, s.clock.Now())
+	})
+}
+
+func loadInbox(db *gorm.DB, userID uuid.UUID, now time.Time) (openapi.Inbox, error) {
 	var rows []inboxRow
 	err := selectInbox(db, userID).
 		Select("team_messages.id, kind, from_user_id, display_name AS from_display_name, teams.name AS team_name, at, is_read").
@@ -41,7 +46,7 @@ func (s *Service) GetInbox(ctx context.Context, userID uuid.UUID) (openapi.Inbox
 	if err := selectInbox(db, userID).Where("NOT is_read").Count(&unreadCount).Error; err != nil {
 		return openapi.Inbox{}, fmt.Errorf("count unread messages: %w", err)
 	}
-	messages, err := attachSenderSlimes(db, rows, s.clock.Now())
+	messages, err := attachSenderSlimes(db, rows, now)
 	return openapi.Inbox{Messages: messages, UnreadCount: int(unreadCount)}, err
 }
 

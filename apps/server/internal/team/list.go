@@ -16,7 +16,12 @@ const maxSlimesPerSummary = 5
 
 // List returns a user's teams in the order of joining.
 func (s *Service) List(ctx context.Context, userID uuid.UUID) (openapi.TeamList, error) {
-	db, now := s.db.WithContext(ctx), s.clock.Now()
+	return readSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.TeamList, error) {
+		return loadTeamList(tx, userID, s.clock.Now())
+	})
+}
+
+func loadTeamList(db *gorm.DB, userID uuid.UUID, now time.Time) (openapi.TeamList, error) {
 	var teams []Team
 	err := db.Joins("JOIN team_members ON team_members.team_id = teams.id").
 		Where("user_id = ?", userID).Order("joined_at, team_members.id").Find(&teams).Error
@@ -71,7 +76,6 @@ func buildSummary(team Team, stats teamStats, now time.Time) openapi.TeamSummary
 		Name:         team.Name,
 		MemberCount:  len(stats.members),
 		TodayMinutes: stats.counts.sumTodayMinutes(now, stats.members...),
-		Slimes:       []openapi.Slime{},
 	}
 	for i, member := range stats.members {
 		if member.isCodingNow(now) {

@@ -114,7 +114,9 @@ func (s *Service) updateTeam(ctx context.Context, actorID uuid.UUID, update func
 // LeaveAllTeams removes a locked user from every team, and returns the members of those teams.
 func LeaveAllTeams(tx *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
 	var teams []Team
-	if err := filterTeamsByMember(tx, userID).Clauses(forUpdate).Order("id").Find(&teams).Error; err != nil {
+	err := tx.Clauses(forUpdate).Where("id IN (SELECT team_id FROM team_members WHERE user_id = ?)", userID).
+		Order("id").Find(&teams).Error
+	if err != nil {
 		return nil, fmt.Errorf("lock teams: %w", err)
 	}
 	var memberIDs []uuid.UUID

@@ -4,8 +4,10 @@ import (
 	"cmp"
 	"context"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/activity"
 	"github.com/mossbit/mossbit/apps/server/internal/apperror"
@@ -18,7 +20,12 @@ import (
 // GetReport returns one of the viewer's weeks. Each member's days are that member's own dates.
 // Without Pro, a week that starts before the free history is locked.
 func (s *Service) GetReport(ctx context.Context, viewer user.User, teamID uuid.UUID, weeksAgo int) (openapi.TeamReport, error) {
-	db, now := s.db.WithContext(ctx), s.clock.Now()
+	return readSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.TeamReport, error) {
+		return loadReport(tx, viewer, teamID, weeksAgo, s.clock.Now())
+	})
+}
+
+func loadReport(db *gorm.DB, viewer user.User, teamID uuid.UUID, weeksAgo int, now time.Time) (openapi.TeamReport, error) {
 	members, err := listVisibleMembers(db, teamID, viewer.ID)
 	if err != nil {
 		return openapi.TeamReport{}, err

@@ -6,6 +6,8 @@
 package team
 
 import (
+	"context"
+	"database/sql"
 	"errors"
 	"time"
 
@@ -48,6 +50,16 @@ func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, wakeAlertDisp
 	return &Service{db: db, clock: clock, hub: hub, wakeAlertDispatcher: wakeAlertDispatcher}
 }
 
+// readSnapshot runs the queries of read on one snapshot, so that a member who leaves or deletes
+// their account meanwhile appears whole or not at all.
+func readSnapshot[T any](ctx context.Context, db *gorm.DB, read func(tx *gorm.DB) (T, error)) (result T, err error) {
+	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		result, err = read(tx)
+		return err
+	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	return result, err
+}
+
 // takeTeam returns the team that query selects, or notFoundErr.
 func takeTeam(query *gorm.DB, notFoundErr error) (Team, error) {
 	var team Team
@@ -56,8 +68,4 @@ func takeTeam(query *gorm.DB, notFoundErr error) (Team, error) {
 		return Team{}, notFoundErr
 	}
 	return team, err
-}
-
-func filterTeamsByMember(db *gorm.DB, userID uuid.UUID) *gorm.DB {
-	return db.Where("id IN (SELECT team_id FROM team_members WHERE user_id = ?)", userID)
 }
