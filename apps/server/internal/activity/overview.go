@@ -86,7 +86,7 @@ func buildCalendarDay(date calendar.Date, minutes int, access historyAccess) ope
 }
 
 func loadMinutesByDate(db *gorm.DB, userID uuid.UUID, first, last calendar.Date) (map[calendar.Date]int, error) {
-	days, err := ListDailyCounts(db, []uuid.UUID{userID}, first, last)
+	days, err := ListDailyCounts(db.Select("date", "minutes"), []uuid.UUID{userID}, first, last)
 	if err != nil {
 		return nil, err
 	}

@@ -1,0 +1,7 @@
+package realtime
+
+import (
+
+)
+
+var DisconnectUnauthorizedSockets = (*Hub).disconnectUnauthorizedSockets
