@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/packages/api/queries/activity';
 import { PeriodStepper } from '@/packages/components/period-stepper';
 import { StackScreen } from '@/packages/components/stack-screen';
+import { Card } from '@/packages/components/ui/card';
 import { DayDetail } from '@/packages/features/activity/day-detail';
 import { addDays } from '@/packages/lib/calendar-dates';
 import { useFormatters } from '@/packages/lib/formatters';
@@ -20,14 +21,16 @@ export function DayDetailScreen(): ReactNode {
 
   return (
     <StackScreen title={t('activity.day.title')}>
-      <PeriodStepper
-        title={formatDate(date, 'full')}
-        previousLabel={t('activity.day.previous')}
-        nextLabel={t('activity.day.next')}
-        hasPrevious
-        hasNext={date < today}
-        onStep={(offset) => setDate(addDays(date, offset))}
-      />
+      <Card className="rounded-2xl px-1 py-0.5">
+        <PeriodStepper
+          title={formatDate(date, 'full')}
+          previousLabel={t('activity.day.previous')}
+          nextLabel={t('activity.day.next')}
+          hasPrevious
+          hasNext={date < today}
+          onStep={(offset) => setDate(addDays(date, offset))}
+        />
+      </Card>
       <DayDetail date={date} />
     </StackScreen>
   );

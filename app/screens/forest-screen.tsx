@@ -18,7 +18,7 @@ import { useFormatters } from '@/packages/lib/formatters';
 
 const SKELETON = (
   <>
-    <Skeleton className="mt-5 h-[476px]" />
+    <Skeleton className="mt-5 h-[488px]" />
     <Skeleton className="h-16" />
   </>
 );
@@ -54,7 +54,7 @@ export function ForestScreen(): ReactNode {
             title={formatDate(month, 'yearMonth')}
             previousLabel={t('forest.previousMonth')}
             nextLabel={t('forest.nextMonth')}
-            hasPrevious={query.data?.hasEarlierMonth ?? false}
+            hasPrevious={query.data?.hasEarlierMonth ?? true}
             hasNext={monthOffset < 0}
             onStep={(offset) => setMonthOffset(monthOffset + offset)}
           />

@@ -8,13 +8,23 @@ import { Text } from '@/packages/components/ui/text';
 
 import type { FakeSharingService, SharedContent } from '../fakes/fake-sharing-service';
 
+/**
+ * In a browser, view-shot uses html2canvas. That measures the text baseline with an image, which
+ * Tailwind's reset makes a block, and it blurs background images but not `<img>` elements.
+ */
+const CAPTURE_CSS = `
+  body > div > img { display: inline; }
+  [data-testid='share-card'] div:has(+ img) { display: none; }
+  [data-testid='share-card'] img { opacity: 1; }
+`;
+
 /** Shows what the app shares, in place of the share sheet that a browser lacks. */
 export function ShareSheet({ sharing }: { sharing: FakeSharingService }): ReactNode {
   const [shared, setShared] = useState<SharedContent>();
 
   useEffect(() => sharing.addShareListener(setShared), [sharing]);
 
-  if (!shared) return null;
+  if (!shared) return <style>{CAPTURE_CSS}</style>;
   return (
     <Sheet title={`Share ${shared.kind}`} onClose={() => setShared(undefined)}>
       {shared.kind === 'image' ? (

@@ -6,8 +6,8 @@ import { useFormatters } from '@/packages/lib/formatters';
 
 import { Text } from './ui/text';
 
-/** Keeps seven columns 44 pt wide on a narrow phone, by extending into the screen's padding. */
-export const WEEK_GRID_FRAME_CLASSES = 'w-full min-w-[312px] self-center';
+/** For a grid's card. It extends into a narrow phone's margins to keep each column 44 pt wide. */
+export const WEEK_GRID_FRAME_CLASSES = 'w-full min-w-[320px] self-center';
 
 const SAMPLE_WEEK = listWeekDates('2024-01-01');
 

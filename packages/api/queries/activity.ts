@@ -31,7 +31,8 @@ export function useDailyStat(date: string): UseQueryResult<DailyStat> {
   return useQuery({
     queryKey: ['activity', 'days', date],
     queryFn: () => unwrapResponse(api.GET('/days/{date}', { params: { path: { date } } })),
-    placeholderData: latestStat?.date === date ? latestStat : undefined,
+    initialData: latestStat?.date === date ? latestStat : undefined,
+    initialDataUpdatedAt: 0,
   });
 }
 

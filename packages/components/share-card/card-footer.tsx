@@ -10,6 +10,8 @@ import { CARD_COLORS, CARD_FOOTER_HEIGHT } from './card-theme';
 /** The regular face has the kana and kanji that a name may contain in any language. */
 const REGULAR_FACE = { fontFamily: 'Galmuri11' };
 const BOLD_FACE = { fontFamily: 'Galmuri11-Bold' };
+/** The most characters that three large figures fit on one line, in any language. */
+const MAX_LARGE_CHARACTER_COUNT = 11;
 
 interface CardStat {
   glyph: SpriteName;
@@ -20,6 +22,9 @@ interface CardStat {
 /** A card's three figures above the user's name and, unless the user has Pro, the watermark. */
 export function CardFooter({ stats }: { stats: CardStat[] }): ReactNode {
   const { displayName, isPro } = useUser();
+  const characterCount = stats.map(({ value }) => value).join('').length;
+  const valueSize = characterCount > MAX_LARGE_CHARACTER_COUNT ? 'medium' : 'large';
+
   return (
     <View
       className="px-5"
@@ -30,7 +35,7 @@ export function CardFooter({ stats }: { stats: CardStat[] }): ReactNode {
           <View key={label}>
             <View className="flex-row items-center gap-1.5">
               <Sprite name={glyph} scale={2} />
-              <CardText size="large">{value}</CardText>
+              <CardText size={valueSize}>{value}</CardText>
             </View>
             <CardText color="muted" style={REGULAR_FACE}>
               {label}

@@ -11,6 +11,5 @@ export const CARD_COLORS = {
   divider: '#2B3263',
   light: '#FFFFFF',
   muted: '#B4BCE6',
-  accent: '#FFD95A',
   success: '#9BE86F',
 };

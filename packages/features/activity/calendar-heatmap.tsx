@@ -40,7 +40,7 @@ export function CalendarHeatmap({ calendar }: { calendar: CalendarDay[] }): Reac
       <Card
         role="group"
         aria-label={t('activity.calendar.title')}
-        className={`${WEEK_GRID_FRAME_CLASSES} px-2 pb-2.5 pt-1`}
+        className={`${WEEK_GRID_FRAME_CLASSES} px-1.5 pb-2 pt-1`}
       >
         <PeriodStepper
           title={formatDateRange(days)}
@@ -50,15 +50,12 @@ export function CalendarHeatmap({ calendar }: { calendar: CalendarDay[] }): Reac
           hasNext={pageIndex < lastPageIndex}
           onStep={(offset) => setPageIndex(pageIndex + offset)}
         />
-        <View className={WEEK_GRID_FRAME_CLASSES}>
-          <WeekdayHeader />
-          <WeekGrid
-            dates={dates}
-            renderDay={(date) => (
-              <DayCell day={days[dates.indexOf(date)]} isToday={date === today} />
-            )}
-          />
-        </View>
+
+        <WeekdayHeader />
+        <WeekGrid
+          dates={dates}
+          renderDay={(date) => <DayCell day={days[dates.indexOf(date)]} isToday={date === today} />}
+        />
       </Card>
       <LockedHistoryCard dayCount={days.filter((day) => day.isLocked).length} />
     </Section>

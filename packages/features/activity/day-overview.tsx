@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useToday } from '@/packages/api/queries/activity';
 import { useUser } from '@/packages/api/queries/user';
-import type { DailyStat } from '@/packages/api/types';
+import type { DailyStat, ForestTree } from '@/packages/api/types';
 import { EmptyState } from '@/packages/components/empty-state';
 import { Card } from '@/packages/components/ui/card';
 import { Chip } from '@/packages/components/ui/chip';
@@ -12,13 +12,14 @@ import { PixelText } from '@/packages/components/ui/pixel-text';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
 import { translateTreeName } from '@/packages/lib/i18n/translate-tree-name';
-import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 import { Meadow } from '@/packages/sprites/meadow';
 import { Sprite } from '@/packages/sprites/sprite';
 import { TreeSprite } from '@/packages/sprites/tree-sprite';
 
 import { HourlyChart } from './hourly-chart';
 import { TotalsSummary } from './totals-summary';
+
+const SCENE_SCALE = 5;
 
 export function DayOverview({ stat }: { stat: DailyStat }): ReactNode {
   const { t } = useTranslation();
@@ -39,14 +40,7 @@ export function DayOverview({ stat }: { stat: DailyStat }): ReactNode {
   return (
     <>
       <Card className="overflow-hidden p-0">
-        <Meadow season={tree.season}>
-          <View className="-mt-9 flex-row items-end justify-center gap-1.5 pb-3">
-            <Sprite name={`wild/flowers-${tree.season}`} />
-            <AnimatedSlime slime={slime} />
-            <TreeSprite {...tree} />
-            <Sprite name={`wild/animal-${tree.season}`} style={{ marginLeft: 18 }} />
-          </View>
-        </Meadow>
+        <TreeScene tree={tree} />
         <View className="gap-1 p-4">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="label" className="text-muted">
@@ -64,5 +58,17 @@ export function DayOverview({ stat }: { stat: DailyStat }): ReactNode {
       </Card>
       <TotalsSummary totals={stat} />
     </>
+  );
+}
+
+function TreeScene({ tree }: { tree: ForestTree }): ReactNode {
+  return (
+    <Meadow season={tree.season} scale={SCENE_SCALE}>
+      <View className="-mt-20 flex-row items-end justify-center gap-6 pb-2.5">
+        <Sprite name={`wild/shrub-${tree.season}`} scale={SCENE_SCALE} />
+        <TreeSprite {...tree} scale={SCENE_SCALE} />
+        <Sprite name={`wild/animal-${tree.season}`} scale={SCENE_SCALE} />
+      </View>
+    </Meadow>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Forest } from '@/packages/api/types';
+import type { Forest, Season } from '@/packages/api/types';
 import { DayButton } from '@/packages/components/day-button';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { getDayOfMonth } from '@/packages/lib/calendar-dates';
@@ -10,7 +10,7 @@ import { translateTreeName } from '@/packages/lib/i18n/translate-tree-name';
 import { Sprite } from '@/packages/sprites/sprite';
 import { TreeSprite } from '@/packages/sprites/tree-sprite';
 
-const CELL_CLASSES = 'h-[84px] items-center justify-end';
+const CELL_CLASSES = 'h-[88px] items-center justify-end';
 /** Drawn on days of rest. None of them can be mistaken for a small or felled tree. */
 const REST_DAY_SCENERY = ['grass', 'animal', 'grass', 'rock', 'grass'] as const;
 
@@ -27,7 +27,7 @@ export function ForestDay({ forest, date, today }: ForestDayProps): ReactNode {
 
   function renderSprite(): ReactNode {
     if (tree) return <TreeSprite {...tree} />;
-    if (isLocked) return <Sprite name="glyph/lock" scale={2} />;
+    if (isLocked) return <LockedTree season={forest.season} />;
     if (date === today) return <Sprite name="glyph/seed" />;
     const scenery = REST_DAY_SCENERY[getDayOfMonth(date) % REST_DAY_SCENERY.length];
     return <Sprite name={`wild/${scenery}-${forest.season}`} />;
@@ -53,12 +53,23 @@ export function ForestDay({ forest, date, today }: ForestDayProps): ReactNode {
   );
 }
 
+/** The same faint tree for every locked day, since the server withholds its size and species. */
+function LockedTree({ season }: { season: Season }): ReactNode {
+  return (
+    <View className="items-center">
+      <Sprite name={`tree/${season}-oak-L`} style={{ opacity: 0.35 }} />
+      <Sprite name="glyph/lock" scale={2} style={{ position: 'absolute', bottom: 27 }} />
+    </View>
+  );
+}
+
 function DayNumber({ date, isToday }: { date: string; isToday: boolean }): ReactNode {
   return (
     <View className={mergeClasses('rounded-md px-1.5', isToday && 'bg-terminal')}>
       <PixelText
         size="small"
         maxFontSizeMultiplier={1.2}
+        style={{ fontFamily: 'Galmuri11-Bold' }}
         className={isToday ? 'text-white' : 'text-terminal'}
       >
         {getDayOfMonth(date)}

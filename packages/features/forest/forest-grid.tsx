@@ -18,20 +18,18 @@ export function ForestGrid({ forest, today }: { forest: Forest; today: string })
     <View
       role="group"
       aria-label={t('forest.gridLabel', { month: formatDate(forest.month, 'yearMonth') })}
-      className="w-full min-w-[320px] self-center"
+      className={WEEK_GRID_FRAME_CLASSES}
     >
       <View className="px-1.5">
         <WeekdayHeader />
       </View>
       <View className="overflow-hidden rounded-3xl">
         <Meadow season={forest.season}>
-          <View className="-mt-6 px-1.5 pb-2">
-            <View className={WEEK_GRID_FRAME_CLASSES}>
-              <WeekGrid
-                dates={listMonthDates(forest.month)}
-                renderDay={(date) => <ForestDay forest={forest} date={date} today={today} />}
-              />
-            </View>
+          <View className="-mt-8 px-1.5 pb-2">
+            <WeekGrid
+              dates={listMonthDates(forest.month)}
+              renderDay={(date) => <ForestDay forest={forest} date={date} today={today} />}
+            />
           </View>
         </Meadow>
       </View>

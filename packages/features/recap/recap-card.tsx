@@ -16,6 +16,16 @@ import { Sprite } from '@/packages/sprites/sprite';
 
 import { RecapChart } from './recap-chart';
 
+const STAR_POSITIONS = [
+  { right: 18, top: 21 },
+  { right: 78, top: 15 },
+  { right: 105, top: 99 },
+  { right: 138, top: 126 },
+  { right: 33, top: 165 },
+  { left: 12, top: 117 },
+  { left: 105, top: 129 },
+];
+
 export function RecapCard({ recap }: { recap: WeeklyRecap }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -53,12 +63,20 @@ function RecapScene({ recap }: { recap: WeeklyRecap }): ReactNode {
   return (
     <View>
       <CardSky season={recap.season} skyPhase="dusk" height={CARD_SCENE_HEIGHT} />
+      {STAR_POSITIONS.map((position) => (
+        <View
+          key={position.top}
+          className="absolute h-[3px] w-[3px] bg-white/70"
+          style={position}
+        />
+      ))}
+      <Sprite name="landscape/sun" style={{ position: 'absolute', right: 51, bottom: 75 }} />
       <Sprite
         name="landscape/cloud-small-dusk"
         style={{ position: 'absolute', left: 27, top: 135 }}
       />
       <View className="absolute right-1.5 top-[42px] items-center">
-        <Sprite name="landscape/cloud-large-dusk" style={{ position: 'absolute', bottom: -12 }} />
+        <Sprite name="landscape/cloud-large-dusk" style={{ position: 'absolute', bottom: -15 }} />
         <SlimeAvatar slime={slime} />
       </View>
       <View className="absolute inset-x-5 top-4">

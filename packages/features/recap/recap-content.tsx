@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import { useUser } from '@/packages/api/queries/user';
 import type { WeeklyRecap } from '@/packages/api/types';
 import { LinkCard } from '@/packages/components/link-card';
 import { Sprite } from '@/packages/sprites/sprite';
 import { EmptyState } from '@/packages/components/empty-state';
+import { CardPreview } from '@/packages/components/share-card/card-preview';
 import { Button } from '@/packages/components/ui/button';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
@@ -39,19 +39,16 @@ export function RecapContent({ recap, isSharing, onShare }: RecapContentProps): 
   }
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={t('recap.cardLabel', {
+      <CardPreview
+        label={t('recap.cardLabel', {
           duration: formatDuration(minutes),
           commits,
           testsPassed,
           streak,
         })}
-        className="overflow-hidden rounded-3xl"
       >
         <RecapCard recap={recap} />
-      </View>
+      </CardPreview>
       <Button
         icon="share-outline"
         label={t('recap.share')}

@@ -39,14 +39,16 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
       <View className="flex-row items-center gap-2.5">
         <AgentAvatar session={session} scale={2} />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={isExpanded ? undefined : 1}>
-            {session.project || t('sessions.noProject')}
-          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text variant="label" className="flex-1" numberOfLines={isExpanded ? undefined : 1}>
+              {session.project || t('sessions.noProject')}
+            </Text>
+            <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />
+          </View>
           <Text variant="caption">
             {TOOL_NAMES[session.tool]} · {formatDuration(session.activeMinutes)}
           </Text>
         </View>
-        <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />
       </View>
       {isExpanded && <SessionDetails session={session} />}
     </Pressable>

@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CARD_SIZE } from './card-theme';
+
+/** The narrowest width at which a card's parts do not overlap. */
+const MIN_LAYOUT_WIDTH = 348;
+
+/** Shows a card at its parent's width, scaled down on a narrow phone. */
+export function CardPreview({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactNode {
+  const [width, setWidth] = useState(CARD_SIZE.width);
+  const layoutWidth = Math.max(width, MIN_LAYOUT_WIDTH);
+  const scale = width / layoutWidth;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      className="overflow-hidden rounded-3xl"
+      style={{ height: CARD_SIZE.height * scale }}
+    >
+      <View style={{ width: layoutWidth, transform: [{ scale }], transformOrigin: 'top left' }}>
+        {children}
+      </View>
+    </View>
+  );
+}
