@@ -85,6 +85,17 @@ func TestUploaderRetriesWithoutAnotherHookCall(t *testing.T) {
 	waitUntil(t, func() bool { return len(c.server.listEvents()) == 1 })
 }
 
+func TestHookCallsSendNoRequestsDuringTheBackoff(t *testing.T) {
+	c := createPairedComputer(t)
+	c.server.setOverride(createFixedHandler(http.StatusServiceUnavailable, ""))
+
+	for range 50 {
+		c.sendPrompt()
+	}
+
+	assert.Less(t, len(c.server.listIngestRequests()), 10)
+}
+
 func TestEventFromAFastClockArrivesAtTheServerTime(t *testing.T) {
 	c := createPairedComputer(t)
 	c.server.setClockOffset(-20 * time.Minute)

@@ -25,6 +25,16 @@ func TestRegisteredCommandDeliversAnEventWithoutAManualFlush(t *testing.T) {
 	waitUntil(t, func() bool { return len(c.server.listEvents()) == 1 })
 }
 
+func TestRunningUploaderDeliversLaterEvents(t *testing.T) {
+	c := createPairedComputer(t)
+	c.sendPrompt()
+	waitUntil(t, func() bool { return c.countSpooledEvents() == 0 })
+
+	c.sendPrompt()
+
+	waitUntil(t, func() bool { return len(c.server.listEvents()) == 2 })
+}
+
 func TestRegisteredCommandSucceedsSilentlyWithoutTheExecutable(t *testing.T) {
 	c := createPairedComputer(t)
 	require.NoError(t, os.Remove(c.paths.Executable()))

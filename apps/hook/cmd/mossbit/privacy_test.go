@@ -125,7 +125,12 @@ func TestInvalidPrivacyCommandNamesTheCause(t *testing.T) {
 func TestUnusablePrivacyFileStopsRecordingAndIsNamedByStatus(t *testing.T) {
 	c := createPairedComputer(t)
 
-	for _, content := range []string{`{"excludedDirectories": [`, `{"excludeDirectories": ["/shop"]}`, `{"excludedDirectories": ["shop"]}`} {
+	for _, content := range []string{
+		`{"excludedDirectories": [`,
+		`{"excludeDirectories": ["/shop"]}`,
+		`{"excludedDirectories": ["shop"]}`,
+		`{"projectAliases": {"shop": null}}`,
+	} {
 		testutil.WriteFile(t, c.paths.DataFile("privacy.json"), content)
 		c.sendPrompt()
 

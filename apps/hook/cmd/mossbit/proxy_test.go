@@ -44,12 +44,12 @@ func createTunnelHandler(address string) http.HandlerFunc {
 		if err != nil {
 			return
 		}
-		defer func() { _ = upstream.Close() }()
+		defer upstream.Close()
 		client, _, err := http.NewResponseController(writer).Hijack()
 		if err != nil {
 			return
 		}
-		defer func() { _ = client.Close() }()
+		defer client.Close()
 		_, _ = io.WriteString(client, "HTTP/1.1 200 OK\r\n\r\n")
 		go func() { _, _ = io.Copy(client, upstream) }()
 		_, _ = io.Copy(upstream, client)

@@ -86,7 +86,7 @@ func (c *Client) sendRequest(ctx context.Context, method, path string, body any,
 	if err != nil {
 		return nil, err
 	}
-	defer func() { _ = response.Body.Close() }()
+	defer response.Body.Close()
 
 	content, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
 	if err != nil {

@@ -31,8 +31,8 @@ func newHookCommand() *cobra.Command {
 	}
 }
 
-// runHook prints hookResponse and returns, whatever happens. Errors have no reader here:
-// `mossbit status` finds the same ones and explains them.
+// runHook prints hookResponse and returns, whatever happens. Errors must not reach the tool;
+// `mossbit status` reports the ones that the user can fix.
 func runHook(arguments []string) {
 	done := make(chan struct{})
 	go func() {

@@ -60,6 +60,9 @@ func runPair(ctx context.Context, paths config.Paths, options pairOptions) error
 }
 
 func runPairContainer(ctx context.Context, paths config.Paths, options pairOptions) error {
+	if options.pairingToken == "" {
+		return errors.New("--container needs a CODE from the Mossbit app")
+	}
 	current, _ := config.LoadCredentials(paths) // It only supplies the default server.
 	options.deviceName = cmp.Or(options.deviceName, "Containers")
 	credentials, _, err := requestCredentials(ctx, current, options, api.OperatingSystemLinux)

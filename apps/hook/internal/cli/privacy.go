@@ -8,18 +8,13 @@ import (
 	"path/filepath"
 	"slices"
 	"strings"
-	"unicode/utf8"
 
 	"github.com/spf13/cobra"
-	"golang.org/x/text/unicode/norm"
 
 	"github.com/mossbit/mossbit/apps/hook/internal/config"
 	"github.com/mossbit/mossbit/apps/hook/internal/pathname"
 	"github.com/mossbit/mossbit/apps/hook/internal/project"
 )
-
-// maxAliasLength is the server's limit for a project name, in characters.
-const maxAliasLength = 80
 
 // privacyEditor changes the privacy settings, and says what it changed.
 type privacyEditor struct {
@@ -112,9 +107,8 @@ func (e *privacyEditor) setAlias(argument, alias string) error {
 	if err != nil {
 		return err
 	}
-	alias = norm.NFC.String(strings.TrimSpace(alias))
-	if alias == "" || utf8.RuneCountInString(alias) > maxAliasLength {
-		return fmt.Errorf("invalid alias %q: expected 1 to %d characters", alias, maxAliasLength)
+	if alias, err = config.ParseAlias(alias); err != nil {
+		return err
 	}
 	e.privacy.SetAlias(projectName, alias)
 	return e.saveAndConfirm("Mossbit now reports the project %q as %q.\n", projectName, alias)

@@ -8,6 +8,7 @@ import (
 	"path/filepath"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -15,7 +16,11 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/pathname"
 )
 
-const privacyFileName = "privacy.json"
+const (
+	privacyFileName = "privacy.json"
+	// maxAliasLength is the server's limit for a project name, in characters.
+	maxAliasLength = 80
+)
 
 // Privacy holds what the user keeps from the server.
 type Privacy struct {
@@ -33,14 +38,36 @@ func LoadPrivacy(paths Paths) (Privacy, error) {
 	if err := readSettingsFile(path, &privacy); err != nil && !errors.Is(err, fs.ErrNotExist) {
 		return Privacy{}, err
 	}
-	for index, directory := range privacy.ExcludedDirectories {
-		directory = paths.ExpandHome(directory)
-		if !filepath.IsAbs(directory) {
-			return Privacy{}, fmt.Errorf("%s: invalid excluded directory %q: expected an absolute path", path, directory)
-		}
-		privacy.ExcludedDirectories[index] = pathname.Normalize(directory)
+	if err := privacy.normalizeValues(paths); err != nil {
+		return Privacy{}, fmt.Errorf("%s: %w", path, err)
 	}
 	return privacy, nil
+}
+
+// normalizeValues validates and normalizes values that the user may have typed into the file.
+func (p *Privacy) normalizeValues(paths Paths) (err error) {
+	for index, directory := range p.ExcludedDirectories {
+		directory = paths.ExpandHome(directory)
+		if !filepath.IsAbs(directory) {
+			return fmt.Errorf("invalid excluded directory %q: expected an absolute path", directory)
+		}
+		p.ExcludedDirectories[index] = pathname.Normalize(directory)
+	}
+	for projectName, alias := range p.ProjectAliases {
+		if p.ProjectAliases[projectName], err = ParseAlias(alias); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// ParseAlias validates and normalizes an alias.
+func ParseAlias(text string) (string, error) {
+	alias := normalizeName(text)
+	if alias == "" || utf8.RuneCountInString(alias) > maxAliasLength {
+		return "", fmt.Errorf("invalid alias %q: expected 1 to %d characters", text, maxAliasLength)
+	}
+	return alias, nil
 }
 
 // SavePrivacy writes the privacy settings.
@@ -60,7 +87,7 @@ func (p *Privacy) IsExcluded(path string) bool {
 
 func (p *Privacy) isInExcludedDirectory(path string) bool {
 	return slices.ContainsFunc(p.ExcludedDirectories, func(directory string) bool {
-		return pathname.Contains(directory, path) || pathname.ContainsOnDisk(directory, path)
+		return pathname.Contains(normalizeName(directory), normalizeName(path)) || pathname.ContainsOnDisk(directory, path)
 	})
 }
 
@@ -105,7 +132,11 @@ func (p *Privacy) RemoveAlias(projectName string) bool {
 	return len(p.ProjectAliases) < previousCount
 }
 
-// isSameProjectName ignores case and Unicode normalization: macOS can store a typed name decomposed.
 func isSameProjectName(first, second string) bool {
-	return strings.EqualFold(norm.NFC.String(strings.TrimSpace(first)), norm.NFC.String(strings.TrimSpace(second)))
+	return strings.EqualFold(normalizeName(first), normalizeName(second))
+}
+
+// normalizeName trims and composes a name, which macOS can store decomposed.
+func normalizeName(name string) string {
+	return norm.NFC.String(strings.TrimSpace(name))
 }

@@ -22,7 +22,7 @@ func ReadLines(path string, maxBytes int64) ([][]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	defer func() { _ = file.Close() }()
+	defer file.Close()
 
 	offset := max(0, info.Size()-maxBytes)
 	buffer := make([]byte, info.Size()-offset)

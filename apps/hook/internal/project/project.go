@@ -30,7 +30,7 @@ func (r Resolver) ResolveName(directory string) string {
 	return strings.TrimSuffix(path.Base(rootDirectory), ".git")
 }
 
-// findRootDirectory ignores a dotfiles repository in the home directory, which would absorb every project below it.
+// findRootDirectory ignores a dotfiles repository in the home directory, which would otherwise name every directory below it.
 func (r Resolver) findRootDirectory(directory string) string {
 	worktree, isInWorktree := gitrepo.FindWorktree(directory)
 	switch {

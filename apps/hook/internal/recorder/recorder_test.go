@@ -181,6 +181,13 @@ func TestExclusionDoesNotCoverASiblingWithTheSamePrefix(t *testing.T) {
 	assert.Len(t, f.recordEvents(agent.Observation{ProjectDirectory: testutil.CreateDirectory(t, f.home+"/shopping")}), 1)
 }
 
+func TestExclusionMatchesADecomposedDirectoryName(t *testing.T) {
+	f := createFixture(t)
+	f.Privacy.AddExclusion(f.home + "/정원")
+
+	assert.Empty(t, f.recordEvents(agent.Observation{ProjectDirectory: f.home + "/" + norm.NFD.String("정원")}))
+}
+
 func TestAliasMatchesADecomposedDirectoryName(t *testing.T) {
 	f := createFixture(t)
 	f.Privacy.SetAlias("정원", "Side project")

@@ -58,8 +58,11 @@ func (r Registration) Register() (isChanged bool, err error) {
 	return r.editFile(r.addEntries)
 }
 
-// Unregister removes every entry that runs Mossbit's hook.
+// Unregister removes every entry that runs Mossbit's hook. A file that has none need not parse.
 func (r Registration) Unregister() (isChanged bool, err error) {
+	if content, err := os.ReadFile(r.SettingsPath); err == nil && !bytes.Contains(content, []byte("mossbit")) {
+		return false, nil
+	}
 	return r.editFile(func(root jsonc.Node) error {
 		r.removeEntries(root)
 		return nil

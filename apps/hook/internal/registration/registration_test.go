@@ -133,6 +133,12 @@ func TestUnusableFileIsUntouchedAndItsLineIsNamed(t *testing.T) {
 	}
 }
 
+func TestUnregisterIgnoresAnUnparsableFileWithoutMossbitEntries(t *testing.T) {
+	subject := createRegistration(t, "not JSON")
+
+	assert.Equal(t, "not JSON", editSettings(t, subject, subject.Unregister))
+}
+
 func TestUnregisterKeepsAUserHandlerInTheSameGroup(t *testing.T) {
 	subject := createRegistration(t, `{"hooks": {"Stop": [{"hooks": [`+mossbitHandler+`, {"command": "say"}]}]}}`)
 

@@ -36,7 +36,7 @@ func Flush(ctx context.Context, paths config.Paths, credentials config.Credentia
 	defer release()
 
 	result, err := sendSpool(ctx, api.NewClient(credentials.ServerURL, credentials.DeviceToken), queue)
-	if err != nil && queue.Exists() {
+	if err != nil && queue.Exists() { // A spool discarded during the request needs no retry.
 		return result, errors.Join(err, saveFailure(paths, credentials, err))
 	}
 	return result, errors.Join(err, clearFailure(paths))
