@@ -7,6 +7,7 @@ import { areaSprites } from './areas';
 import { bedSprites } from './areas/beds';
 import { creatureSprites } from './creatures';
 import { decorSprites } from './decor';
+import { decorAnimationSprites } from './decor/animations';
 import { effectSprites } from './effects';
 import { lightSprites } from './lights';
 import { mountainSprites } from './mountains';
@@ -21,6 +22,7 @@ export const gardenSprites: SpriteSet = {
   ...areaSprites,
   ...bedSprites,
   ...creatureSprites,
+  ...decorAnimationSprites,
   ...decorSprites,
   ...effectSprites,
   ...equipmentSprites,

@@ -47,6 +47,7 @@ export function GardenContent({
   const isAnimated = !useReducedMotion() && isVisible;
   const sessions = useAgentSessions().data ?? [];
   const [selection, setSelection] = useState<Selection>();
+  if (selection && !isVisible) setSelection(undefined);
   const { placement, isSaving, startMove, placeOnPlot, endPlacement } = usePlacement(
     placeItemId,
     () => {

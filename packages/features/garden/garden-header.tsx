@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActivity } from '@/packages/api/queries/activity';
@@ -12,8 +12,11 @@ import { PixelText } from '@/packages/components/ui/pixel-text';
 import { Text } from '@/packages/components/ui/text';
 import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
 
+/** In a narrower window, the chips fit beside the buttons only without the weather sprite. */
+const MIN_WEATHER_SPRITE_WINDOW_WIDTH = 360;
+
 interface StatusChipProps {
-  sprite: SpriteName;
+  sprite: SpriteName | undefined;
   label: string;
   children: ReactNode;
 }
@@ -24,9 +27,9 @@ function StatusChip({ sprite, label, children }: StatusChipProps): ReactNode {
       accessible
       role="img"
       aria-label={label}
-      className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-background/90 pl-2.5 pr-3"
+      className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-background/90 px-3"
     >
-      <Sprite name={sprite} scale={2} />
+      {sprite && <Sprite name={sprite} scale={2} />}
       <View>{children}</View>
     </View>
   );
@@ -45,12 +48,13 @@ function StreakChip(): ReactNode {
 
 function WeatherChip({ garden, isNight }: { garden: Garden; isNight: boolean }): ReactNode {
   const { t } = useTranslation();
+  const hasSprite = useWindowDimensions().width >= MIN_WEATHER_SPRITE_WINDOW_WIDTH;
   const condition = isNight && garden.weather === 'sun' ? 'moon' : garden.weather;
   const season = t(`common.seasons.${garden.season}`);
   const weather = t(`garden.weather.${condition}`);
   return (
     <StatusChip
-      sprite={`weather/${condition}`}
+      sprite={hasSprite ? `weather/${condition}` : undefined}
       label={t('garden.weather.label', { season, weather })}
     >
       <Text maxFontSizeMultiplier={1.3} className="text-[13px] font-semibold leading-[15px]">

@@ -12,7 +12,7 @@ export function useAutomaticTick(
   onResult: (result: TickResult, trigger: TickTrigger) => void,
 ): void {
   const isEnabled = useIsOnline() && isVisible;
-  const { mutate: requestTick } = useTickGarden(onResult);
+  const { mutate: requestTick, isError } = useTickGarden(onResult);
 
   function requestUpdateTick(): void {
     if (isEnabled) requestTick('update');
@@ -28,4 +28,7 @@ export function useAutomaticTick(
   }, [energy, nextActionCost]);
 
   useServerEvent('garden:actions', requestUpdateTick);
+  useServerEvent('connect', () => {
+    if (isEnabled && isError) requestTick('open');
+  });
 }

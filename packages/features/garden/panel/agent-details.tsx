@@ -24,6 +24,10 @@ export function AgentDetails({
   const { formatDuration } = useFormatters();
   const navigation = useNavigation();
   const { id, tool, project, state, deviceName, activeMinutes } = session;
+  const lines = [
+    [TOOL_NAMES[tool], describeAgentState(t, session)],
+    [deviceName, formatDuration(activeMinutes)],
+  ];
 
   function openSession(): void {
     onClose();
@@ -33,10 +37,8 @@ export function AgentDetails({
   return (
     <>
       <DetailsHeader
-        title={`${TOOL_NAMES[tool]} · ${project}`}
-        subtitle={[describeAgentState(t, session), formatDuration(activeMinutes), deviceName].join(
-          ' · ',
-        )}
+        title={project}
+        subtitle={lines.map((parts) => parts.join(' · ')).join('\n')}
         onClose={onClose}
       >
         <SpriteAnimation name={`agent/${tool}-${AGENT_POSES[state]}`} frameDuration={3} />

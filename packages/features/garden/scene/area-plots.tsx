@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactNode } from 'react';
 
-import type { Area, Plot, Season } from '@/packages/api/types';
-import type { Point } from '@/packages/sprites/garden-layout';
+import type { Area, ItemId, Plot, Season } from '@/packages/api/types';
+import type { SpriteName } from '@/packages/sprites/sprite';
 
 import { getContentSprite, MATURE_STAGE } from '../plot-sprites';
 
@@ -11,16 +11,23 @@ import { SceneSprite, SpriteAnimation } from './scene-sprite';
 
 const SWAY_FRAME_DURATION = 7;
 const SPARKLE_OFFSET = { x: 5, y: -11 };
+const DECOR_ANIMATIONS: Partial<Record<ItemId, SpriteName>> = {
+  decor_campfire: 'effect/campfire',
+  decor_fountain: 'effect/fountain',
+  decor_pinwheel: 'effect/pinwheel',
+};
 
-function PlotContent({
-  plot,
-  point,
-  season,
-}: {
+interface PlotContentProps {
+  area: Area;
   plot: Plot;
-  point: Point;
   season: Season;
-}): ReactNode {
+}
+
+const PlotContent = memo(function PlotContent({ area, plot, season }: PlotContentProps): ReactNode {
+  const point = getContentPoint(getSceneLayout(area), plot);
+  const decorAnimation = plot.decorItemId && DECOR_ANIMATIONS[plot.decorItemId];
+  if (decorAnimation)
+    return <SpriteAnimation name={decorAnimation} point={point} frameDuration={2} />;
   if (plot.plantKind && plot.stage === MATURE_STAGE) {
     const sparklePoint = { x: point.x + SPARKLE_OFFSET.x, y: point.y + SPARKLE_OFFSET.y };
     return (
@@ -40,7 +47,7 @@ function PlotContent({
   const name = getContentSprite(plot);
   const sprite = name ? { name, point } : getWildCover(plot, point, season);
   return sprite && <SceneSprite {...sprite} />;
-}
+});
 
 interface AreaPlotsProps {
   area: Area;
@@ -70,7 +77,7 @@ export const AreaPlots = memo(function AreaPlots({
             point={{ x: point.x, y: point.y + 1 }}
           />
         )}
-        <PlotContent plot={plot} point={getContentPoint(layout, plot)} season={season} />
+        <PlotContent area={area} plot={plot} season={season} />
       </Fragment>
     );
   });

@@ -10,6 +10,7 @@ import { Creatures } from '../actors/creatures';
 import { rewindPlots } from '../highlight/highlight-steps';
 import { ResultSparkles } from '../highlight/result-sparkles';
 import { getPendingSteps, type Highlight } from '../highlight/use-highlight';
+import { getContentSprite } from '../plot-sprites';
 import type { Selection } from '../selection';
 
 import { AreaShortcut } from './area-shortcut';
@@ -76,6 +77,16 @@ export function GardenScene({
   useEffect(() => {
     if (activePlot) followPlot(activePlot);
   }, [activePlot]);
+
+  const revealTarget = useEffectEvent(() => {
+    const target =
+      plots.find(({ id }) => id === selectedPlotId) ??
+      plots.find((plot) => plot.areaIndex >= centerArea.index && !getContentSprite(plot));
+    if (target) viewport.revealRow(locatePlot(areas, target).y);
+  });
+  useEffect(() => {
+    if (isPlacing || selectedPlotId !== undefined) revealTarget();
+  }, [isPlacing, selectedPlotId]);
 
   return (
     <View testID="garden-scene" className="flex-1">

@@ -12,8 +12,8 @@ const AREA_HEIGHT_POINTS = toPoints(AREA_HEIGHT);
 const OFFSET_STEP = 96;
 /** Points beyond each edge of the viewport in which areas are mounted. */
 const OVERSCAN = 240;
-/** Points from the viewport's edges within which an action counts as out of view. */
-const FOLLOW_MARGIN = 110;
+/** Points from the viewport's edges within which a row counts as out of view. */
+const REVEAL_MARGIN = 110;
 const FOLLOW_DELAY_AFTER_DRAG_MS = 15_000;
 
 export interface SceneViewport {
@@ -25,7 +25,9 @@ export interface SceneViewport {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   /** Centers the scene row `y`. */
   scrollToRow: (y: number) => void;
-  /** Centers the scene row `y`, unless it is in view or the user is browsing. */
+  /** Centers the scene row `y` unless it is in view. */
+  revealRow: (y: number) => void;
+  /** Like `revealRow`, but does nothing shortly after the user has scrolled. */
   followRow: (y: number) => void;
 }
 
@@ -50,11 +52,14 @@ export function useSceneViewport(skyHeight: number, areaCount: number): SceneVie
     scrollRef.current?.scrollTo({ y: targetOffset, animated: isNear && !isMotionReduced });
   }
 
-  function followRow(y: number): void {
+  function revealRow(y: number): void {
     const viewportY = skyHeight + toPoints(y) - offset;
-    const isInView = viewportY > FOLLOW_MARGIN && viewportY < height - FOLLOW_MARGIN;
-    const isBrowsing = Date.now() - lastDragTimeMs.current < FOLLOW_DELAY_AFTER_DRAG_MS;
-    if (!isInView && !isBrowsing) scrollToRow(y);
+    const isInView = viewportY > REVEAL_MARGIN && viewportY < height - REVEAL_MARGIN;
+    if (!isInView) scrollToRow(y);
+  }
+
+  function followRow(y: number): void {
+    if (Date.now() - lastDragTimeMs.current > FOLLOW_DELAY_AFTER_DRAG_MS) revealRow(y);
   }
 
   return {
@@ -64,6 +69,7 @@ export function useSceneViewport(skyHeight: number, areaCount: number): SceneVie
     lastAreaIndex: getAreaIndex(offset + height + OVERSCAN),
     centerAreaIndex: getAreaIndex(offset + height / 2),
     scrollToRow,
+    revealRow,
     followRow,
     scrollViewProps: {
       ref: scrollRef,

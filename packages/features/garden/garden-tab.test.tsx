@@ -1,0 +1,236 @@
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+
+import { createAgentSession } from '@/dev/in-memory-server/agent-session-fixtures';
+import { HttpError } from '@/dev/in-memory-server/handler-types';
+import { pressButton } from '@/dev/testing/actions';
+import { createTestContext, renderScreen } from '@/dev/testing/render-app';
+import type { AgentSession } from '@/packages/api/types';
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+function querySprites(name: string | RegExp) {
+  return within(screen.getByTestId('garden-scene')).queryAllByTestId(name, {
+    includeHiddenElements: true,
+  });
+}
+
+describe('states', () => {
+  it('shows a skeleton while the garden loads', async () => {
+    renderScreen('Garden', createTestContext({ scenario: 'loading' }));
+
+    await findButton('Wardrobe');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
+  it('offers a retry when the garden fails to load', async () => {
+    renderScreen('Garden', createTestContext({ scenario: 'error' }));
+
+    expect(await findButton('Try again')).toBeVisible();
+  });
+
+  it('keeps the garden under a banner when offline', async () => {
+    const { services } = renderScreen('Garden');
+    await findButton('Your slime');
+
+    await act(async () => services.connectivity.setOnline(false));
+
+    expect(screen.getByText('You’re offline. Showing saved data.')).toBeVisible();
+    expect(await findButton('Tulip, Fully grown, plot 1')).toBeVisible();
+  });
+
+  it('shows the install card to a user without a computer', async () => {
+    renderScreen('Garden', createTestContext({ scenario: 'empty' }));
+
+    expect(await screen.findByText('Link your computer')).toBeVisible();
+  });
+
+  it('shows the streak, the season and the weather', async () => {
+    renderScreen('Garden');
+
+    expect(await screen.findByLabelText('12-day streak')).toBeVisible();
+    expect(await screen.findByLabelText('Spring, Sunny')).toBeVisible();
+  });
+
+  it('draws as many creatures as the server counts', async () => {
+    renderScreen('Garden');
+    await findButton('Your slime');
+
+    const counts = [/butterfly/, /creature\/bee/, /creature\/bird/].map(
+      (name) => querySprites(name).length,
+    );
+
+    expect(counts).toEqual([2, 2, 1]);
+  });
+});
+
+describe('energy', () => {
+  it('lists the sources and their rates on a tap', async () => {
+    renderScreen('Garden');
+
+    await pressButton('378 energy today, 358 spent, 20 unspent');
+
+    expect(screen.getByText('5 commits')).toBeVisible();
+    expect(screen.getByText('20 energy each')).toBeVisible();
+    expect(screen.getByText('1 energy per 10, up to 30 a day')).toBeVisible();
+  });
+
+  it('dates the cached figure once its day has ended', async () => {
+    jest.setSystemTime(new Date(2027, 3, 28, 23, 59));
+    const { services } = renderScreen('Garden');
+    await screen.findByLabelText('12-day streak');
+    await act(async () => services.connectivity.setOnline(false));
+
+    await act(() => jest.advanceTimersByTimeAsync(2 * 60_000));
+
+    expect(screen.getByText('energy on Apr 28')).toBeVisible();
+  });
+});
+
+describe('focus', () => {
+  it('saves the selected focus', async () => {
+    const { server } = renderScreen('Garden');
+
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Harvest' }));
+
+    await screen.findByText('Harvesting seeds now comes first');
+    expect(server.getRequestBodies('PATCH /garden')).toEqual([{ focus: 'harvest' }]);
+  });
+
+  it('returns to the saved focus when saving fails', async () => {
+    const { services } = renderScreen('Garden');
+    await findButton('Your slime');
+    await act(async () => services.connectivity.setOnline(false));
+
+    await fireEventAsync.press(screen.getByRole('radio', { name: 'Harvest' }));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(screen.getByRole('radio', { name: 'Grow' })).toBeChecked();
+  });
+});
+
+describe('details', () => {
+  it('shows the stage and progress of a tapped plant', async () => {
+    renderScreen('Garden');
+
+    await pressButton('Watermelon, Young, plot 20');
+
+    expect(screen.getByText('Young · stage 3 of 5')).toBeVisible();
+    expect(screen.getByText('2 of 5 waterings to the next stage')).toBeVisible();
+  });
+
+  it('shows how far the sprout is from its next level', async () => {
+    renderScreen('Garden');
+
+    await pressButton('Your slime');
+
+    expect(screen.getByText('22 more plants to the next level')).toBeVisible();
+  });
+});
+
+describe('placing', () => {
+  it('puts the item from the Decor screen on the tapped plot', async () => {
+    renderScreen('Garden', createTestContext(), { placeItemId: 'decor_fountain' });
+
+    await pressButton('Empty plot, plot 23');
+
+    expect(await findButton('Fountain, plot 23')).toBeVisible();
+    expect(await screen.findByText('energy today')).toBeVisible();
+  });
+
+  it('does not tick, so that the energy for a seed stays unspent', async () => {
+    const { server } = renderScreen('Garden', createTestContext(), { placeItemId: 'seed_tulip' });
+
+    await screen.findByText('Costs 5 energy and a seed. You have 20 energy and 5 seeds.');
+
+    expect(server.getRequestBodies('POST /garden/tick')).toEqual([]);
+  });
+
+  it('continues when the server refuses the plot', async () => {
+    const context = createTestContext();
+    context.server.handlers['PUT /garden/plots/{plotId}/item'] = () => {
+      throw new HttpError(409, 'not_enough_energy');
+    };
+    renderScreen('Garden', context, { placeItemId: 'seed_tulip' });
+
+    await pressButton('Empty plot, plot 23');
+
+    expect(await screen.findByRole('alert', { name: /energy/ })).toBeVisible();
+    expect(screen.getByText(/tap a plot/)).toBeVisible();
+  });
+
+  it('ends on Cancel', async () => {
+    renderScreen('Garden', createTestContext(), { placeItemId: 'decor_fountain' });
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByText('energy today')).toBeVisible();
+  });
+
+  it('moves decor to another plot', async () => {
+    renderScreen('Garden');
+    await pressButton('Bench, plot 6');
+    await pressButton('Move');
+
+    await pressButton('Empty plot, plot 23');
+
+    expect(await findButton('Bench, plot 23')).toBeVisible();
+    expect(await findButton('Empty plot, plot 6')).toBeVisible();
+  });
+
+  it('removes decor after a confirmation', async () => {
+    renderScreen('Garden');
+    await pressButton('Bench, plot 6');
+    await pressButton('Remove');
+
+    await pressButton('Remove from garden');
+
+    expect(await findButton('Empty plot, plot 6')).toBeVisible();
+  });
+});
+
+describe('live agents', () => {
+  async function renderSessions(...overrides: Partial<AgentSession>[]) {
+    const sessions = overrides.map((session, index) =>
+      createAgentSession({ id: `session-${index}`, tool: 'codex', project: 'shop', ...session }),
+    );
+    renderScreen(
+      'Garden',
+      createTestContext({ handlers: { 'GET /sessions': () => ({ sessions }) } }),
+    );
+    await waitFor(() => expect(querySprites(/^agent\//)).not.toHaveLength(0));
+  }
+
+  it.each([
+    ['active', 'agent/codex-work'],
+    ['waiting', 'agent/codex-wave'],
+    ['idle', 'agent/codex-nap'],
+  ] as const)('draws a session that is %s as %s', async (state, expectedSprite) => {
+    await renderSessions({ state });
+
+    expect(querySprites(expectedSprite)).toHaveLength(1);
+  });
+
+  it('adds at most three gardeners', async () => {
+    await renderSessions({}, {}, {}, {});
+
+    expect(screen.getAllByRole('button', { name: /gardener for/ })).toHaveLength(3);
+  });
+
+  it('adds none for an ended session', async () => {
+    await renderSessions({ state: 'ended' }, { state: 'idle' });
+
+    expect(screen.getAllByRole('button', { name: /gardener for/ })).toHaveLength(1);
+  });
+
+  it('names the session on a tap', async () => {
+    await renderSessions({ state: 'waiting', reason: 'permission' });
+
+    await pressButton('Codex gardener for shop, Waiting for you');
+
+    expect(screen.getByRole('heading', { name: 'shop' })).toBeVisible();
+    expect(screen.getByText(/^Codex · Waiting for you/)).toBeVisible();
+  });
+});
