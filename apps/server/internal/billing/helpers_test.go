@@ -40,8 +40,8 @@ func (s testServer) setAppStorePayment(buyer *apitest.User, expiresAt time.Time)
 }
 
 // createSubscriber returns a user who holds App Store transaction 1001 and wears a Pro hat.
-func (s testServer) createSubscriber(displayName string) *apitest.User {
-	subscriber := s.CreateUser(displayName)
+func (s testServer) createSubscriber() *apitest.User {
+	subscriber := s.CreateUser("Alice")
 	s.setAppStorePayment(subscriber, periodEnd)
 	postPurchase(subscriber, "ios", "1001").RequireSuccess()
 	subscriber.EquipItem("hat_crown")

@@ -62,7 +62,7 @@ func TestRestoringAnExpiredPurchaseGrantsNothing(t *testing.T) {
 
 func TestRestoringAnActivePurchaseKeepsTheEquipment(t *testing.T) {
 	t.Parallel()
-	alice := newTestServer(t).createSubscriber("Alice")
+	alice := newTestServer(t).createSubscriber()
 
 	postPurchase(alice, "ios", "1001").RequireSuccess()
 
@@ -99,7 +99,7 @@ func TestPurchaseOfADeletedAccountCanBeRestoredOnce(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
 	bob, carol := server.CreateUser("Bob"), server.CreateUser("Carol")
-	server.createSubscriber("Alice").Delete("/me").RequireSuccess()
+	server.createSubscriber().Delete("/me").RequireSuccess()
 
 	postPurchase(bob, "ios", "1001").RequireSuccess()
 	postPurchase(carol, "ios", "1001").RequireError(409, openapi.ErrorCodePurchaseClaimed)
@@ -111,7 +111,7 @@ func TestPurchaseOfADeletedAccountCanBeRestoredOnce(t *testing.T) {
 func TestSubscriptionMovesToTheAccountThatPaysToResumeIt(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice, bob := server.createSubscriber("Alice"), server.CreateUser("Bob")
+	alice, bob := server.createSubscriber(), server.CreateUser("Bob")
 	server.setAppStorePayment(bob, periodEnd.Add(7*day))
 
 	postPurchase(bob, "ios", "1001").RequireSuccess()

@@ -14,7 +14,7 @@ import (
 func TestExpiryUnequipsAndLocksAProHatWithTheAppClosed(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice := server.createSubscriber("Alice")
+	alice := server.createSubscriber()
 	alice.EquipItem("outfit_scarf")
 
 	server.runRefreshJobAt(periodEnd)
@@ -28,7 +28,7 @@ func TestExpiryUnequipsAndLocksAProHatWithTheAppClosed(t *testing.T) {
 func TestExpiryNotifiesAnOpenApp(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	socket := server.createSubscriber("Alice").ConnectSocket()
+	socket := server.createSubscriber().ConnectSocket()
 
 	server.runRefreshJobAt(periodEnd)
 
@@ -38,7 +38,7 @@ func TestExpiryNotifiesAnOpenApp(t *testing.T) {
 func TestRenewalLeavesNoGapInPro(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice := server.createSubscriber("Alice")
+	alice := server.createSubscriber()
 	server.setAppStorePayment(alice, periodEnd.Add(7*day))
 
 	server.Clock.Set(periodEnd.Add(time.Second))
@@ -52,7 +52,7 @@ func TestRenewalLeavesNoGapInPro(t *testing.T) {
 func TestCancellationKeepsProUntilThePeriodEnds(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice := server.createSubscriber("Alice")
+	alice := server.createSubscriber()
 	server.appStore.SetSubscription("1001", storemock.AppStoreSubscription{
 		Transaction: fields{"expiresDate": periodEnd.UnixMilli()}, Renewal: fields{"autoRenewStatus": 0},
 	})
@@ -67,7 +67,7 @@ func TestCancellationKeepsProUntilThePeriodEnds(t *testing.T) {
 func TestGracePeriodExtendsPro(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice := server.createSubscriber("Alice")
+	alice := server.createSubscriber()
 	server.appStore.SetSubscription("1001", storemock.AppStoreSubscription{
 		Status:      4,
 		Transaction: fields{"expiresDate": periodEnd.UnixMilli()},
@@ -82,7 +82,7 @@ func TestGracePeriodExtendsPro(t *testing.T) {
 func TestRefundEndsProAtTheDailyRefresh(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice := server.createSubscriber("Alice")
+	alice := server.createSubscriber()
 	server.appStore.SetSubscription("1001", storemock.AppStoreSubscription{
 		Transaction: fields{"expiresDate": periodEnd.UnixMilli(), "revocationDate": apitest.StartTime.UnixMilli()},
 	})
@@ -97,7 +97,7 @@ func TestRefundEndsProAtTheDailyRefresh(t *testing.T) {
 func TestLateRenewalRestoresProButNotTheEquipment(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice := server.createSubscriber("Alice")
+	alice := server.createSubscriber()
 	server.runRefreshJobAt(periodEnd)
 	server.setAppStorePayment(alice, periodEnd.Add(7*day))
 
@@ -110,7 +110,7 @@ func TestLateRenewalRestoresProButNotTheEquipment(t *testing.T) {
 func TestStoreOutageExtendsProByAtMostThreeDays(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice := server.createSubscriber("Alice")
+	alice := server.createSubscriber()
 	server.appStore.IsDown.Store(true)
 
 	server.runRefreshJobAt(periodEnd.Add(3*day - time.Minute))
@@ -124,7 +124,7 @@ func TestStoreOutageExtendsProByAtMostThreeDays(t *testing.T) {
 func TestRefreshIsRetriedAfterAStoreOutage(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice := server.createSubscriber("Alice")
+	alice := server.createSubscriber()
 	server.setAppStorePayment(alice, periodEnd.Add(7*day))
 	server.appStore.IsDown.Store(true)
 	server.runRefreshJobAt(periodEnd)
@@ -138,7 +138,7 @@ func TestRefreshIsRetriedAfterAStoreOutage(t *testing.T) {
 func TestRefreshMovesASubscriptionToItsNewBuyer(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
-	alice, bob := server.createSubscriber("Alice"), server.CreateUser("Bob")
+	alice, bob := server.createSubscriber(), server.CreateUser("Bob")
 	server.setAppStorePayment(bob, periodEnd.Add(7*day))
 
 	server.runRefreshJobAt(periodEnd)

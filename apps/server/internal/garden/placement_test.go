@@ -53,6 +53,21 @@ func TestPlacingASeedPlantsIt(t *testing.T) {
 	assert.Equal(t, 0, garden.Energy)
 }
 
+func TestSeedPlacedWithTooLittleEnergyIsPaidFromTheNextEnergy(t *testing.T) {
+	t.Parallel()
+	alice := apitest.NewServer(t).CreateUser("Alice")
+	alice.AddEnergy(1)
+
+	planted := apitest.Decode[openapi.Garden](alice.Put("/garden/plots/9/item", apitest.JSON{"itemId": "seed_daisy"}))
+	alice.AddEnergy(6)
+	repaid := alice.TickGarden().Garden
+
+	assert.Equal(t, 1, planted.PlantCount)
+	assert.Equal(t, 9, planted.NextActionCost)
+	assert.Equal(t, 2, repaid.Energy)
+	assert.Equal(t, 5, repaid.NextActionCost)
+}
+
 func TestRefusedPlacementNamesItsCauseAndChangesNothing(t *testing.T) {
 	t.Parallel()
 	alice := apitest.NewServer(t).CreateUser("Alice")
@@ -68,7 +83,6 @@ func TestRefusedPlacementNamesItsCauseAndChangesNothing(t *testing.T) {
 		{"0", apitest.JSON{"itemId": "seed_lotus"}, 403, "pro_required"},
 		{"0", apitest.JSON{"itemId": "decor_arcade", "fromPlotId": 1}, 404, "not_found"},
 		{"24", apitest.JSON{"itemId": "decor_bench"}, 404, "not_found"},
-		{"0", apitest.JSON{"itemId": "seed_tulip"}, 409, "not_enough_energy"},
 	}
 	for _, testCase := range cases {
 		alice.Put("/garden/plots/"+testCase.plotID+"/item", testCase.placement).RequireError(testCase.status, testCase.code)

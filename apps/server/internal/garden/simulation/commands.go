@@ -9,10 +9,9 @@ import (
 
 // The reasons why a user's command is refused.
 var (
-	ErrPlotNotFound    = apperror.New(openapi.ErrorCodeNotFound, "plotId is not in an open area")
-	ErrDecorNotFound   = apperror.New(openapi.ErrorCodeNotFound, "the plot does not hold the decor item")
-	ErrNoSeeds         = apperror.New(openapi.ErrorCodeNoSeeds, "seedCount is 0: planting takes 1")
-	ErrNotEnoughEnergy = apperror.New(openapi.ErrorCodeNotEnoughEnergy, "energy is below plantingCost %d", PlantingCost)
+	ErrPlotNotFound  = apperror.New(openapi.ErrorCodeNotFound, "plotId is not in an open area")
+	ErrDecorNotFound = apperror.New(openapi.ErrorCodeNotFound, "the plot does not hold the decor item")
+	ErrNoSeeds       = apperror.New(openapi.ErrorCodeNoSeeds, "seedCount is 0: planting takes 1")
 )
 
 // SetFocus changes the weights of later selections. NextActionKind stays if it is still available.
@@ -21,18 +20,18 @@ func SetFocus(state State, focus openapi.Focus) State {
 	return newSimulator(state).finalizeState()
 }
 
-// PlantSeed plants kind on the plot at the usual cost.
+// PlantSeed plants kind on the plot at the usual cost. Ticks keep the balance near 0, so what it
+// cannot pay becomes EnergyDebt.
 func PlantSeed(state State, kind openapi.PlantKind, plotID int) (State, error) {
 	switch {
 	case !state.hasPlot(plotID):
 		return State{}, ErrPlotNotFound
 	case state.SeedCount == 0:
 		return State{}, ErrNoSeeds
-	case state.Energy < PlantingCost:
-		return State{}, ErrNotEnoughEnergy
 	}
 	s := newSimulator(state)
-	s.Energy -= PlantingCost
+	s.EnergyDebt += PlantingCost
+	s.repayDebt()
 	s.replacePlot(plotID, s.createPlant(kind))
 	return s.finalizeState(), nil
 }

@@ -38,16 +38,15 @@ func TestPlantSeedCostsASeedAndFiveEnergy(t *testing.T) {
 
 func TestPlantSeedNamesWhatIsMissing(t *testing.T) {
 	cases := []struct {
-		energy, seedCount, plotID int
-		expected                  error
+		seedCount, plotID int
+		expected          error
 	}{
-		{energy: 4, seedCount: 1, plotID: 0, expected: ErrNotEnoughEnergy},
-		{energy: 5, seedCount: 0, plotID: 0, expected: ErrNoSeeds},
-		{energy: 5, seedCount: 1, plotID: 24, expected: ErrPlotNotFound},
+		{seedCount: 0, plotID: 0, expected: ErrNoSeeds},
+		{seedCount: 1, plotID: 24, expected: ErrPlotNotFound},
 	}
 	for _, testCase := range cases {
 		state := NewState(1)
-		state.Energy, state.SeedCount = testCase.energy, testCase.seedCount
+		state.SeedCount = testCase.seedCount
 
 		_, err := PlantSeed(state, "rose", testCase.plotID)
 

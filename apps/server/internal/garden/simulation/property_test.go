@@ -56,7 +56,8 @@ func listPlants(state State) []Plot {
 func TestEnergyIsConservedAndNeverNegative(t *testing.T) {
 	checkRandomTicks(t, func(t *testing.T, before, after State, report Report) {
 		counts := report.ActionCounts
-		require.Equal(t, 5*counts.Plant+2*counts.Water+3*counts.Prune+25*counts.Build, report.EnergySpent)
+		repaid := before.EnergyDebt - after.EnergyDebt
+		require.Equal(t, repaid+5*counts.Plant+2*counts.Water+3*counts.Prune+25*counts.Build, report.EnergySpent)
 		require.Equal(t, before.Energy, after.Energy+report.EnergySpent)
 		require.GreaterOrEqual(t, after.Energy, 0)
 	})
@@ -88,6 +89,17 @@ func TestCommandsNeverChangeOrLoseAPlant(t *testing.T) {
 		after := applyRandomCommand(before, random)
 
 		require.Equal(t, listPlants(before), listPlants(after)[:before.PlantCount])
+	})
+}
+
+func TestCommandsCostOnlyTheirPlantings(t *testing.T) {
+	random := rand.New(rand.NewPCG(1, 0))
+	checkRandomTicks(t, func(t *testing.T, before, _ State, _ Report) {
+		after := applyRandomCommand(before, random)
+
+		cost := before.Energy - after.Energy + after.EnergyDebt - before.EnergyDebt
+		require.Equal(t, 5*(after.PlantCount-before.PlantCount), cost)
+		require.GreaterOrEqual(t, after.Energy, 0)
 	})
 }
 

@@ -31,8 +31,16 @@ func newSimulator(state State) *simulator {
 // finalizeState returns the State with NextActionKind and NextActionCost up to date.
 func (s *simulator) finalizeState() State {
 	s.rebuildIndex()
-	s.NextActionCost = s.selectTask().getCost()
+	s.NextActionCost = s.EnergyDebt + s.selectTask().getCost()
 	return s.State
+}
+
+// repayDebt returns the energy that it spent.
+func (s *simulator) repayDebt() int {
+	amount := min(s.Energy, s.EnergyDebt)
+	s.Energy -= amount
+	s.EnergyDebt -= amount
+	return amount
 }
 
 func (s *simulator) rebuildIndex() {

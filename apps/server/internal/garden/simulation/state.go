@@ -23,9 +23,13 @@ type Counters struct {
 	PlantCount   int
 	Focus        openapi.Focus
 
+	// EnergyDebt is the part of the user's own plantings that Energy could not pay. A tick repays it first.
+	EnergyDebt int
+
 	// NextActionKind persists until its action is done or unavailable, so that a garden with a
 	// small income saves up for decor.
 	NextActionKind openapi.Focus
+	// NextActionCost includes EnergyDebt.
 	NextActionCost int
 
 	// RandomSeed and SelectionCount determine the next selection, so the outcome does not depend

@@ -33,7 +33,7 @@ type Report struct {
 // maxActionsPerTick actions.
 func Tick(state State, unlocked UnlockedItems) (State, Report) {
 	simulator := newSimulator(state)
-	var report Report
+	report := Report{EnergySpent: simulator.repayDebt()}
 	for range maxActionsPerTick {
 		task := simulator.selectTask()
 		if task.getCost() > simulator.Energy {
