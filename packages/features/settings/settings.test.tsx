@@ -1,0 +1,211 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { HttpError } from '@/dev/in-memory-server/handler-types';
+import { InMemoryServer } from '@/dev/in-memory-server/in-memory-server';
+import { SIGN_IN_CODE } from '@/dev/in-memory-server/user-handlers';
+import { fillField, pressButton } from '@/dev/testing/actions';
+import { createTestContext, renderApp, renderScreen } from '@/dev/testing/render-app';
+
+const SLOW_UPDATE = { 'PATCH /me': () => new Promise(() => {}) };
+const FAILING_UPDATE = { 'PATCH /me': () => Promise.reject(new HttpError(500, 'internal_error')) };
+
+async function pressControl(role, name) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+describe('name', () => {
+  it('shows the saved name', async () => {
+    renderScreen('Settings');
+
+    await pressButton('Edit name');
+    await fillField('Display name', 'Robin Moss');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Robin Moss')).toBeVisible();
+  });
+
+  it('keeps a refused name and shows the reason', async () => {
+    const handlers = {
+      'PATCH /me': () => Promise.reject(new HttpError(400, 'invalid_display_name')),
+    };
+    renderScreen('Settings', createTestContext({ handlers }));
+
+    await pressButton('Edit name');
+    await fillField('Display name', 'R');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Use 2 to 24 characters.')).toBeVisible();
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('R');
+  });
+});
+
+describe('alert switches', () => {
+  it.each([
+    ['Agent needs you', { permission: false }],
+    ['Your turn', { turnFinished: false }],
+    ['Kudos', { kudos: false }],
+    ['Nudges', { nudge: false }],
+  ])('saves only "%s"', async (name, expectedAlerts) => {
+    const { server } = renderScreen('Settings');
+
+    await pressControl('switch', name);
+
+    expect(server.getRequestBodies('PATCH /me')).toEqual([{ alerts: expectedAlerts }]);
+  });
+
+  it('changes before the server answers', async () => {
+    renderScreen('Settings', createTestContext({ handlers: SLOW_UPDATE }));
+
+    await pressControl('switch', 'Kudos');
+
+    expect(await screen.findByRole('switch', { name: 'Kudos', checked: false })).toBeVisible();
+  });
+
+  it('reverts when the save fails', async () => {
+    renderScreen('Settings', createTestContext({ handlers: FAILING_UPDATE }));
+
+    await pressControl('switch', 'Kudos');
+
+    expect(await screen.findByText(/Something went wrong/)).toBeVisible();
+    expect(screen.getByRole('switch', { name: 'Kudos' })).toBeChecked();
+  });
+});
+
+describe('language', () => {
+  it('changes before the server answers', async () => {
+    renderScreen('Settings', createTestContext({ handlers: SLOW_UPDATE }));
+
+    await pressControl('radio', '한국어');
+
+    expect(await screen.findByRole('heading', { name: '설정' })).toBeVisible();
+  });
+
+  it('reverts when the save fails, and explains it in the restored language', async () => {
+    renderScreen('Settings', createTestContext({ handlers: FAILING_UPDATE }));
+
+    await pressControl('radio', '한국어');
+
+    expect(await screen.findByText(/Something went wrong/)).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
+});
+
+describe('country', () => {
+  it('saves a country found by search', async () => {
+    renderScreen('Settings');
+    await pressButton(/Country/);
+
+    await fillField('Search countries', 'korea');
+    await pressControl('radio', 'South Korea');
+
+    expect(await screen.findByRole('button', { name: /South Korea/ })).toBeVisible();
+  });
+
+  it('stops sharing the country', async () => {
+    const { server } = renderScreen('Settings', createTestContext({ user: { countryCode: 'JP' } }));
+    await pressButton(/Japan/);
+
+    await pressControl('radio', 'Not shared');
+
+    expect(server.getRequestBodies('PATCH /me')).toEqual([{ countryCode: null }]);
+  });
+});
+
+it('unblocks a user', async () => {
+  renderScreen('BlockedUsers');
+
+  await pressButton('Unblock');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeVisible();
+});
+
+it('shares the export as a JSON file', async () => {
+  const handlers = { 'GET /me/export': () => ({ dailyStats: [{ minutes: 20 }] }) };
+  const { sharing } = renderScreen('Settings', createTestContext({ handlers })).services;
+
+  await pressButton(/Export my data/);
+
+  await waitFor(() => expect(sharing.sharedContents).toHaveLength(1));
+  expect(JSON.parse(sharing.sharedContents[0].content)).toEqual({ dailyStats: [{ minutes: 20 }] });
+});
+
+describe('account deletion', () => {
+  it('sends no request before the confirmation', async () => {
+    const { server } = renderScreen('DeleteAccount');
+
+    await pressButton('Delete my account');
+    await pressButton('Cancel');
+
+    expect(server.getRequestBodies('DELETE /me')).toEqual([]);
+  });
+
+  it('warns a Pro user that the store keeps billing', async () => {
+    renderScreen('DeleteAccount', createTestContext({ user: { isPro: true } }));
+
+    expect(await screen.findByText(/the store will keep billing you/)).toBeVisible();
+  });
+
+  it('returns to sign-in once the account is deleted', async () => {
+    const { server } = renderApp();
+    await pressButton('Settings');
+    await pressButton('Delete account');
+
+    await pressButton('Delete my account');
+    await pressButton('Delete forever');
+
+    expect(await screen.findByLabelText('Email')).toBeVisible();
+    expect(server.getRequestBodies('DELETE /me')).toHaveLength(1);
+  });
+});
+
+describe('signing out offline with queued kudos', () => {
+  async function signOutOffline() {
+    const context = renderApp();
+    await fireEventAsync.press(await screen.findByLabelText(/^Teams/));
+    await pressButton(/Night Owls/);
+    await screen.findByText('Noor');
+    await act(async () => context.services.connectivity.setOnline(false));
+    await pressButton('Send kudos to Sam');
+    await pressButton('Back');
+    await pressButton('Settings');
+    await pressButton('Sign out');
+    await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+    await screen.findByLabelText('Email');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    return context;
+  }
+
+  async function signInAsAnotherUser({ server, services }) {
+    const otherServer = new InMemoryServer('empty', { id: 'user-2', displayName: 'Kim' });
+    Object.assign(server.handlers, otherServer.handlers);
+    await act(async () => services.connectivity.setOnline(true));
+    await fillField('Email', 'kim@mossbit.test');
+    await pressButton('Email me a code');
+    await fillField('6-digit code', SIGN_IN_CODE);
+    await fireEventAsync.press(await screen.findByLabelText(/^Teams/));
+  }
+
+  it("leaves none of the user's data in storage", async () => {
+    const { services } = await signOutOffline();
+
+    expect([...services.cacheStorage.values.values()].join()).not.toMatch(/Robin|Night Owls|Sam/);
+  });
+
+  it('revokes the sign-in on reconnection', async () => {
+    const { server, services } = await signOutOffline();
+
+    await act(async () => services.connectivity.setOnline(true));
+
+    await waitFor(() => expect(server.getRequestBodies('POST /auth/sign-out')).toHaveLength(1));
+  });
+
+  it('gives the next user neither the cache nor the queue', async () => {
+    const context = await signOutOffline();
+
+    await signInAsAnotherUser(context);
+
+    expect(screen.queryByText('Night Owls')).toBeNull();
+    expect(await screen.findByText('Your slime would love company')).toBeVisible();
+    expect(context.server.getRequestBodies('POST /teams/{id}/kudos')).toEqual([]);
+  });
+});
