@@ -22,7 +22,7 @@ test('a user who enters the code in lowercase is listed on both phones', async (
   await openTeams(page, await TestUser.create('Ada'));
   await pressButton(page, 'Create a team');
   await page.getByLabel('Team name').fill('Moss Lab');
-  await pressButton(page, 'Create');
+  await pressButton(page, 'Create team');
   const inviteCode = await page.getByText(/^[A-Z2-9]{8}$/).innerText();
   const memberContext = await browser.newContext();
   const memberPage = await memberContext.newPage();
@@ -30,7 +30,7 @@ test('a user who enters the code in lowercase is listed on both phones', async (
 
   await pressButton(memberPage, 'Join a team');
   await memberPage.getByLabel('Invite code').fill(inviteCode.toLowerCase());
-  await pressButton(memberPage, 'Join');
+  await pressButton(memberPage, 'Join team');
 
   await expect(memberPage.getByText('Bao', { exact: true })).toBeVisible();
   await expect(page.getByText('Bao', { exact: true })).toBeVisible();

@@ -12,6 +12,7 @@ const DISPLAY_NAMES = `민서, はると, Sam, Noor, Amara, Lucas, Priya, 지호
   하준, Ivy, Marek, Talia, みお, Owen, Yara, Bruno, Anika, Theo, 수아, Kai`.split(/,\s+/);
 
 const COLORS = [5, 3, 7, 1, 8, 2, 4, 6, 9, 0];
+const SPROUT_LEVELS = [5, 2, 3, 1, 2, 4, 1];
 
 const EQUIPMENT_SETS: Partial<Record<'hat' | 'outfit' | 'weapon' | 'eyes', ItemId>>[] = [
   { hat: 'hat_crown', eyes: 'eyes_happy' },
@@ -35,7 +36,7 @@ export const CODERS: Coder[] = DISPLAY_NAMES.map((displayName, index) => ({
   displayName,
   slime: {
     color: COLORS[index % COLORS.length],
-    sproutLevel: 5 - ((index * 3) % 4),
+    sproutLevel: SPROUT_LEVELS[index % SPROUT_LEVELS.length],
     ...EQUIPMENT_SETS[index % EQUIPMENT_SETS.length],
   },
 }));

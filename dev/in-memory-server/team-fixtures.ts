@@ -15,7 +15,6 @@ import {
 } from '@/packages/lib/calendar-dates';
 
 import { CODERS } from './coder-fixtures';
-import { getSeason } from './daily-stat-fixtures';
 import { getTimestampMinutesAgo } from './timestamps';
 
 export type TeamRecord = Pick<Team, 'id' | 'name' | 'ownerId' | 'inviteCode'> & {
@@ -24,6 +23,7 @@ export type TeamRecord = Pick<Team, 'id' | 'name' | 'ownerId' | 'inviteCode'> & 
 };
 
 const MINUTES_PER_DAY = 24 * 60;
+const DAILY_GROWTH_FACTOR = 1.035;
 const FREE_WEEK_COUNT = 4;
 const RECORDED_WEEK_COUNT = 9;
 
@@ -104,9 +104,10 @@ function sumValues(values: number[]): number {
 
 function getMemberMinutes(member: TeamMember, date: string): number {
   const daysAgo = (Date.parse(getLocalDate()) - Date.parse(date)) / (MINUTES_PER_DAY * 60_000);
-  if (daysAgo < 0) return 0;
+  if (daysAgo < 0 || !member.lastActiveAt) return 0;
   if (daysAgo === 0) return member.todayMinutes;
-  return PAST_MINUTES[(daysAgo + member.streak) % PAST_MINUTES.length];
+  const minutes = PAST_MINUTES[(daysAgo + member.streak) % PAST_MINUTES.length];
+  return Math.round(minutes / DAILY_GROWTH_FACTOR ** daysAgo);
 }
 
 function createTotals(members: TeamMember[], dates: string[]): TeamTotals {
@@ -125,7 +126,7 @@ export function createTeam({ teammates, ...record }: TeamRecord, ownMember: Team
     ...record,
     members,
     createdAt: ownMember.joinedAt,
-    season: getSeason(today),
+    season: 'spring',
     todayMinutes: createTotals(members, [today]).minutes,
     weekMinutes: createTotals(members, listWeekDates(today)).minutes,
     streak: Math.max(...members.map(({ streak }) => streak)),

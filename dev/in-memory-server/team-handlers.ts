@@ -30,6 +30,7 @@ function createOwnMember(state: ServerState): TeamMember {
     joinedAt,
     todayMinutes: today.minutes,
     streak,
+    lastActiveAt: state.isEmpty ? undefined : new Date().toISOString(),
     isCodingNow: !state.isEmpty,
     canSendKudos: false,
     kudosErrorCode: 'cannot_send_to_self',

@@ -11,8 +11,8 @@ import { getSpriteSize, Sprite, type SpriteName } from './sprite';
 import { TiledSprite } from './tiled-sprite';
 
 // In art pixels.
-const LANDSCAPE_HEIGHT = 48;
-const ROW_HEIGHT = 12;
+const LANDSCAPE_HEIGHT = 52;
+const ROW_HEIGHT = 17;
 const BOTTOM_MARGIN = 4;
 
 const MAX_ANIMATED_SLIME_COUNT = 12;
@@ -73,7 +73,7 @@ export function GroupScene({ members, season, skyPhase }: GroupSceneProps): Reac
             <Sprite
               name={emote}
               scale={scale}
-              style={{ position: 'absolute', right: 0, top: 5 * scale }}
+              style={{ position: 'absolute', right: 4 * scale, top: -2 * scale }}
             />
           )}
         </View>

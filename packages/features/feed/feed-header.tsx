@@ -7,35 +7,39 @@ import { LiveDot } from '@/packages/components/live-dot';
 import { ListGroup } from '@/packages/components/ui/list-row';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { Text } from '@/packages/components/ui/text';
-import { useFormatters } from '@/packages/lib/formatters';
 import { GroupScene } from '@/packages/sprites/group-scene';
 
 import { FeedVisibilityRow } from './feed-visibility-row';
 
-const SCENE_SLIME_COUNT = 20;
+const SCENE_SLIME_COUNT = 11;
 
 export function FeedHeader({ feed }: { feed: Feed | undefined }): ReactNode {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const sceneEntries = feed?.entries.slice(0, SCENE_SLIME_COUNT) ?? [];
-
   return (
     <View className="gap-3 pb-2">
+      <ListGroup>
+        <FeedVisibilityRow />
+      </ListGroup>
+      {feed && feed.entries.length > 0 && <FeedSummary feed={feed} />}
+    </View>
+  );
+}
+
+function FeedSummary({ feed }: { feed: Feed }): ReactNode {
+  const { t } = useTranslation();
+  const sceneEntries = feed.entries.slice(0, SCENE_SLIME_COUNT);
+
+  return (
+    <View className="gap-3">
       <GroupScene
         season="summer"
         skyPhase="night"
         members={sceneEntries.map(({ userId, slime }) => ({ id: userId, slime }))}
       />
-      <ListGroup>
-        <FeedVisibilityRow />
-      </ListGroup>
-      {feed && feed.entries.length > 0 && (
-        <View accessible className="mt-1 flex-row flex-wrap items-center gap-x-2">
-          <LiveDot />
-          <PixelText size="large">{formatNumber(feed.totalCount)}</PixelText>
-          <Text variant="subheading">{t('feed.codingNow')}</Text>
-        </View>
-      )}
+      <View accessible className="mt-1 flex-row flex-wrap items-center gap-x-2">
+        <LiveDot />
+        <PixelText size="large">{t('feed.coderCount', { value: feed.totalCount })}</PixelText>
+        <Text variant="subheading">{t('feed.codingNow')}</Text>
+      </View>
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { QueryView } from '@/packages/components/query-view';
 import { RowSkeletons } from '@/packages/components/row-skeletons';
 import { Card } from '@/packages/components/ui/card';
 import { Icon } from '@/packages/components/ui/icon';
+import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 
 import { FeedHeader } from './feed-header';
@@ -35,7 +36,15 @@ export function FeedList(): ReactNode {
         ListHeaderComponent={<FeedHeader feed={feedQuery.data} />}
         ListFooterComponent={feedQuery.data && <UnlistedCount feed={feedQuery.data} />}
         ListEmptyComponent={
-          <QueryView query={feedQuery} skeleton={<RowSkeletons rowCount={6} />}>
+          <QueryView
+            query={feedQuery}
+            skeleton={
+              <>
+                <Skeleton className="mt-1 h-[138px]" />
+                <RowSkeletons rowCount={6} />
+              </>
+            }
+          >
             {() => (
               <EmptyState
                 slime={{ ...user.slime, eyes: 'eyes_sleepy' }}

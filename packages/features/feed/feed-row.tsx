@@ -29,12 +29,12 @@ export function FeedRow({ entry }: { entry: FeedEntry }): ReactNode {
             {entry.displayName}
           </Text>
           {entry.userId === user.id && <Chip label={t('feed.you')} />}
+          <PixelText className="ml-auto shrink-0">{formatDuration(entry.minutes)}</PixelText>
         </View>
         <Text variant="caption" numberOfLines={2}>
           {[TOOL_NAMES[entry.tool], countryName].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <PixelText>{formatDuration(entry.minutes)}</PixelText>
     </View>
   );
 }

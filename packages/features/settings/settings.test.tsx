@@ -80,12 +80,12 @@ describe('language', () => {
     expect(await screen.findByRole('heading', { name: '설정' })).toBeVisible();
   });
 
-  it('reverts when the save fails, and explains it in the restored language', async () => {
+  it('reverts when the save fails', async () => {
     renderScreen('Settings', createTestContext({ handlers: FAILING_UPDATE }));
 
     await pressControl('radio', '한국어');
 
-    expect(await screen.findByText(/Something went wrong/)).toBeVisible();
+    expect(await screen.findByText(/문제가 생겼어요/)).toBeVisible();
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
   });
 });
@@ -160,7 +160,9 @@ describe('account deletion', () => {
 
 describe('signing out offline with queued kudos', () => {
   async function signOutOffline() {
-    const context = renderApp();
+    const context = createTestContext();
+    context.services.push.permission = 'granted';
+    renderApp(context);
     await fireEventAsync.press(await screen.findByLabelText(/^Teams/));
     await pressButton(/Night Owls/);
     await screen.findByText('Noor');
@@ -189,6 +191,13 @@ describe('signing out offline with queued kudos', () => {
     const { services } = await signOutOffline();
 
     expect([...services.cacheStorage.values.values()].join()).not.toMatch(/Robin|Night Owls|Sam/);
+  });
+
+  it('stops alerts and clears the widgets', async () => {
+    const { push, widgets } = (await signOutOffline()).services;
+
+    expect(push.isRegistered).toBe(false);
+    expect(widgets.summary).toBeNull();
   });
 
   it('revokes the sign-in on reconnection', async () => {

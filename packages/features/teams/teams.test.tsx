@@ -14,7 +14,7 @@ describe('adding a team', () => {
 
     await pressButton('Create a team');
     await fillField('Team name', 'Moss Lab');
-    await pressButton('Create');
+    await pressButton('Create team');
 
     expect(await screen.findByRole('heading', { name: 'Moss Lab' })).toBeVisible();
     expect(screen.getByText('Q2JV7ELC')).toBeVisible();
@@ -24,7 +24,7 @@ describe('adding a team', () => {
     renderScreen('Teams', createTestContext({ scenario: 'empty' }));
     await pressButton('Create a team');
     await fillField('Team name', 'Moss Lab');
-    await pressButton('Create');
+    await pressButton('Create team');
     await screen.findByText('Q2JV7ELC');
 
     await pressButton('Back');
@@ -39,7 +39,7 @@ describe('adding a team', () => {
     renderScreen('JoinTeam');
 
     await fillField('Invite code', text);
-    await pressButton('Join');
+    await pressButton('Join team');
 
     expect(await screen.findByRole('heading', { name: 'Early Birds' })).toBeVisible();
     expect(screen.getByText('Robin')).toBeVisible();
@@ -49,7 +49,7 @@ describe('adding a team', () => {
     renderScreen('JoinTeam');
 
     await fillField('Invite code', 'ABCD2345');
-    await pressButton('Join');
+    await pressButton('Join team');
 
     expect(await screen.findByText(/No team has that code/)).toBeVisible();
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCD2345');
@@ -74,7 +74,7 @@ describe('adding a team', () => {
       code: 'M5GW6TYF',
     });
 
-    await pressButton('Join');
+    await pressButton('Join team');
 
     expect(await screen.findByText(expectedText)).toBeVisible();
   });
@@ -137,7 +137,7 @@ describe('Team Detail', () => {
     await pressButton('Leave team');
     await pressButton('Leave');
 
-    expect(await screen.findByText('2 of 5')).toBeVisible();
+    expect(await screen.findByText('2 of 5 teams')).toBeVisible();
     expect(screen.queryByText('Night Owls')).toBeNull();
   });
 
@@ -183,14 +183,14 @@ describe('weekly report', () => {
 });
 
 describe('Inbox', () => {
-  it('keeps marking new messages while they are being read', async () => {
+  it('still highlights new messages after marking them as read', async () => {
     const { server } = renderScreen('Inbox');
 
     await waitFor(() => expect(server.getRequestBodies('POST /inbox/read')).toHaveLength(1));
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(screen.getByText('민서 sent you kudos')).toBeVisible();
-    expect(screen.getAllByText('New')).toHaveLength(2);
+    expect(screen.getAllByText('New ·')).toHaveLength(2);
   });
 
   it('clears the unread count once it has been opened', async () => {

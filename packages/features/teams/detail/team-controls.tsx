@@ -21,7 +21,7 @@ export function TeamControls({ team }: { team: Team }): ReactNode {
 
   return (
     <View className="gap-3 pt-3">
-      <InviteCard team={team} />
+      {team.members.length > 1 && <InviteCard team={team} />}
       <ListGroup>
         {isOwner && (
           <ListRow

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import type { OutgoingMessage } from '@/packages/api/queries/team-messages';
 import type { Team, TeamMember } from '@/packages/api/types';
+import { Chip } from '@/packages/components/ui/chip';
 import { GroupScene, type GroupMember } from '@/packages/sprites/group-scene';
+import { Sprite } from '@/packages/sprites/sprite';
 
 import { MESSAGE_GLYPHS } from '../messages/message-symbols';
 import { useRecentMessages } from '../messages/use-recent-messages';
@@ -27,8 +29,21 @@ export function TeamScene({ team }: { team: Team }): ReactNode {
   );
 
   return (
-    <View accessible role="img" aria-label={t('teams.detail.scene', { name: team.name })}>
-      <GroupScene season={team.season} skyPhase={getTeamSkyPhase(team.id)} members={members} />
+    <View>
+      <View accessible role="img" aria-label={t('teams.detail.scene', { name: team.name })}>
+        <GroupScene season={team.season} skyPhase={getTeamSkyPhase(team.id)} members={members} />
+      </View>
+      <View className="absolute inset-x-2.5 top-2.5 items-start">
+        <Chip
+          tone="warning"
+          leading={<Sprite name="glyph/flame" scale={1.5} />}
+          label={
+            team.streak > 0
+              ? t('teams.teamStreak', { value: team.streak })
+              : t('teams.noTeamStreak')
+          }
+        />
+      </View>
     </View>
   );
 }

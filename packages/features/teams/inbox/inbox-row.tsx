@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { TeamMessage } from '@/packages/api/types';
 import { Card } from '@/packages/components/ui/card';
-import { Chip } from '@/packages/components/ui/chip';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
@@ -23,7 +22,10 @@ export function InboxRow({ message, isNew, now }: InboxRowProps): ReactNode {
   const { formatTimeAgo } = useFormatters();
 
   return (
-    <Card accessible className="mb-2 flex-row items-center gap-3 py-1 pl-1.5">
+    <Card
+      accessible
+      className={`mb-2 flex-row items-center gap-3 py-1 pl-1.5 ${isNew ? 'bg-success-tint' : ''}`}
+    >
       <View className="pb-3">
         <SlimeAvatar slime={message.fromSlime} scale={2} />
         <View className="absolute bottom-2 right-0">
@@ -34,11 +36,20 @@ export function InboxRow({ message, isNew, now }: InboxRowProps): ReactNode {
         <Text variant="label">
           {t(`teams.${message.kind}.received`, { name: message.fromDisplayName })}
         </Text>
+        {message.teamName !== undefined && (
+          <Text variant="caption" numberOfLines={1}>
+            {message.teamName}
+          </Text>
+        )}
         <Text variant="caption">
-          {[message.teamName, formatTimeAgo(message.at, now)].filter(Boolean).join(' · ')}
+          {isNew && (
+            <Text variant="caption" className="font-bold text-success">
+              {t('teams.inbox.new')} ·{' '}
+            </Text>
+          )}
+          {formatTimeAgo(message.at, now)}
         </Text>
       </View>
-      {isNew && <Chip tone="success" label={t('teams.inbox.new')} />}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
 import { getErrorCode, type ApiErrorCode } from '@/packages/api/api-error';
 import { useCreateTeam, useJoinTeam } from '@/packages/api/queries/teams';
@@ -80,7 +80,7 @@ function AddTeamForm({
 
   return (
     <>
-      <Text className="text-muted">{t(`teams.${mode}.description`)}</Text>
+      <InvitationScene skyPhase={mode === 'create' ? 'dawn' : 'day'} />
       <TextField
         autoFocus={initialText === ''}
         control={control}
@@ -100,10 +100,9 @@ function AddTeamForm({
         isLoading={mutation.isPending}
         onPress={submitForm}
       />
-      {/* Last, so that the keyboard covers the illustration and not the form. */}
-      <View className="grow justify-end pt-3">
-        <InvitationScene skyPhase={mode === 'create' ? 'dawn' : 'day'} />
-      </View>
+      <Text variant="caption" className="px-2 text-center">
+        {t(`teams.${mode}.description`)}
+      </Text>
     </>
   );
 }

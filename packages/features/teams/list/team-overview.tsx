@@ -37,31 +37,19 @@ function TeamCards({ teamList }: { teamList: TeamList }): ReactNode {
   const { t } = useTranslation();
   const season = useSeason();
   const { teams, teamLimit, canAddTeam } = teamList;
-  const usage = t('teams.teamCount', { teamCount: teams.length, teamLimit });
 
   return (
-    <Section title={t('teams.yourTeams')} trailing={<Text variant="caption">{usage}</Text>}>
-      <View className="gap-3">
+    <Section title={t('teams.yourTeams')} trailing={canAddTeam && <AddTeamButtons />}>
+      <View className="gap-3 pt-1">
+        {!canAddTeam && <TeamLimitNotice />}
         {teams.map((team) => (
           <TeamCard key={team.id} team={team} season={season} />
         ))}
-        {canAddTeam ? <AddTeamButtons /> : <TeamLimitNotice />}
+        <Text variant="caption" className="text-center">
+          {t('teams.teamCount', { teamCount: teams.length, teamLimit })}
+        </Text>
       </View>
     </Section>
-  );
-}
-
-function NoTeams(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View className="grow justify-center gap-2 pb-6">
-      <InvitationScene skyPhase="day" />
-      <Text role="heading" variant="heading" className="mt-3 text-center">
-        {t('teams.empty.title')}
-      </Text>
-      <Text className="mb-3 text-center text-muted">{t('teams.empty.message')}</Text>
-      <AddTeamButtons />
-    </View>
   );
 }
 
@@ -69,18 +57,46 @@ function AddTeamButtons(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="shrink flex-row flex-wrap justify-end gap-2">
       <Button
-        className="grow px-3"
-        label={t('teams.create.title')}
+        variant="secondary"
+        size="compact"
+        label={t('teams.create.action')}
         onPress={() => navigation.navigate('CreateTeam')}
       />
       <Button
         variant="secondary"
-        className="grow px-3"
-        label={t('teams.join.title')}
+        size="compact"
+        label={t('teams.join.action')}
         onPress={() => navigation.navigate('JoinTeam')}
       />
+    </View>
+  );
+}
+
+function NoTeams(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="grow justify-center gap-2">
+      <InvitationScene skyPhase="day" />
+      <Text role="heading" variant="heading" className="mt-1 text-center">
+        {t('teams.empty.title')}
+      </Text>
+      <Text className="mb-1 text-center text-muted">{t('teams.empty.message')}</Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          className="grow px-3"
+          label={t('teams.create.title')}
+          onPress={() => navigation.navigate('CreateTeam')}
+        />
+        <Button
+          variant="secondary"
+          className="grow px-3"
+          label={t('teams.join.title')}
+          onPress={() => navigation.navigate('JoinTeam')}
+        />
+      </View>
     </View>
   );
 }

@@ -33,14 +33,18 @@ export function WeeklyReport({ teamId }: { teamId: string }): ReactNode {
       }
       ListHeaderComponent={
         <View className="gap-3 pb-2">
-          <PeriodStepper
-            title={t(RECENT_WEEK_KEYS.at(weeksAgo) ?? 'teams.report.weeksAgo', { value: weeksAgo })}
-            previousLabel={t('teams.report.previous')}
-            nextLabel={t('teams.report.next')}
-            hasPrevious={report?.hasEarlierWeek === true && !report.isEarlierWeekLocked}
-            hasNext={weeksAgo > 0}
-            onStep={(offset) => setWeeksAgo(weeksAgo - offset)}
-          />
+          <View className="rounded-full bg-surface">
+            <PeriodStepper
+              title={t(RECENT_WEEK_KEYS.at(weeksAgo) ?? 'teams.report.weeksAgo', {
+                value: weeksAgo,
+              })}
+              previousLabel={t('teams.report.previous')}
+              nextLabel={t('teams.report.next')}
+              hasPrevious={report?.hasEarlierWeek === true && !report.isEarlierWeekLocked}
+              hasNext={weeksAgo > 0}
+              onStep={(offset) => setWeeksAgo(weeksAgo - offset)}
+            />
+          </View>
           {report?.isEarlierWeekLocked && <LockedWeeksCard />}
           {report && <ReportSummary report={report} isCurrentWeek={weeksAgo === 0} />}
         </View>
