@@ -50,7 +50,8 @@ const BODY_GRID = `
 
 const HAND_GRID = `
   .aaa.
-  addca
+  aedca
+  adcca
   accba
   .aaa.
   `;
@@ -62,7 +63,7 @@ export function drawBody({ ramp, cheekColor }: BodyPalette): Raster {
 
 /** The hand that covers a weapon's grip. */
 export function drawHand({ ramp }: BodyPalette): Raster {
-  return createLayer(drawGrid(HAND_GRID, ramp), BODY_BOTTOM - 3, HAND_X);
+  return createLayer(drawGrid(HAND_GRID, ramp), BODY_BOTTOM - 2, HAND_X);
 }
 
 export function drawBodyShadow(): Raster {

@@ -3,7 +3,7 @@ import { drawGrid, RAMPS } from '../palette';
 
 import { BODY_BOTTOM, createLayer, HAND_X } from './frame';
 
-/** The hand covers the four rows above the last two, so the grip belongs there. */
+/** The hand covers the five rows above the last one, so the grip belongs there. */
 function drawWeapon(grid: string, primary?: Ramp, secondary?: Ramp): Raster {
   return createLayer(drawGrid(grid, primary, secondary), BODY_BOTTOM - 1, HAND_X);
 }

@@ -39,15 +39,12 @@ describe('Wardrobe', () => {
   });
 
   it('shows a change before the server answers', async () => {
-    let sendResponse;
-    const response = new Promise((resolve) => (sendResponse = resolve));
-    const handlers = { 'PATCH /items/{itemId}': () => response };
+    const handlers = { 'PATCH /items/{itemId}': () => new Promise(() => {}) };
     renderScreen('Wardrobe', createTestContext({ handlers }));
 
     await pressButton(/^Beanie/);
 
     expect(await findButton('Beanie, Wearing')).toBeOnTheScreen();
-    await act(async () => sendResponse({ color: 0, sproutLevel: 4, hat: 'hat_beanie' }));
   });
 
   it('restores the saved hat when the change fails', async () => {
@@ -162,6 +159,16 @@ describe('Unlock announcement', () => {
     await waitFor(() =>
       expect(server.getRequestBodies('POST /items/seen')).toEqual([{ itemIds: ['decor_lantern'] }]),
     );
+  });
+
+  it('hides after 10 seconds and leaves the items new', async () => {
+    const { server } = renderScreen('Wardrobe', createContextWithNewItems(['decor_lantern']));
+    await screen.findByText('New item unlocked!');
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.queryByText('New item unlocked!')).not.toBeOnTheScreen();
+    expect(server.getRequestBodies('POST /items/seen')).toEqual([]);
   });
 
   it('opens the grid that holds the new item', async () => {

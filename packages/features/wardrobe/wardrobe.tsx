@@ -47,7 +47,7 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
         isSelected={previewSlime[type] === item.id}
         onPress={() => selectItem(item)}
       >
-        <View className="-mt-2"><SlimeAvatar slime={{ color: slime.color, sproutLevel: TILE_SPROUT_LEVEL, [type]: item.id }} scale={tileScale} /></View>
+        <View className="-mt-1"><SlimeAvatar slime={{ color: slime.color, sproutLevel: TILE_SPROUT_LEVEL, [type]: item.id }} scale={tileScale} /></View>
       </ItemTile>
     );
   }
