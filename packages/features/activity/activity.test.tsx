@@ -1,0 +1,175 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { createActivity } from '@/dev/in-memory-server/activity-fixtures';
+import { createDailyStat } from '@/dev/in-memory-server/daily-stat-fixtures';
+import { HttpError } from '@/dev/in-memory-server/handler-types';
+import { pressButton } from '@/dev/testing/actions';
+import { createTestContext, renderScreen } from '@/dev/testing/render-app';
+
+beforeEach(() => jest.setSystemTime(new Date('2027-04-28T23:59:00')));
+
+function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+function renderActivity(overrides = {}) {
+  const context = createTestContext();
+  const { handlers, state } = context.server;
+  handlers['GET /activity'] = () => ({ ...createActivity(state), ...overrides });
+  return renderScreen('Activity', context);
+}
+
+/** Loads Activity, lets the cache be written, quits the app and turns on airplane mode. */
+async function createOfflineContext() {
+  const context = renderActivity();
+  await screen.findByText('3h 26m');
+  await advanceTime(1000);
+  await screen.unmountAsync();
+  context.services.connectivity.setOnline(false);
+  return context;
+}
+
+describe('today', () => {
+  it('keeps the streak while today has no minutes', async () => {
+    renderActivity({
+      today: createDailyStat('2027-04-28', null),
+      streak: 2,
+      isStreakGoalMet: false,
+    });
+
+    expect(await screen.findByText('2-day streak')).toBeVisible();
+  });
+
+  it('shows the progress toward the streak goal', async () => {
+    renderActivity({ today: createDailyStat('2027-04-28', [12, 'S']), isStreakGoalMet: false });
+
+    expect(await screen.findByText('12 of 15 minutes to extend your streak')).toBeVisible();
+  });
+
+  it('describes the hourly chart to screen readers', async () => {
+    renderActivity({ today: createDailyStat('2027-04-28', [40, 'S']) });
+
+    const name = 'Coding time by hour: 33m at 10:00, 7m at 11:00';
+    expect(await screen.findByRole('img', { name })).toBeVisible();
+  });
+
+  it('shows the install card to a user with no computer', async () => {
+    renderScreen('Activity', createTestContext({ scenario: 'empty' }));
+
+    expect(await screen.findByText('Link your computer')).toBeVisible();
+  });
+
+  it('loads again after a failure', async () => {
+    const { server } = renderScreen(
+      'Activity',
+      createTestContext({
+        handlers: { 'GET /activity': () => Promise.reject(new HttpError(500, 'internal_error')) },
+      }),
+    );
+    await screen.findByText('This didn’t load');
+    server.handlers['GET /activity'] = () => createActivity(server.state);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('3h 26m')).toBeVisible();
+  });
+});
+
+describe('summary', () => {
+  it('shows the totals of the selected period', async () => {
+    renderActivity({
+      last30Days: { ...createDailyStat('2027-04-28', null), byTool: { gemini_cli: 75 } },
+    });
+
+    await fireEventAsync.press(await screen.findByRole('radio', { name: '30 days' }));
+
+    expect(screen.getByLabelText('AI tools')).toHaveTextContent(/Gemini CLI1h 15m$/);
+  });
+
+  it('lists the remaining projects on request', async () => {
+    const byProject = { a: 5, b: 4, c: 3, d: 2, constructor: 1 };
+    renderActivity({ today: { ...createDailyStat('2027-04-28', [15, 'S']), byProject } });
+
+    await pressButton('Show 1 more');
+
+    expect(screen.getByText('constructor')).toBeVisible();
+  });
+});
+
+describe('calendar', () => {
+  it('opens the details of a tapped day', async () => {
+    renderActivity();
+
+    await pressButton(/^Monday, April 5,/);
+
+    expect(await screen.findByRole('heading', { name: 'Monday, April 5' })).toBeVisible();
+  });
+
+  it('offers Pro in place of the details of a locked day', async () => {
+    renderScreen('DayDetail', createTestContext(), { date: '2027-03-01' });
+
+    expect(await screen.findByRole('button', { name: 'Unlock with Pro' })).toBeVisible();
+  });
+});
+
+describe('offline', () => {
+  it('shows cached stats under the banner after a cold start', async () => {
+    renderScreen('Activity', await createOfflineContext());
+
+    expect(await screen.findByText('3h 26m')).toBeVisible();
+    expect(screen.getByText('You’re offline. Showing saved data.')).toBeVisible();
+  });
+
+  it('opens the details of today from the cached overview', async () => {
+    renderScreen('DayDetail', await createOfflineContext(), { date: '2027-04-28' });
+
+    expect(await screen.findByText('3h 26m')).toBeVisible();
+  });
+
+  it('labels figures cached on an earlier day with their date', async () => {
+    const context = await createOfflineContext();
+    jest.setSystemTime(new Date('2027-04-29T08:00:00'));
+
+    renderScreen('Activity', context);
+
+    expect(await screen.findByText('Wednesday, April 28')).toBeVisible();
+    expect(screen.queryByText('Today')).toBeNull();
+  });
+});
+
+describe('midnight', () => {
+  it('adds the new day while the app is open', async () => {
+    renderActivity();
+    await screen.findByText('Mar 29 – Apr 28');
+
+    await advanceTime(65_000);
+
+    expect(await screen.findByText('Mar 29 – Apr 29')).toBeVisible();
+  });
+
+  it.each([
+    ['Garden', 'GET /garden'],
+    ['Teams', 'GET /teams'],
+  ] as const)('fetches the open %s tab again', async (tabName, route) => {
+    const { server } = renderScreen(tabName);
+    await screen.findByText('Claude Code is waiting');
+    await advanceTime(50_000);
+    const requestCount = server.getRequestBodies(route).length;
+
+    await advanceTime(15_000);
+
+    await waitFor(() => expect(server.getRequestBodies(route)).toHaveLength(requestCount + 1));
+  });
+
+  it("fetches again until the server's date changes too", async () => {
+    const { server } = renderActivity(createActivity(createTestContext().server.state));
+    await screen.findByText('Mar 29 – Apr 28');
+    await advanceTime(65_000);
+    await advanceTime(1000);
+    server.handlers['GET /activity'] = () => createActivity(server.state);
+
+    await advanceTime(60_000);
+
+    expect(await screen.findByText('Mar 29 – Apr 29')).toBeVisible();
+  });
+});
