@@ -7,7 +7,7 @@ import { useActivity, useToday } from '@/packages/api/queries/activity';
 import { useAgentSessions } from '@/packages/api/queries/sessions';
 import { QueryView } from '@/packages/components/query-view';
 import { TabScreen } from '@/packages/components/tab-screen';
-import { Skeleton } from '@/packages/components/ui/skeleton';
+import { ActivitySkeleton } from '@/packages/features/activity/activity-skeleton';
 import { CalendarHeatmap } from '@/packages/features/activity/calendar-heatmap';
 import { PeriodSummary } from '@/packages/features/activity/period-summary';
 import { TodayCard } from '@/packages/features/activity/today-card';
@@ -21,14 +21,6 @@ import { useWaitingCount } from '@/packages/features/sessions/use-waiting-count'
 import { useFormatters } from '@/packages/lib/formatters';
 
 import type { TabParamList } from '../navigation/routes';
-
-const SKELETON = (
-  <>
-    <Skeleton className="h-52" />
-    <Skeleton className="h-32" />
-    <Skeleton className="h-48" />
-  </>
-);
 
 export function ActivityScreen(): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +40,7 @@ export function ActivityScreen(): ReactNode {
       scrollRef={scrollRef}
     >
       <InstallCard />
-      <QueryView query={activityQuery} skeleton={SKELETON}>
+      <QueryView query={activityQuery} skeleton={<ActivitySkeleton />}>
         {(activity) => (
           <>
             <TodayCard activity={activity} />

@@ -9,19 +9,12 @@ import { CardCaptureLayer } from '@/packages/components/share-card/card-capture-
 import { useCardSharing } from '@/packages/components/share-card/use-card-sharing';
 import { TabScreen } from '@/packages/components/tab-screen';
 import { IconButton } from '@/packages/components/ui/icon-button';
-import { Skeleton } from '@/packages/components/ui/skeleton';
 import { InstallCard } from '@/packages/features/devices/install-card';
 import { ForestCard } from '@/packages/features/forest/forest-card';
 import { ForestMonth } from '@/packages/features/forest/forest-month';
+import { ForestSkeleton } from '@/packages/features/forest/forest-skeleton';
 import { addMonths, getMonth } from '@/packages/lib/calendar-dates';
 import { useFormatters } from '@/packages/lib/formatters';
-
-const SKELETON = (
-  <>
-    <Skeleton className="mt-5 h-[488px]" />
-    <Skeleton className="h-16" />
-  </>
-);
 
 export function ForestScreen(): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +52,7 @@ export function ForestScreen(): ReactNode {
             onStep={(offset) => setMonthOffset(monthOffset + offset)}
           />
         </View>
-        <QueryView query={query} skeleton={SKELETON}>
+        <QueryView query={query} skeleton={<ForestSkeleton month={month} />}>
           {(forest) => <ForestMonth forest={forest} today={today} />}
         </QueryView>
       </TabScreen>

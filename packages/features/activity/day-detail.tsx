@@ -10,6 +10,7 @@ import { QueryView } from '@/packages/components/query-view';
 import { Button } from '@/packages/components/ui/button';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 
+import { ActivitySkeleton } from './activity-skeleton';
 import { DayOverview } from './day-overview';
 
 export function DayDetail({ date }: { date: string }): ReactNode {
@@ -37,8 +38,8 @@ export function DayDetail({ date }: { date: string }): ReactNode {
       query={query}
       skeleton={
         <>
-          <Skeleton className="h-[352px]" />
-          <Skeleton className="h-72" />
+          <Skeleton className="h-40" />
+          <ActivitySkeleton />
         </>
       }
     >

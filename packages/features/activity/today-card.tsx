@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useToday } from '@/packages/api/queries/activity';
+import { useUser } from '@/packages/api/queries/user';
 import type { Activity } from '@/packages/api/types';
 import { Card } from '@/packages/components/ui/card';
 import { Chip } from '@/packages/components/ui/chip';
@@ -10,6 +11,7 @@ import { PixelText } from '@/packages/components/ui/pixel-text';
 import { ProgressBar } from '@/packages/components/ui/progress-bar';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
+import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 import { Sprite } from '@/packages/sprites/sprite';
 
 import { HourlyChart } from './hourly-chart';
@@ -19,6 +21,7 @@ export function TodayCard({ activity }: { activity: Activity }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
   const { today: stat, streak, bestStreak, streakGoalMinutes, isStreakGoalMet } = activity;
+  const { slime } = useUser();
   const isCurrent = stat.date === useToday();
 
   return (
@@ -43,7 +46,14 @@ export function TodayCard({ activity }: { activity: Activity }): ReactNode {
           </Text>
         )}
       </View>
-      <HourlyChart hourly={stat.hourly} />
+      <View>
+        <HourlyChart hourly={stat.hourly} />
+        {stat.minutes === 0 && (
+          <View className="absolute inset-x-0 -top-5 items-center">
+            <SlimeAvatar slime={{ ...slime, eyes: 'eyes_sleepy' }} />
+          </View>
+        )}
+      </View>
       {isCurrent && !isStreakGoalMet && (
         <View className="mt-2 gap-2 border-t border-border pt-3">
           <Text variant="caption">

@@ -11,8 +11,16 @@ import { Sprite } from '@/packages/sprites/sprite';
 import { TreeSprite } from '@/packages/sprites/tree-sprite';
 
 const CELL_CLASSES = 'h-[88px] items-center justify-end';
-/** Drawn on days of rest. None of them can be mistaken for a small or felled tree. */
-const REST_DAY_SCENERY = ['grass', 'animal', 'grass', 'rock', 'grass'] as const;
+/** For days without a tree. It is sparse, so that a single small tree still stands out. */
+const SCENERY_BY_DAY: Partial<Record<number, 'grass' | 'animal' | 'rock'>> = {
+  2: 'grass',
+  10: 'grass',
+  13: 'grass',
+  16: 'animal',
+  21: 'grass',
+  26: 'rock',
+  30: 'grass',
+};
 
 interface ForestDayProps {
   forest: Forest;
@@ -29,15 +37,16 @@ export function ForestDay({ forest, date, today }: ForestDayProps): ReactNode {
     if (tree) return <TreeSprite {...tree} />;
     if (isLocked) return <LockedTree season={forest.season} />;
     if (date === today) return <Sprite name="glyph/seed" />;
-    const scenery = REST_DAY_SCENERY[getDayOfMonth(date) % REST_DAY_SCENERY.length];
-    return <Sprite name={`wild/${scenery}-${forest.season}`} />;
+    const scenery = SCENERY_BY_DAY[getDayOfMonth(date)];
+    return scenery && <Sprite name={`wild/${scenery}-${forest.season}`} />;
   }
 
   // After a flight west, a date later than today can already have a tree.
   if (date > today && !tree) {
     return (
-      <View aria-hidden className={`${CELL_CLASSES} opacity-70`}>
-        {dayNumber}
+      <View aria-hidden className={CELL_CLASSES}>
+        {renderSprite()}
+        <View className="opacity-70">{dayNumber}</View>
       </View>
     );
   }

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/packages/components/ui/card';
+import { Skeleton } from '@/packages/components/ui/skeleton';
+
+/** The shape of a day's card and of the lists below it. */
+export function ActivitySkeleton(): ReactNode {
+  return (
+    <>
+      <Card className="h-52 gap-3 pb-9">
+        <Skeleton className="h-4 w-16 bg-border" />
+        <Skeleton className="h-9 w-40 rounded-xl bg-border" />
+        <View className="flex-1 flex-row items-end gap-[3px]">
+          {Array.from({ length: 24 }, (_, hour) => (
+            <Skeleton key={hour} className="h-8 flex-1 rounded bg-border" />
+          ))}
+        </View>
+      </Card>
+      <Card className="gap-4">
+        {Array.from({ length: 2 }, (_, index) => (
+          <View key={index} className="flex-row items-center gap-3">
+            <Skeleton className="h-10 w-10 bg-border" />
+            <Skeleton className="h-4 w-1/2 bg-border" />
+          </View>
+        ))}
+      </Card>
+      <Skeleton className="h-48 bg-surface" />
+    </>
+  );
+}
