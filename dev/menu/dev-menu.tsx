@@ -12,6 +12,7 @@ import type { Scenario } from '../in-memory-server/in-memory-server';
 import { NetworkSection } from './network-section';
 import { SignInSection } from './sign-in-section';
 import { SimulationSection } from './simulation-section';
+import { StoreSection } from './store-section';
 
 // The menu keeps working while it holds the app offline.
 const queryClient = new QueryClient({
@@ -61,6 +62,7 @@ function DevMenuSheet({
     <Sheet title="Dev menu" onClose={onClose}>
       {!scenario && session && <SimulationSection userId={session.userId} onClose={onClose} />}
       {!scenario && <SignInSection services={services} onSignedIn={() => onRestart()} />}
+      {session && <StoreSection services={services} userId={session.userId} onClose={onClose} />}
       <NetworkSection
         network={services.connectivity}
         scenario={scenario}
