@@ -1,0 +1,55 @@
+import type { Locale, Summary, SummaryEntry } from '@/packages/api/types';
+import { createFormatters } from '@/packages/lib/formatters';
+import { i18n } from '@/packages/lib/i18n';
+import type { WidgetEntry, WidgetSummary } from '@/packages/platform/widgets/widget-summary';
+import { getSlimeLayers } from '@/packages/sprites/slime-layers';
+
+function formatShortDuration(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+function buildEntry({ date, streak, days }: SummaryEntry, locale: Locale): WidgetEntry {
+  const t = i18n.getFixedT(locale);
+  const { formatDate, formatDuration } = createFormatters(locale);
+  const todayMinutes = days.at(-1)?.minutes ?? 0;
+  const weekMinutes = days.reduce((sum, day) => sum + day.minutes, 0);
+  const maxMinutes = Math.max(1, ...days.map((day) => day.minutes));
+  const texts = {
+    today: formatDuration(todayMinutes),
+    week: formatDuration(weekMinutes),
+    streak: t('widgets.dayCount', { count: streak }),
+  };
+
+  return {
+    date,
+    isEmpty: weekMinutes === 0,
+    todayText: texts.today,
+    todayShortText: formatShortDuration(todayMinutes),
+    weekText: texts.week,
+    streakText: texts.streak,
+    inlineText: t('widgets.inline', texts),
+    accessibilityLabel: t('widgets.accessibilityLabel', texts),
+    days: days.map((day) => ({
+      weekdayLabel: formatDate(day.date, 'weekdayNarrow'),
+      minutes: day.minutes,
+      fraction: day.minutes / maxMinutes,
+    })),
+  };
+}
+
+/** Precomputes every text and bar, so that a widget only selects an entry and draws it. */
+export function buildWidgetSummary({ slime, entries }: Summary, locale: Locale): WidgetSummary {
+  const t = i18n.getFixedT(locale);
+  const { belowFace, face, aboveFace } = getSlimeLayers(slime);
+
+  return {
+    slimeLayers: ['slime/shadow', ...belowFace, face, ...aboveFace],
+    labels: {
+      today: t('widgets.today'),
+      week: t('widgets.week'),
+      empty: t('widgets.empty'),
+      emptyShort: t('widgets.emptyShort'),
+    },
+    entries: entries.map((entry) => buildEntry(entry, locale)),
+  };
+}
