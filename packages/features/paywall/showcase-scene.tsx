@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useUser } from '@/packages/api/queries/user';
+import { AnimatedSlime } from '@/packages/sprites/animated-slime';
+import { ItemSprite } from '@/packages/sprites/item-sprite';
+import { Landscape } from '@/packages/sprites/landscape';
+
+import type { Showcase } from './use-showcase';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+/** In art pixels. */
+const SCENE_HEIGHT = 48;
+
+export function ShowcaseScene({ showcase }: { showcase: Showcase }): ReactNode {
+  const { slime } = useUser();
+  const isFocused = useIsFocused();
+  const scale = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 3 : 4;
+  const { decor, seed, ...equipment } = showcase.items;
+
+  return (
+    <Landscape season="spring" skyPhase="night" height={SCENE_HEIGHT * scale} scale={scale}>
+      <View className="flex-row items-end" style={{ gap: 2 * scale }}>
+        <ItemSprite itemId={decor} scale={scale} />
+        <AnimatedSlime
+          slime={{ ...slime, ...equipment }}
+          scale={scale}
+          isPaused={!isFocused}
+          hopCount={showcase.changeCount}
+        />
+        <ItemSprite itemId={seed} scale={scale} />
+      </View>
+    </Landscape>
+  );
+}

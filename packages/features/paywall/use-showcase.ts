@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import type { Item, ItemId, ItemType } from '@/packages/api/types';
+
+/** The item that the scene shows for each type. */
+export type ShowcaseItems = Partial<Record<ItemType, ItemId>> & Record<'decor' | 'seed', ItemId>;
+
+const INITIAL_ITEMS: ShowcaseItems = {
+  hat: 'hat_crown',
+  outfit: 'outfit_cape',
+  weapon: 'weapon_staff',
+  decor: 'decor_telescope',
+  seed: 'seed_crystal_bloom',
+};
+
+export interface Showcase {
+  items: ShowcaseItems;
+  changeCount: number;
+  showItem: (item: Item) => void;
+}
+
+/** Lets the user try Pro items in the paywall's scene. Nothing is saved. */
+export function useShowcase(): Showcase {
+  const [items, setItems] = useState(INITIAL_ITEMS);
+  const [changeCount, setChangeCount] = useState(0);
+
+  function showItem({ id, type }: Item): void {
+    setItems({ ...items, [type]: id });
+    setChangeCount(changeCount + 1);
+  }
+
+  return { items, changeCount, showItem };
+}
