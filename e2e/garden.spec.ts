@@ -19,12 +19,12 @@ test("a commit makes a new user's slime plant within 5 seconds", async ({ page }
   await expect(page.getByRole('button', { name: /^(Tulip|Daisy|Strawberry), / })).toHaveCount(3);
 });
 
-test('the focus is kept after a reload', async ({ page }) => {
+test('the focus is kept after a restart', async ({ page }) => {
   await openApp(page, await TestUser.create());
   await page.getByRole('radio', { name: 'Harvest' }).click();
   await page.getByText('Harvesting seeds now comes first').waitFor();
 
-  await page.reload();
+  await page.goto('/');
 
   await expect(page.getByRole('radio', { name: 'Harvest' })).toBeChecked();
 });

@@ -16,7 +16,7 @@ const RAIN = { ...water, base: '#58b4e6a0', light: '#c9eeff90', highlight: '#e6f
 
 const PARTICLES: Record<string, ParticleSource> = {
   rain: { count: 30, ramp: RAIN, grids: ['e d d c', 'e d c'] },
-  snow: { count: 30, ramp: snow, grids: ['e', 'e b', 'ee ec bb'] },
+  snow: { count: 30, ramp: snow, grids: ['e', 'e b', 'ee eb'] },
   petals: { count: 5, ramp: blossom, grids: ['ed .c', '.d dc', 'dc'] },
   leaves: { count: 4, ramp: maple, grids: ['.dc dcb b..', 'ed. .cb', 'cb'] },
 };

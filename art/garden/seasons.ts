@@ -46,7 +46,7 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
   },
   autumn: {
     hasSnow: false,
-    ground: createRamp('#858a3e', '#a9ac4e', '#bab958', '#c8c363', '#e2d87f'),
+    ground: createRamp('#728a42', '#94ab53', '#a6b85c', '#b7c266', '#dcd982'),
     path: createRamp('#8f6544', '#c79a66', '#e6c48e', '#f0d6a4', '#faeac4'),
     water,
     hedge: createRamp('#35402c', '#566b35', '#7f913c', '#b0b64c', '#e3d873'),

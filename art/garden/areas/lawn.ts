@@ -6,7 +6,7 @@ import { BASE_LEGEND } from '../../palette';
 import type { AreaCanvas } from './area-canvas';
 
 const TUFT_COUNT = 170;
-const WILDFLOWER_COUNT = 46;
+const WILDFLOWER_COUNT = 70;
 
 // In these grids `a`-`e` index the ground ramp and `f` is a flower color.
 const TUFT_GRIDS = ['b.b .b.', 'a.a .a.', '..b.. b.b.b .bbb.', 'e.e .e.', 'e', '.e e.', 'b b'];

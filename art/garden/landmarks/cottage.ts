@@ -4,7 +4,7 @@ import { addGroundShadow } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';
 import { repeatTile } from '../scenery/boundaries';
 
-import { drawDoor, GLASS, ROUND_WINDOW } from './fixtures';
+import { drawDoor, GLASS, PAPER, ROUND_WINDOW } from './fixtures';
 import { drawRoof } from './roof';
 
 const { brick, cream, patina, pink, scarlet, wood } = GARDEN_RAMPS;
@@ -62,6 +62,14 @@ const FOUNDATION_TILE = drawGrid(`
   ooonn
 `);
 
+const STRING_LIGHT_TILE = drawGrid(
+  `
+  ..e..
+  ..c..
+  `,
+  PAPER,
+);
+
 function drawWall(hasSnow: boolean): Raster {
   const window = drawGrid(WINDOW_GRID, GLASS, hasSnow ? scarlet : pink);
   const innerWidth = WALL_WIDTH - 2;
@@ -86,6 +94,7 @@ export function drawCottage(hasSnow: boolean): Raster {
       .drawAnchored(drawWall(hasSnow), centerX, HEIGHT)
       .drawRaster(CHIMNEY, 30, 0)
       .drawAnchored(roof, centerX, eavesY)
+      .drawAnchored(repeatTile(STRING_LIGHT_TILE, WIDTH - 3), centerX, eavesY + 1)
       .drawAnchored(DORMER, centerX, eavesY - 2)
       .drawAnchored(ROUND_WINDOW, centerX, eavesY - 3),
   );

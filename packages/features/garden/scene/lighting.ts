@@ -9,7 +9,7 @@ export const LIGHTING_TINTS: Record<Lighting, { ground?: string; plots?: string 
   day: {},
   overcast: { ground: '#2c3e661f' },
   dusk: { ground: '#4a148c24', plots: '#ff7a2e0d' },
-  night: { ground: '#06187a73', plots: '#06146024' },
+  night: { ground: '#001a847a', plots: '#06146024' },
 };
 
 export function getSkyPhase(hour: number): SkyPhase {
