@@ -64,7 +64,7 @@ func registerOperations(router gin.IRouter, options RouterOptions) error {
 		return err
 	}
 	credentials := credentialChecker{users: options.Authenticator, devices: options.Devices}
-	validator := requestValidator{ingest: options.Handlers.IngestHandler.Ingest}
+	validator := requestValidator{ingest: options.Handlers.Ingest}
 	group := router.Group("", applyTimeout,
 		spec.newMiddleware(credentials.authenticateRequest, options.RateLimits.limitRequest, validator.validateRequest))
 

@@ -4,8 +4,7 @@ import (
 	"regexp"
 	"sync"
 	"time"
-	// The container image has no time zone database.
-	_ "time/tzdata"
+	_ "time/tzdata" // The container image has no time zone database.
 
 	"github.com/mossbit/mossbit/apps/server/internal/apperror"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"

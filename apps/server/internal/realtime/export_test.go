@@ -1,7 +1,5 @@
 package realtime
 
-import (
-
-)
+import ()
 
 var DisconnectUnauthorizedSockets = (*Hub).disconnectUnauthorizedSockets

@@ -19,7 +19,7 @@ var offensiveWords = strings.Fields(`
 
 // offensiveSubstrings match anywhere in a word, because no ordinary name contains them.
 var offensiveSubstrings = strings.Fields(`
-	arsehole asshole bitch blowjob bullshit cocksucker dickhead faggot fuck heilhitler paedophile
+	arsehole asshole bitch blowjob bullshit cocksucker dickhead faggot fuck heilhitler
 	pedophile shithead siegheil wetback
 	개새끼 씨발 씨팔 병신 좆같 지랄 死ね 殺すぞ キチガイ きちがい セックス おまんこ`)
 
