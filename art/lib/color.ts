@@ -13,7 +13,7 @@ export interface Ramp {
   readonly highlight: Color;
 }
 
-export const MAX_CHANNEL = 255;
+const MAX_CHANNEL = 255;
 
 const COLOR_PATTERN = /^#([0-9a-f]{6}|[0-9a-f]{8})$/i;
 
@@ -38,7 +38,7 @@ export function parseColor(color: Color): Rgba {
 }
 
 /** Returns `#rrggbb` for an opaque color and `#rrggbbaa` otherwise. */
-export function formatColor(rgba: Rgba): Color {
+function formatColor(rgba: Rgba): Color {
   const digits = rgba.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('');
   return `#${digits.replace(/ff$/, '')}`;
 }

@@ -33,11 +33,6 @@ export class Raster {
     return this;
   }
 
-  clearPixel(x: number, y: number): this {
-    if (this.containsPoint(x, y)) this.pixels[y * this.width + x] = undefined;
-    return this;
-  }
-
   /** Calls `visit` for every pixel that is not transparent, in row order. */
   forEachPixel(visit: (x: number, y: number, color: Color) => void): void {
     this.pixels.forEach((color, index) => {

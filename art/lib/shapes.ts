@@ -36,14 +36,6 @@ export function fillEllipse(raster: Raster, ellipse: Ellipse, color: Color): voi
   forEachEllipsePixel(ellipse, ({ x, y }) => raster.setPixel(x, y, color));
 }
 
-export function drawLine(raster: Raster, from: Point, to: Point, color: Color): void {
-  const stepCount = Math.ceil(Math.max(Math.abs(to.x - from.x), Math.abs(to.y - from.y), 1));
-  for (let step = 0; step <= stepCount; step++) {
-    const ratio = step / stepCount;
-    raster.setPixel(from.x + (to.x - from.x) * ratio, from.y + (to.y - from.y) * ratio, color);
-  }
-}
-
 /** Draws the translucent shadow that goes under everything that stands. Draw it first. */
 export function drawGroundShadow(raster: Raster, ellipse: Ellipse): void {
   fillEllipse(raster, ellipse, GROUND_SHADOW_COLOR);

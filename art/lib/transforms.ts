@@ -1,5 +1,5 @@
 // Every function here returns a new raster and leaves `source` unchanged.
-import { type Color, mixColors, multiplyColors } from './color';
+import { type Color, multiplyColors } from './color';
 import { Raster } from './raster';
 
 const NEIGHBOR_OFFSETS = [
@@ -34,12 +34,7 @@ export function mapPixels(
   return result;
 }
 
-/** Moves every pixel toward `tint` by `ratio` (0-1). */
-export function tintRaster(source: Raster, tint: Color, ratio: number): Raster {
-  return mapPixels(source, (color) => mixColors(color, tint, ratio));
-}
-
-/** Multiplies every pixel by `light`. Unlike a tint, this keeps outlines dark. */
+/** Multiplies every pixel by `light`. */
 export function applyLight(source: Raster, light: Color): Raster {
   return mapPixels(source, (color) => multiplyColors(color, light));
 }

@@ -78,13 +78,13 @@ export const HATS = {
   hat_flower_crown: drawHat(
     5,
     `
-    ......mmm.....mmm......
-    ..aaamwwwm000mwwwmaaa..
-    .aeddawywm343mwywaddca.
-    .adycawwNm121mwwNadyba.
-    0accbammm00000mmmacbba0
-    03aaa0...........0aaa20
-    .00.................00.
+    .......m.......m.......
+    ......mwm.....mwm......
+    ...a.mwywm000mwywm.a...
+    ..ada0mwm34332mwm0ada..
+    .adyca3m0000000m3adyca.
+    03aca00.........00aca20
+    .00a...............a00.
     `,
     RAMPS.pink,
   ),

@@ -27,11 +27,11 @@ export const OUTFITS = {
   outfit_overalls: drawOutfit(
     `
     .aa...............aa.
-    .adaa...........aaca.
-    ..addaaaaaaaaaaacca..
-    aaaaayddddddddcyaaaaa
-    adddcdccbeeebcccccbba
-    .accccccbbbbbccbbbba.
+    .aeaa...........aada.
+    ..aeeaaaaaaaaaaadda..
+    ...aaYydddddddYyaa...
+    aaaacdddbeeebdddcaaaa
+    .adddcddbbbbbddccbba.
     ..aaaaaaaaaaaaaaaaa..
     .....................
     `,
@@ -74,13 +74,23 @@ export const OUTFITS = {
   ),
   outfit_raincoat: drawOutfit(
     `
-    .aaaaaa.........aaaaaa.
-    .aeeddaaaaaaaaaaadddca.
-    .abbdddeedcacdddddbbba.
-    addcbbbbccbakccbbbccbba
-    adccccccccbacccccccbbba
-    aeddddddddcakddddccccba
-    .aaaaaaaaaaaaaaaaaaaaa.
+    ........aaaaaaaaa........
+    ......aaeedddddccaa......
+    .....aeeddccccccccba.....
+    ....addbbbbbbbbbbbcba....
+    ...addbaaaaaaaaaaabbba...
+    ..addba...........abbba..
+    ..adba.............abba..
+    ..adba.............abba..
+    ..aca...............aba..
+    ..aca...............aba..
+    ..acba.............abba..
+    .adabcaaaaaaaaaaaaacbaba.
+    .addabbccccdacccbbbbacba.
+    aeddccccccdcavuccccccbbba
+    adcccbbbccdcaccccbbbcbbba
+    acccccccccdcavuccccbbbbba
+    .aaaaaaaaaaaaaaaaaaaaaaa.
     `,
     RAMPS.yellow,
   ),
@@ -98,16 +108,16 @@ export const OUTFITS = {
   ),
   outfit_cape: drawOutfit(
     `
-    ...aa...................aa...
-    ..adca.................acba..
-    ..ada...................aba..
-    .adcba.................abbba.
-    .adcbcaaaaaaZZZZZaaaaaacbcba.
-    adccbadddcccZYyyZccccbbabcbba
-    adcba.aaaaaaaZgZaaaaaaa.acbba
-    accba.........Z.........abbba
-    acbbba.................abbbba
-    .aaaaaa...............aaaaaa.
+    ...a.....................a...
+    ..ad.....................ba..
+    ..ad.....................ba..
+    .adcayZ...............Zgabba.
+    .adc.ZyZZZZZZaaaZZZZZZgZ.bba.
+    adcb..ZYYyyyaedcayyyggZ..cbba
+    adcb...ZZZZZadcbaZZZZZ...cbba
+    accb.........aaa.........bbba
+    Zyyg.....................gggZ
+    .ZZZZZ.................ZZZZZ.
     `,
     RAMPS.red,
   ),

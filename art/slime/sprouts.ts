@@ -6,13 +6,13 @@ import { BODY_TOP, CENTER_X, createFrame, createLayer } from './frame';
 /** By sprout level. The stem is in the center column, and its last row sinks into the head or hat. */
 export const SPROUTS = {
   1: drawGrid(`
-    .....000.
-    ....04430
-    ...043320
-    ...03220.
-    ...0200..
-    ...020...
-    ...010...
+    ........0000.
+    .......044430
+    ......0433320
+    ......0332210
+    .....0220000.
+    .....020.....
+    .....010.....
     `),
   2: drawGrid(`
     .000...000.

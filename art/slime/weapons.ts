@@ -11,15 +11,19 @@ function drawWeapon(grid: string, primary?: Ramp, secondary?: Ramp): Raster {
 export const WEAPONS = {
   weapon_trowel: drawWeapon(`
     ...m...
-    ..mNm..
+    ..mwm..
+    .mwNom.
     .mwNom.
     mwNOoom
     mwNnoom
     mNOnonm
     .mmnmm.
-    ..mnm..
+    ..mom..
+    ..595..
     ..585..
     ..585..
+    ..585..
+    ..575..
     ..575..
     ..575..
     ..575..

@@ -67,7 +67,10 @@ function Ground({
         scale={scale}
         style={StyleSheet.absoluteFill}
       />
-      <View className="absolute flex-row justify-center" style={{ left: -overhang, right: -overhang, bottom: height - overhang }}>
+      <View
+        className="absolute flex-row justify-center"
+        style={{ left: -overhang, right: -overhang, bottom: height - overhang }}
+      >
         <Sprite name={`landscape/grove-left-${season}-${skyPhase}`} scale={scale} />
         <View className="grow" style={{ width: MIN_GROVE_GAP * scale }} />
         <Sprite name={`landscape/grove-right-${season}-${skyPhase}`} scale={scale} />

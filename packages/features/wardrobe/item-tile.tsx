@@ -75,13 +75,13 @@ export function ItemTile({
         isSelected ? 'border-primary bg-primary-tint' : 'border-surface bg-surface',
       )}
     >
-      <View className={mergeClasses('min-h-16 justify-end', rule ? 'opacity-50' : 'opacity-100')}>
+      <View className={mergeClasses('min-h-16 justify-end', rule ? 'opacity-60' : 'opacity-100')}>
         {children}
       </View>
       <Text variant="caption" className="mt-1 text-center font-semibold text-foreground">
         {name}
       </Text>
-      <Text variant="footnote" className="min-h-3.5 text-center">
+      <Text variant="footnote" className="text-center">
         {caption}
       </Text>
       {rule && (

@@ -10,8 +10,8 @@ import { isWearableType } from './item-types';
 import { UnlockBanner } from './unlock-banner';
 
 const DISPLAY_DURATION_MS = 10_000;
-/** Above the tab bar, and far below the garden scene. */
-const BOTTOM_OFFSET = 66;
+/** Above the tab bar and the agent bar, and below the garden scene. */
+const BOTTOM_OFFSET = 114;
 
 /**
  * Announces every new item in one banner. Only dismissing it marks the items as seen, so after a

@@ -23,7 +23,9 @@ export function UnlockBanner({ itemIds, onPress, onDismiss }: UnlockBannerProps)
     .map((itemId) => t(`items.names.${itemId}`))
     .join(t('wardrobe.listSeparator'));
 
-  useEffect(() => { AccessibilityInfo.announceForAccessibility(title); }, [title]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <View

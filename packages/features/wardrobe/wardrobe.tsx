@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Item, ItemType } from '@/packages/api/types';
-import { IconButton } from '@/packages/components/ui/icon-button';
 import { Chip } from '@/packages/components/ui/chip';
+import { IconButton } from '@/packages/components/ui/icon-button';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 import { SlimeColorPicker } from '@/packages/sprites/slime-color-picker';
 
@@ -47,7 +47,12 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
         isSelected={previewSlime[type] === item.id}
         onPress={() => selectItem(item)}
       >
-        <View className="-mt-1"><SlimeAvatar slime={{ color: slime.color, sproutLevel: TILE_SPROUT_LEVEL, [type]: item.id }} scale={tileScale} /></View>
+        <View className="-mt-1">
+          <SlimeAvatar
+            slime={{ color: slime.color, sproutLevel: TILE_SPROUT_LEVEL, [type]: item.id }}
+            scale={tileScale}
+          />
+        </View>
       </ItemTile>
     );
   }
@@ -55,7 +60,14 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
   const overlay = (
     <>
       {trialItem && <Chip tone="warning" icon="lock-closed" label={t('wardrobe.tryingOn')} />}
-      <View className="ml-auto"><IconButton variant="overlay" icon="color-palette-outline" label={t('items.slimeColor')} onPress={toggleColorPicker} /></View>
+      <View className="ml-auto">
+        <IconButton
+          variant="overlay"
+          icon="color-palette-outline"
+          label={t('items.slimeColor')}
+          onPress={toggleColorPicker}
+        />
+      </View>
     </>
   );
 
