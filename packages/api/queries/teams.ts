@@ -14,6 +14,9 @@ import type { Team, TeamList, TeamReport } from '../types';
 
 const TEAM_LIST_KEY = ['teams', 'list'];
 
+/** Teammates' activity sends no socket event, so teams are polled in the foreground. */
+const TEAM_POLL_INTERVAL_MS = 60_000;
+
 function getTeamKey(id: string): string[] {
   return ['teams', id];
 }
@@ -23,7 +26,7 @@ export function createTeamsQuery(api: ApiClient): UseQueryOptions<TeamList> {
 }
 
 export function useTeams(): UseQueryResult<TeamList> {
-  return useQuery(createTeamsQuery(useApi()));
+  return useQuery({ ...createTeamsQuery(useApi()), refetchInterval: TEAM_POLL_INTERVAL_MS });
 }
 
 function createTeamQuery(api: ApiClient, id: string): UseQueryOptions<Team> {
@@ -32,9 +35,6 @@ function createTeamQuery(api: ApiClient, id: string): UseQueryOptions<Team> {
     queryFn: () => unwrapResponse(api.GET('/teams/{id}', { params: { path: { id } } })),
   };
 }
-
-/** Teammates' activity sends no socket event, so an open team is polled. */
-const TEAM_POLL_INTERVAL_MS = 60_000;
 
 export function useTeam(id: string): UseQueryResult<Team> {
   return useQuery({ ...createTeamQuery(useApi(), id), refetchInterval: TEAM_POLL_INTERVAL_MS });

@@ -3,8 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/packages/api/queries/auth';
+import { useOutgoingMessages } from '@/packages/api/queries/team-messages';
 import { useUser } from '@/packages/api/queries/user';
 import { Confirmation } from '@/packages/components/confirmation';
+import { Banner } from '@/packages/components/ui/banner';
 import { ListGroup, ListRow } from '@/packages/components/ui/list-row';
 import { Section } from '@/packages/components/ui/section';
 import { Sheet } from '@/packages/components/ui/sheet';
@@ -41,6 +43,7 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { email } = useUser();
   const signOut = useSignOut();
+  const hasQueuedMessages = useOutgoingMessages().some(({ status }) => status === 'pending');
 
   return (
     <Sheet title={t('settings.account.signOutTitle')} onClose={onClose}>
@@ -50,7 +53,15 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
         mutation={signOut}
         onConfirm={signOut.mutate}
         onCancel={onClose}
-      />
+      >
+        {hasQueuedMessages && (
+          <Banner
+            tone="warning"
+            icon="time-outline"
+            message={t('settings.account.queuedMessagesWarning')}
+          />
+        )}
+      </Confirmation>
     </Sheet>
   );
 }

@@ -161,7 +161,8 @@ describe('account deletion', () => {
 describe('signing out offline with queued kudos', () => {
   async function signOutOffline() {
     const context = createTestContext();
-    context.services.push.permission = 'granted';
+    context.services.push.isRegistered = true;
+    context.services.widgets.summary = { entries: [] };
     renderApp(context);
     await fireEventAsync.press(await screen.findByLabelText(/^Teams/));
     await pressButton(/Night Owls/);
@@ -171,6 +172,7 @@ describe('signing out offline with queued kudos', () => {
     await pressButton('Back');
     await pressButton('Settings');
     await pressButton('Sign out');
+    await screen.findByText(/waiting to send will be discarded/);
     await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
     await screen.findByLabelText('Email');
     await act(() => jest.advanceTimersByTimeAsync(1000));
@@ -214,7 +216,7 @@ describe('signing out offline with queued kudos', () => {
     await signInAsAnotherUser(context);
 
     expect(screen.queryByText('Night Owls')).toBeNull();
-    expect(await screen.findByText('Your slime would love company')).toBeVisible();
+    expect(await screen.findByText('Your slime wants company')).toBeVisible();
     expect(context.server.getRequestBodies('POST /teams/{id}/kudos')).toEqual([]);
   });
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUser } from '@/packages/api/queries/user';
-import { teamMessageKindValues, type Team, type TeamMember } from '@/packages/api/types';
+import type { Team, TeamMember } from '@/packages/api/types';
 import { UserSheet, type UserAction } from '@/packages/components/moderation/user-sheet';
 import { Banner } from '@/packages/components/ui/banner';
 import { Chip } from '@/packages/components/ui/chip';
@@ -12,9 +12,6 @@ import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 import { Sprite } from '@/packages/sprites/sprite';
-
-import { getUnavailableReason } from '../messages/message-availability';
-import { MESSAGE_ICONS } from '../messages/message-symbols';
 
 import { MemberRemoval } from './member-removal';
 import { MemberStatus } from './member-status';
@@ -78,11 +75,10 @@ function MemberProfile({ member, isOwner }: { member: TeamMember; isOwner: boole
 
 function UnavailableReasons({ member }: { member: TeamMember }): ReactNode {
   const { t } = useTranslation();
-  return teamMessageKindValues.map((kind) => {
-    const reason = getUnavailableReason(kind, member);
-    if (!reason) return null;
-    return (
-      <Banner key={kind} icon={`${MESSAGE_ICONS[kind]}-outline`} message={t(`errors.${reason}`)} />
-    );
-  });
+  // A block is the reason for both kinds.
+  const reasonCodes = new Set([member.kudosErrorCode, member.nudgeErrorCode]);
+  return [...reasonCodes].map(
+    (code) =>
+      code && <Banner key={code} icon="information-circle-outline" message={t(`errors.${code}`)} />,
+  );
 }

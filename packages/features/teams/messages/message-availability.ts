@@ -5,7 +5,7 @@ import type { ErrorCode, TeamMember, TeamMessageKind } from '@/packages/api/type
 export function getUnavailableReason(
   kind: TeamMessageKind,
   member: TeamMember,
-  outgoingMessages: OutgoingMessage[] = [],
+  outgoingMessages: OutgoingMessage[],
 ): ErrorCode | undefined {
   if (kind === 'kudos') return member.kudosErrorCode;
   // The server does not know of a nudge that is still in the queue.
