@@ -85,7 +85,7 @@ func TestUnpairedHookWritesNothing(t *testing.T) {
 
 func TestHookReturnsWhenStandardInputStaysOpen(t *testing.T) {
 	command := exec.CommandContext(t.Context(), executablePath, "hook", "codex")
-	command.Env = createComputer(t).environment
+	command.Env = createComputer(t).buildEnvironment()
 	_, err := command.StdinPipe()
 	require.NoError(t, err)
 

@@ -1,11 +1,10 @@
 //go:build unix
 
-// The tests of this package run the built executable, each in its own home directory.
+// The tests of this package run the program as a process, each in its own home directory.
 package main
 
 import (
 	"bytes"
-	"context"
 	"encoding/json"
 	"fmt"
 	"log"
@@ -34,20 +33,35 @@ const (
 
 var executablePath string
 
+// TestMain makes a copy of the test binary that acts as the program. Unlike a separate `go build`,
+// this lets any change to the program invalidate cached test results.
 func TestMain(m *testing.M) {
+	const programName = "mossbit"
+	if filepath.Base(os.Args[0]) == programName {
+		version = "1.2.3"
+		main()
+	}
+
 	outputDirectory, err := os.MkdirTemp("", "mossbit-test-")
 	if err != nil {
 		log.Fatal(err)
 	}
-	executablePath = filepath.Join(outputDirectory, "mossbit")
-	build := exec.CommandContext(context.Background(), "go", "build", "-ldflags=-s -w -X main.version=1.2.3", "-o", executablePath, ".")
-	if output, err := build.CombinedOutput(); err != nil {
-		log.Fatalf("go build: %v: %s", err, output)
+	executablePath = filepath.Join(outputDirectory, programName)
+	if err := copyTestBinary(executablePath); err != nil {
+		log.Fatal(err)
 	}
 	m.Run()
 	if err := os.RemoveAll(outputDirectory); err != nil {
 		log.Fatal(err)
 	}
+}
+
+func copyTestBinary(outputPath string) error {
+	content, err := os.ReadFile(os.Args[0])
+	if err != nil {
+		return err
+	}
+	return os.WriteFile(outputPath, content, 0o700)
 }
 
 type commandResult struct {
@@ -85,10 +99,15 @@ func createPairedComputer(t *testing.T) *computer {
 	return c
 }
 
+// buildEnvironment keeps a binary built with -cover or -race from printing a warning or sleeping at exit.
+func (c *computer) buildEnvironment() []string {
+	return append([]string{"GOCOVERDIR=" + os.Getenv("GOCOVERDIR"), "GORACE=atexit_sleep_ms=0"}, c.environment...)
+}
+
 func (c *computer) runProgram(input, program string, arguments ...string) commandResult {
 	var stdout, stderr bytes.Buffer
 	command := exec.CommandContext(c.t.Context(), program, arguments...)
-	command.Env, command.Dir = c.environment, c.home
+	command.Env, command.Dir = c.buildEnvironment(), c.home
 	command.Stdin, command.Stdout, command.Stderr = strings.NewReader(input), &stdout, &stderr
 	_ = command.Run() // The exit code is -1 if the program did not start.
 	return commandResult{stdout: stdout.String(), stderr: stderr.String(), exitCode: command.ProcessState.ExitCode()}
