@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { getTab, openApp, pressButton, runDevAction } from './support/app';
 import { SERVER_URL } from './support/addresses';
+import { getTab, openApp, pressButton, runDevAction } from './support/app';
 import { TestUser } from './support/server';
 
 /** Opens a tab as a new user who has one active session and one minute of coding. */

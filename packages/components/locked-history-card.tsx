@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from './link-card';
 import { Sprite } from '@/packages/sprites/sprite';
+
+import { LinkCard } from './link-card';
 
 /** Leads to the paywall. Renders nothing when `dayCount` is 0. */
 export function LockedHistoryCard({ dayCount }: { dayCount: number }): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/packages/components/link-card';
-import { Sprite } from '@/packages/sprites/sprite';
 import { useServices } from '@/packages/platform/services';
+import { Sprite } from '@/packages/sprites/sprite';
 
 import { usePushPermission, useRequestPushPermission } from './use-push-permission';
 

@@ -1,16 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '@react-navigation/native';
 
 import { useUser } from '@/packages/api/queries/user';
 import type { WeeklyRecap } from '@/packages/api/types';
-import { LinkCard } from '@/packages/components/link-card';
-import { Sprite } from '@/packages/sprites/sprite';
 import { EmptyState } from '@/packages/components/empty-state';
+import { LinkCard } from '@/packages/components/link-card';
 import { CardPreview } from '@/packages/components/share-card/card-preview';
 import { Button } from '@/packages/components/ui/button';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
+import { Sprite } from '@/packages/sprites/sprite';
 
 import { RecapCard } from './recap-card';
 import { RecapHighlights } from './recap-highlights';
