@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useNow } from '@/packages/lib/use-now';
+import { useClockValue } from '@/packages/lib/use-clock-value';
 
 import { useApi } from '../auth-context';
 import { unwrapResponse } from '../client';
@@ -10,6 +10,11 @@ import type { AgentSession } from '../types';
 const REFETCH_MARGIN_MS = 1000;
 /** How long an expired state stays visible while that request is under way. */
 const EXPIRY_GRACE_MS = 30_000;
+const CLOCK_RESOLUTION_MS = 30_000;
+
+function getCoarseTimeMs(): number {
+  return Math.floor(Date.now() / CLOCK_RESOLUTION_MS) * CLOCK_RESOLUTION_MS;
+}
 
 function getStateLifetimeMs({ stateChangesInSeconds = Infinity }: AgentSession): number {
   return stateChangesInSeconds * 1000;
@@ -24,7 +29,7 @@ function getRefetchIntervalMs(sessions: AgentSession[] = []): number | false {
 /** Waiting sessions first. Leaves out a cached session whose state has expired, as when offline. */
 export function useAgentSessions(): UseQueryResult<AgentSession[]> {
   const api = useApi();
-  const nowMs = useNow(EXPIRY_GRACE_MS);
+  const nowMs = useClockValue(getCoarseTimeMs);
 
   return useQuery({
     queryKey: ['sessions'],
