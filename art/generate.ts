@@ -4,6 +4,7 @@ import { isPngCurrent, writePng } from './output/png';
 import { writeSpriteImages } from './output/sprite-images';
 import { writeSpriteIndex } from './output/sprite-index';
 import { allSprites } from './sprites';
+import { writeWidgetAssets } from './widgets';
 
 writeSpriteIndex(allSprites, 'packages/sprites/generated');
 writeSpriteImages(allSprites, 'assets/sprites');
@@ -13,4 +14,8 @@ for (const [name, { raster, scale }] of Object.entries(APP_ICONS)) {
   if (!isPngCurrent(path, raster, scale)) writePng(path, raster, scale);
 }
 
-console.log(`Generated ${Object.keys(allSprites).length} sprites and the app icons.`);
+writeWidgetAssets();
+
+console.log(
+  `Generated ${Object.keys(allSprites).length} sprites, the icons and the widget assets.`,
+);
