@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { useItems } from '@/packages/api/queries/items';
-import type { Item } from '@/packages/api/types';
+import type { Item, ItemType } from '@/packages/api/types';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
@@ -12,20 +12,22 @@ import { ItemSprite } from '@/packages/sprites/item-sprite';
 
 import type { Showcase } from './use-showcase';
 
+const TYPES_DRAWN_ON_SLIME: ItemType[] = ['hat', 'outfit', 'eyes'];
+
 /** Orders the first item of each type first, so that the visible tiles show the variety. */
 function interleaveTypes(items: Item[]): Item[] {
   const getIndexInType = (item: Item): number =>
     items.filter(({ type }) => type === item.type).indexOf(item);
-  return [...items].reverse().sort((a, b) => getIndexInType(a) - getIndexInType(b));
+  return [...items].sort((a, b) => getIndexInType(a) - getIndexInType(b));
 }
 
 interface CarouselTileProps {
   item: Item;
-  isShown: boolean;
+  isSelected: boolean;
   onPress: () => void;
 }
 
-function CarouselTile({ item, isShown, onPress }: CarouselTileProps): ReactNode {
+function CarouselTile({ item, isSelected, onPress }: CarouselTileProps): ReactNode {
   const { t } = useTranslation();
 
   function handlePress(): void {
@@ -36,16 +38,16 @@ function CarouselTile({ item, isShown, onPress }: CarouselTileProps): ReactNode 
   return (
     <Pressable
       role="button"
-      aria-label={t(isShown ? 'paywall.items.shown' : 'paywall.items.preview', {
+      aria-label={t('paywall.items.preview', {
         name: t(`items.names.${item.id}`),
       })}
       onPress={handlePress}
       className={mergeClasses(
-        'h-16 w-16 items-center justify-center rounded-2xl border-2 active:opacity-70',
-        isShown ? 'border-primary bg-primary-tint' : 'border-track bg-track',
+        'h-[72px] w-[72px] items-center justify-center rounded-2xl border-2 active:opacity-70',
+        isSelected ? 'border-primary bg-primary-tint' : 'border-track bg-track',
       )}
     >
-      <ItemSprite itemId={item.id} scale={2} />
+      <ItemSprite itemId={item.id} scale={TYPES_DRAWN_ON_SLIME.includes(item.type) ? 2 : 3} />
     </Pressable>
   );
 }
@@ -54,9 +56,10 @@ export function ItemCarousel({ showcase }: { showcase: Showcase }): ReactNode {
   const { t } = useTranslation();
   const { data: items, isLoading } = useItems();
 
-  if (isLoading) return <Skeleton className="mx-5 h-[92px]" />;
+  if (isLoading) return <Skeleton className="mx-5 h-[100px]" />;
   if (!items) return null;
 
+  const { lastItemId } = showcase;
   const proItems = interleaveTypes(items.filter(({ proOnly }) => proOnly));
   return (
     <View className="gap-2">
@@ -64,7 +67,9 @@ export function ItemCarousel({ showcase }: { showcase: Showcase }): ReactNode {
         <Text role="heading" variant="label">
           {t('paywall.items.title', { itemCount: proItems.length })}
         </Text>
-        <Text variant="caption">{t('paywall.items.hint')}</Text>
+        <Text variant="caption">
+          {lastItemId ? t(`items.names.${lastItemId}`) : t('paywall.items.hint')}
+        </Text>
       </View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View className="flex-row gap-1.5 px-5">
@@ -72,7 +77,7 @@ export function ItemCarousel({ showcase }: { showcase: Showcase }): ReactNode {
             <CarouselTile
               key={item.id}
               item={item}
-              isShown={showcase.items[item.type] === item.id}
+              isSelected={item.id === lastItemId}
               onPress={() => showcase.showItem(item)}
             />
           ))}

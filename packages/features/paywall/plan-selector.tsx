@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { PlanId } from '@/packages/api/types';
 import { Icon } from '@/packages/components/ui/icon';
@@ -10,9 +10,6 @@ import type { Offer } from '@/packages/platform/billing/billing';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 
 import { calculateSavingsPercent, formatMonthlyPrice, MONTHS_PER_PERIOD } from './pricing';
-
-/** From this font scale on, a long price no longer fits half of the width. */
-const LARGE_FONT_SCALE = 1.2;
 
 interface PlanCardProps {
   offer: Offer;
@@ -35,7 +32,7 @@ function PlanCard({ offer, savingsPercent, isSelected, onSelect }: PlanCardProps
       aria-checked={isSelected}
       onPress={handlePress}
       className={mergeClasses(
-        'grow rounded-3xl border-2 px-3.5 py-3 active:opacity-70',
+        'min-w-[47%] grow rounded-3xl border-2 px-3.5 py-3 active:opacity-70',
         isSelected ? 'border-primary bg-primary-tint' : 'border-border bg-background',
       )}
     >
@@ -73,25 +70,24 @@ interface PlanSelectorProps {
   onChange: (planId: PlanId) => void;
 }
 
+/** The cards share a row, and stack where a long price or a large font needs more width. */
 export function PlanSelector({ offers, value, onChange }: PlanSelectorProps): ReactNode {
   const { t } = useTranslation();
-  const isRow = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
 
   return (
     <View
       role="radiogroup"
       aria-label={t('paywall.planLabel')}
-      className={mergeClasses('mt-2 gap-3', isRow && 'flex-row')}
+      className="mt-2 flex-row flex-wrap gap-3"
     >
       {offers.map((offer) => (
-        <View key={offer.planId} className={isRow ? 'flex-1' : undefined}>
-          <PlanCard
-            offer={offer}
-            savingsPercent={calculateSavingsPercent(offer, offers)}
-            isSelected={offer.planId === value}
-            onSelect={() => onChange(offer.planId)}
-          />
-        </View>
+        <PlanCard
+          key={offer.planId}
+          offer={offer}
+          savingsPercent={calculateSavingsPercent(offer, offers)}
+          isSelected={offer.planId === value}
+          onSelect={() => onChange(offer.planId)}
+        />
       ))}
     </View>
   );

@@ -7,7 +7,12 @@ import { Button } from '@/packages/components/ui/button';
 import { Text } from '@/packages/components/ui/text';
 import type { Offer } from '@/packages/platform/billing/billing';
 
-import type { Checkout } from './use-checkout';
+import type { Checkout, CheckoutOutcome } from './use-checkout';
+
+function getButtonKey(outcome?: CheckoutOutcome): 'waiting' | 'checkAgain' | 'subscribe' {
+  if (outcome === 'pending') return 'waiting';
+  return outcome === 'unverified' ? 'checkAgain' : 'subscribe';
+}
 
 interface PurchaseFooterProps {
   offersQuery: UseQueryResult<Offer[]>;
@@ -42,16 +47,16 @@ export function PurchaseFooter({ offersQuery, offer, checkout }: PurchaseFooterP
     );
   }
 
-  const isPaid = checkout.outcome === 'unverified';
+  const { outcome, runningRequest } = checkout;
   return (
     <>
       <Button
-        label={t(isPaid ? 'paywall.checkAgain' : 'paywall.subscribe')}
-        isLoading={checkout.runningRequest === 'purchase'}
-        isDisabled={checkout.runningRequest === 'restore'}
+        label={t(`paywall.${getButtonKey(outcome)}`)}
+        isLoading={runningRequest === 'purchase'}
+        isDisabled={runningRequest === 'restore' || outcome === 'pending'}
         onPress={() => checkout.purchasePlan(offer.planId)}
       />
-      {!isPaid && (
+      {outcome !== 'unverified' && (
         <Text variant="caption" className="text-center">
           {t(`paywall.plans.${offer.planId}.terms`, { price: offer.displayPrice })}
         </Text>

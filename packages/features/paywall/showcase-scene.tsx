@@ -14,7 +14,7 @@ const COMPACT_WINDOW_HEIGHT = 700;
 const SCENE_HEIGHT = 48;
 
 export function ShowcaseScene({ showcase }: { showcase: Showcase }): ReactNode {
-  const { slime } = useUser();
+  const { slime, isPro } = useUser();
   const isFocused = useIsFocused();
   const scale = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 3 : 4;
   const { decor, seed, ...equipment } = showcase.items;
@@ -24,7 +24,7 @@ export function ShowcaseScene({ showcase }: { showcase: Showcase }): ReactNode {
       <View className="flex-row items-end" style={{ gap: 2 * scale }}>
         <ItemSprite itemId={decor} scale={scale} />
         <AnimatedSlime
-          slime={{ ...slime, ...equipment }}
+          slime={{ ...slime, eyes: isPro ? 'eyes_stars' : slime.eyes, ...equipment }}
           scale={scale}
           isPaused={!isFocused}
           hopCount={showcase.changeCount}

@@ -15,19 +15,22 @@ const INITIAL_ITEMS: ShowcaseItems = {
 
 export interface Showcase {
   items: ShowcaseItems;
+  lastItemId: ItemId | undefined;
   changeCount: number;
   showItem: (item: Item) => void;
 }
 
 /** Lets the user try Pro items in the paywall's scene. Nothing is saved. */
 export function useShowcase(): Showcase {
-  const [items, setItems] = useState(INITIAL_ITEMS);
-  const [changeCount, setChangeCount] = useState(0);
+  const [tappedItems, setTappedItems] = useState<Item[]>([]);
 
-  function showItem({ id, type }: Item): void {
-    setItems({ ...items, [type]: id });
-    setChangeCount(changeCount + 1);
-  }
-
-  return { items, changeCount, showItem };
+  return {
+    items: {
+      ...INITIAL_ITEMS,
+      ...Object.fromEntries(tappedItems.map(({ type, id }) => [type, id])),
+    },
+    lastItemId: tappedItems.at(-1)?.id,
+    changeCount: tappedItems.length,
+    showItem: (item) => setTappedItems([...tappedItems, item]),
+  };
 }
