@@ -11,7 +11,7 @@ import type { WidgetService } from './widget-service';
 import type { WidgetSummary } from './widget-summary';
 
 /** The widget's `name` in app.config.ts. */
-export const WIDGET_NAME = 'Summary';
+const WIDGET_NAME = 'Summary';
 const SUMMARY_KEY = 'widget-summary';
 
 /** `summary` is null while nobody is signed in. */

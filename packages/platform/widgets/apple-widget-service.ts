@@ -5,8 +5,8 @@ import type { WatchConnectivityModule } from '@/modules/watch-connectivity';
 import type { WidgetService } from './widget-service';
 
 // targets/_shared/SummaryStore.swift has the same two values.
-export const APP_GROUP = 'group.app.mossbit';
-export const SUMMARY_KEY = 'summary';
+const APP_GROUP = 'group.app.mossbit';
+const SUMMARY_KEY = 'summary';
 
 export function createAppleWidgetService(watch: WatchConnectivityModule): WidgetService {
   const storage = new ExtensionStorage(APP_GROUP);

@@ -1,4 +1,4 @@
-// targets/_shared/WidgetSummary.swift decodes these types, and a test keeps the two in step.
+// `npm run check:native` compares these types with targets/_shared/WidgetSummary.swift.
 import type { SpriteName } from '@/packages/sprites/sprite';
 
 export interface WidgetDay {
