@@ -19,6 +19,7 @@ test('a user who enters the code in lowercase is listed on both phones', async (
   page,
   browser,
 }) => {
+  test.slow(true, 'It starts the app twice.');
   await openTeams(page, await TestUser.create('Ada'));
   await pressButton(page, 'Create a team');
   await page.getByLabel('Team name').fill('Moss Lab');
