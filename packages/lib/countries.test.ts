@@ -17,6 +17,10 @@ it.each([
   expect(searchCountries(searchText, locale).map(({ code }) => code)).toEqual([expectedCode]);
 });
 
+it('ranks a name that starts with the text above one that contains it', () => {
+  expect(searchCountries('oman', 'en').map(({ name }) => name)).toEqual(['Oman', 'Romania']);
+});
+
 it('lists every country for an empty search', () => {
   expect(searchCountries('', 'en')).toHaveLength(250);
 });

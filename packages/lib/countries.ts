@@ -66,10 +66,15 @@ export function getCountryName(code: string, locale: Locale): string {
   return listNames(code, locale)[0] ?? code;
 }
 
-/** Returns the countries whose name in `locale` or in English contains `searchText`, by name. */
+/**
+ * Returns the countries whose name in `locale` or in English contains `searchText`, sorted by name.
+ * Those whose displayed name starts with it come first.
+ */
 export function searchCountries(searchText: string, locale: Locale): Country[] {
   const normalizedText = normalizeSearchText(searchText);
   const collator = new Intl.Collator(locale);
+  const getRank = ({ name }: Country): number =>
+    normalizeSearchText(name).startsWith(normalizedText) ? 0 : 1;
 
   return Object.keys(ISO_NAMES.en)
     .filter((code) =>
@@ -78,5 +83,8 @@ export function searchCountries(searchText: string, locale: Locale): Country[] {
       ),
     )
     .map((code) => ({ code, name: getCountryName(code, locale) }))
-    .sort((first, second) => collator.compare(first.name, second.name));
+    .sort(
+      (first, second) =>
+        getRank(first) - getRank(second) || collator.compare(first.name, second.name),
+    );
 }

@@ -75,9 +75,8 @@ function MembershipEnded(): ReactNode {
 function TeamSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton className="h-36" />
+      <Skeleton className="h-[156px]" />
       <View className="flex-row gap-2">
-        <Skeleton className="h-16 flex-1" />
         <Skeleton className="h-16 flex-1" />
         <Skeleton className="h-16 flex-1" />
       </View>
