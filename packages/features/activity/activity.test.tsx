@@ -105,6 +105,15 @@ describe('calendar', () => {
     expect(await screen.findByRole('heading', { name: 'Monday, April 5' })).toBeVisible();
   });
 
+  it('opens the paywall from a locked day', async () => {
+    renderActivity();
+    await pressButton('Earlier weeks');
+
+    await pressButton('Monday, March 1, locked, part of Pro');
+
+    expect(await screen.findByRole('heading', { name: 'Mossbit Pro' })).toBeVisible();
+  });
+
   it('offers Pro in place of the details of a locked day', async () => {
     renderScreen('DayDetail', createTestContext(), { date: '2027-03-01' });
 

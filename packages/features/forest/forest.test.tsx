@@ -64,6 +64,15 @@ it('stops at the first month with activity', async () => {
   expect(screen.getByLabelText('Previous month')).toBeDisabled();
 });
 
+it('leads from locked history to the paywall', async () => {
+  await renderForest();
+  await pressButton('Previous month');
+
+  await pressButton(/^Unlock \d+ earlier days/);
+
+  expect(await screen.findByRole('heading', { name: 'Mossbit Pro' })).toBeVisible();
+});
+
 describe('card', () => {
   it('is shared as an image of the current month in one tap', async () => {
     const { services } = await renderForest({ trees: [LARGE_OAK] });
