@@ -50,7 +50,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
           className="pointer-events-none absolute inset-x-5 items-center"
           style={{ top: insets.top + 8 }}
         >
-          <View className="flex-row items-center gap-2 rounded-3xl bg-foreground px-4 py-3">
+          <View className="max-w-full flex-row items-center gap-2 rounded-3xl bg-foreground px-4 py-3">
             <Icon name={ICONS[toast.kind]} color="background" />
             <Text role="alert" variant="label" className="shrink text-background">
               {toast.message}
