@@ -30,7 +30,7 @@ export function MemberRow({ team, member, outgoingMessages, onPress }: MemberRow
   const isSelf = member.userId === useUser().id;
 
   return (
-    <View className="py-1">
+    <View className="py-1.5">
       <View className="flex-row items-center gap-2">
         <Pressable
           role="button"
