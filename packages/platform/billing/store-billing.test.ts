@@ -114,6 +114,22 @@ describe('getEntitlement', () => {
   });
 });
 
+describe('restore after a failed App Store refresh', () => {
+  it('returns the subscription that is already on the phone', async () => {
+    const { billing, store } = createBilling({ platform: 'ios', transactions: [TRANSACTION] });
+    store.syncTransactions.mockRejectedValue(new Error('offline'));
+
+    expect(await billing.restore(USER_ID)).toMatchObject({ purchaseToken: 'token-1' });
+  });
+
+  it('fails instead of reporting that there is no subscription', async () => {
+    const { billing, store } = createBilling({ platform: 'ios' });
+    store.syncTransactions.mockRejectedValue(new Error('offline'));
+
+    await expect(billing.restore(USER_ID)).rejects.toThrow('offline');
+  });
+});
+
 describe.each([
   { platform: 'ios', callCount: 1, url: 'https://apps.apple.com/account/subscriptions' },
   { platform: 'android', callCount: 0, url: 'https://play.google.com/store/account/subscriptions' },

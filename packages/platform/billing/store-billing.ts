@@ -58,7 +58,12 @@ export class StoreBilling implements Billing {
   }
 
   async restore(userId: string): Promise<StorePurchase | null> {
-    if (this.platform === 'ios') await this.store.syncTransactions();
+    try {
+      if (this.platform === 'ios') await this.store.syncTransactions();
+    } catch (error) {
+      // A subscription that is already on the phone needs no refresh.
+      if (!(await this.getEntitlement(userId))) throw error;
+    }
     return this.getEntitlement(userId);
   }
 
