@@ -54,7 +54,7 @@ func TestPairingTokenWorksOnceEvenForConcurrentRequests(t *testing.T) {
 	server := apitest.NewServer(t)
 	token := createPairingToken(server.CreateUser("Alice"))
 
-	actual := sendConcurrently(5, func() apitest.Response { return pairDevice(server, token, "Desktop") })
+	actual := apitest.SendConcurrently(5, func(int) apitest.Response { return pairDevice(server, token, "Desktop") })
 
 	assert.Equal(t, map[int]int{200: 1, 400: 4}, actual)
 }

@@ -100,7 +100,7 @@ func TestCommitPostedTenTimesAtOnceCountsOnce(t *testing.T) {
 	alice := newCoder(t)
 	batch := apitest.JSON{"events": alice.newEvents(1, openapi.EventKindCommit)}
 
-	actual := sendConcurrently(10, func() apitest.Response { return alice.device.Post("/ingest", batch) })
+	actual := apitest.SendConcurrently(10, func(int) apitest.Response { return alice.device.Post("/ingest", batch) })
 
 	assert.Equal(t, map[int]int{200: 10}, actual)
 	assert.Equal(t, 1, alice.getActivity().Today.Commits)
@@ -111,7 +111,7 @@ func TestConcurrentBatchesLoseNoEvent(t *testing.T) {
 	t.Parallel()
 	alice := newCoder(t)
 
-	sendConcurrently(10, func() apitest.Response {
+	apitest.SendConcurrently(10, func(int) apitest.Response {
 		return alice.device.Post("/ingest", apitest.JSON{"events": alice.newEvents(2, openapi.EventKindCommit)})
 	})
 

@@ -1,7 +1,6 @@
 package api_test
 
 import (
-	"sync"
 	"testing"
 	"time"
 
@@ -124,22 +123,6 @@ func mustParseTime(value string) time.Time {
 		panic(err)
 	}
 	return parsed
-}
-
-// sendConcurrently returns the number of responses with each status.
-func sendConcurrently(requestCount int, send func() apitest.Response) map[int]int {
-	statuses := make([]int, requestCount)
-	var requests sync.WaitGroup
-	for i := range statuses {
-		requests.Go(func() { statuses[i] = send().Status })
-	}
-	requests.Wait()
-
-	countByStatus := map[int]int{}
-	for _, status := range statuses {
-		countByStatus[status]++
-	}
-	return countByStatus
 }
 
 func countRows(t *testing.T, server *apitest.Server, table string) int {

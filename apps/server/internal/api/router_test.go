@@ -106,7 +106,7 @@ func TestPairingIsRateLimitedPerAddress(t *testing.T) {
 	}
 
 	// The limit refills in real time, so a slow run allows a few more.
-	countByStatus := sendConcurrently(50, func() apitest.Response { return server.Post("/devices", nil) })
+	countByStatus := apitest.SendConcurrently(50, func(int) apitest.Response { return server.Post("/devices", nil) })
 
 	assert.Positive(t, countByStatus[429])
 }

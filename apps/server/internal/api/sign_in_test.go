@@ -109,7 +109,7 @@ func TestSignInCodeWorksOnceEvenForConcurrentRequests(t *testing.T) {
 	server := apitest.NewServer(t)
 	code := server.RequestSignInCode(testEmail)
 
-	actual := sendConcurrently(5, func() apitest.Response { return verifyCode(server, code) })
+	actual := apitest.SendConcurrently(5, func(int) apitest.Response { return verifyCode(server, code) })
 
 	assert.Equal(t, map[int]int{200: 1, 400: 4}, actual)
 }
@@ -149,7 +149,7 @@ func TestFiveConcurrentWrongAttemptsVoidTheSignInCode(t *testing.T) {
 	server := apitest.NewServer(t)
 	code := server.RequestSignInCode(testEmail)
 
-	sendConcurrently(5, func() apitest.Response { return verifyCode(server, "wrong") })
+	apitest.SendConcurrently(5, func(int) apitest.Response { return verifyCode(server, "wrong") })
 
 	verifyCode(server, code).RequireError(400, openapi.ErrorCodeInvalidSignInCode)
 }
