@@ -1,5 +1,7 @@
 package realtime
 
-import ()
+import "context"
 
-var DisconnectUnauthorizedSockets = (*Hub).disconnectUnauthorizedSockets
+func (h *Hub) DisconnectUnauthorizedSockets(ctx context.Context) {
+	h.sockets.(*socketServer).disconnectUnauthorizedSockets(ctx)
+}

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/zishang520/socket.io/servers/socket/v3"
 )
 
 const (
@@ -18,11 +17,11 @@ const (
 
 // command is an emit or a disconnection, which each replica applies to its own sockets.
 type command struct {
-	ReplicaID  uuid.UUID     `json:"replicaId"`
-	Rooms      []socket.Room `json:"rooms"`
-	Event      Event         `json:"event,omitempty"`
-	Payload    any           `json:"payload,omitempty"`
-	Disconnect bool          `json:"disconnect,omitempty"`
+	ReplicaID  uuid.UUID `json:"replicaId"`
+	Rooms      []string  `json:"rooms"`
+	Event      Event     `json:"event,omitempty"`
+	Payload    any       `json:"payload,omitempty"`
+	Disconnect bool      `json:"disconnect,omitempty"`
 }
 
 // Run exchanges commands with the other replicas until ctx ends, and then closes every socket.
@@ -30,35 +29,19 @@ func (h *Hub) Run(ctx context.Context) {
 	var loops sync.WaitGroup
 	loops.Go(func() { h.runPublisher(ctx) })
 	loops.Go(func() { h.runSubscriber(ctx) })
-	loops.Go(func() { h.runReauthentication(ctx) })
+	loops.Go(func() { h.sockets.runUntilDone(ctx) })
 	loops.Wait()
-	h.server.Close(nil)
 }
 
 // broadcastCommand applies cmd here and queues it for the other replicas, so that a request
 // never waits for Redis and local sockets work without it.
 func (h *Hub) broadcastCommand(cmd command) {
 	cmd.ReplicaID = h.replicaID
-	h.applyCommand(cmd)
+	h.sockets.applyCommand(cmd)
 	select {
 	case h.outbox <- cmd:
 	default:
 		h.logger.Warn("realtime command dropped: outbox is full", "event", cmd.Event)
-	}
-}
-
-func (h *Hub) applyCommand(cmd command) {
-	// Socket.IO treats an empty list of rooms as all sockets.
-	if len(cmd.Rooms) == 0 {
-		return
-	}
-	recipients := h.server.To(cmd.Rooms...)
-	if cmd.Disconnect {
-		recipients.DisconnectSockets(false)
-		return
-	}
-	if err := recipients.Emit(string(cmd.Event), cmd.Payload); err != nil {
-		h.logger.Error("socket emit failed", "event", cmd.Event, "error", err)
 	}
 }
 
@@ -94,7 +77,7 @@ func (h *Hub) runSubscriber(ctx context.Context) {
 		if err := json.Unmarshal([]byte(message.Payload), &cmd); err != nil {
 			h.logger.Error("invalid realtime command", "error", err)
 		} else if cmd.ReplicaID != h.replicaID {
-			h.applyCommand(cmd)
+			h.sockets.applyCommand(cmd)
 		}
 	}
 }

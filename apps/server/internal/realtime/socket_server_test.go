@@ -6,7 +6,6 @@ import (
 
 	"github.com/mossbit/mossbit/apps/server/dev/apitest"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
-	"github.com/mossbit/mossbit/apps/server/internal/realtime"
 )
 
 func TestReauthenticationClosesOnlySocketsWithAnExpiredToken(t *testing.T) {
@@ -17,7 +16,7 @@ func TestReauthenticationClosesOnlySocketsWithAnExpiredToken(t *testing.T) {
 	bob := server.CreateUser("Bob")
 	validSocket := bob.ConnectSocket()
 
-	realtime.DisconnectUnauthorizedSockets(server.Hub, t.Context())
+	server.Hub.DisconnectUnauthorizedSockets(t.Context())
 
 	expiredSocket.WaitForDisconnect()
 	server.Hub.EmitResourceChange(bob.ID, openapi.ResourceTeams)
