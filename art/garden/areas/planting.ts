@@ -10,6 +10,9 @@ import type { AreaCanvas } from './area-canvas';
 
 /** The baseline of the fence or hedge at the top of an area. */
 export const BOUNDARY_Y = 14;
+/** The outermost positions at which a tree and a bush fit inside the area's picture. */
+const EDGE_TREE_X = 66;
+const EDGE_BUSH_X = 72;
 const GATE_HALF_WIDTH = 10;
 export const BOUNDARY_WIDTH = AREA_WIDTH / 2 - GATE_HALF_WIDTH;
 
@@ -32,15 +35,15 @@ export function addWildTree(canvas: AreaCanvas, point: Point): void {
 export function addWoodlandEdges(canvas: AreaCanvas): void {
   const { random } = canvas;
   for (const side of [-1, 1]) {
-    addWildTree(canvas, { x: side * 72, y: 8 });
+    addWildTree(canvas, { x: side * EDGE_TREE_X, y: 8 });
     for (
       let y = pickInteger(random, 44, 56);
       y < AREA_HEIGHT - 10;
       y += pickInteger(random, 38, 46)
     ) {
-      addWildTree(canvas, { x: side * pickInteger(random, 67, 70), y });
+      addWildTree(canvas, { x: side * EDGE_TREE_X, y });
       addBush(canvas, { x: side * pickInteger(random, 62, 65), y: y + 10 });
-      addBush(canvas, { x: side * 73, y: y + 7 });
+      addBush(canvas, { x: side * EDGE_BUSH_X, y: y + 7 });
     }
   }
 }

@@ -60,7 +60,7 @@ export function GardenContent({
   );
   const { notice, addNotices, dismissNotice } = useNotices();
 
-  // A tick during placing would spend the energy that planting the chosen seed needs.
+  // A tick during placing could use the last seed, or fill the plot that the user is choosing.
   useAutomaticTick(garden, isVisible && !placement, (result, trigger) => {
     playHighlight(result.actions);
     addNotices(result, trigger);

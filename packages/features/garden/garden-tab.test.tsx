@@ -140,10 +140,10 @@ describe('placing', () => {
     expect(await screen.findByText('energy today')).toBeVisible();
   });
 
-  it('does not tick, so that the energy for a seed stays unspent', async () => {
+  it('does not tick, so that the gardeners leave the seeds alone', async () => {
     const { server } = renderScreen('Garden', createTestContext(), { placeItemId: 'seed_tulip' });
 
-    await screen.findByText('Costs 5 energy and a seed. You have 20 energy and 5 seeds.');
+    await screen.findByText(/^Uses a seed \(you have 5\) and 5 energy/);
 
     expect(server.getRequestBodies('POST /garden/tick')).toEqual([]);
   });
@@ -151,13 +151,13 @@ describe('placing', () => {
   it('continues when the server refuses the plot', async () => {
     const context = createTestContext();
     context.server.handlers['PUT /garden/plots/{plotId}/item'] = () => {
-      throw new HttpError(409, 'not_enough_energy');
+      throw new HttpError(409, 'no_seeds');
     };
     renderScreen('Garden', context, { placeItemId: 'seed_tulip' });
 
     await pressButton('Empty plot, plot 23');
 
-    expect(await screen.findByRole('alert', { name: /energy/ })).toBeVisible();
+    expect(await screen.findByRole('alert', { name: /seed/ })).toBeVisible();
     expect(screen.getByText(/tap a plot/)).toBeVisible();
   });
 

@@ -22,7 +22,7 @@ export function PlacementPrompt({
   onCancel,
 }: PlacementPromptProps): ReactNode {
   const { t } = useTranslation();
-  const { plantingCost, energy, seedCount } = garden;
+  const { plantingCost, seedCount } = garden;
 
   return (
     <>
@@ -34,7 +34,7 @@ export function PlacementPrompt({
           </Text>
           <Text variant="caption">
             {hasItemType(itemId, 'seed')
-              ? t('garden.placement.seedCost', { plantingCost, energy, count: seedCount })
+              ? t('garden.placement.seedCost', { plantingCost, count: seedCount })
               : t('garden.placement.decorHint')}
           </Text>
         </View>

@@ -143,7 +143,7 @@ export function GardenScene({
       </ScrollView>
       <Particles season={season} weather={weather} />
       {viewport.isScrolled && <StatusBarScrim isNight={lighting === 'night'} />}
-      {!highlight && (
+      {viewport.isScrolled && !highlight && (
         <AreaShortcut
           area={centerArea}
           areaCount={areas.length}
