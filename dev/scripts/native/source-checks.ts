@@ -42,6 +42,13 @@ function parseFile(language: string, path: string): SgNode {
   return parse(language, readText(path)).root();
 }
 
+/** The parser represents a missing token, such as a closing parenthesis, as an empty node. */
+function listSyntaxErrors(node: SgNode): string[] {
+  if (node.kind() !== 'ERROR' && node.text() !== '')
+    return node.children().flatMap(listSyntaxErrors);
+  return [`line ${node.range().start.line + 1}: ${node.kind()}`];
+}
+
 /** Returns the first capture group of each match, and fails if there is none. */
 function listCaptures(text: string, pattern: RegExp): string[] {
   const captures = [...text.matchAll(pattern)].map((match) => match[1]);
@@ -74,8 +81,7 @@ describe('syntax', () => {
   for (const [language, extension] of Object.entries({ swift: '.swift', kotlin: '.kt' })) {
     for (const path of listSources(extension)) {
       it(`parses ${path}`, () => {
-        const errors = findNodes(parseFile(language, path), 'ERROR').map((node) => node.text());
-        assert.deepEqual(errors, []);
+        assert.deepEqual(listSyntaxErrors(parseFile(language, path)), []);
       });
     }
   }
