@@ -4,6 +4,8 @@ import which from 'which';
 import { PREVIEW_PORT, SERVER_PORT, SERVER_URL } from './e2e/support/addresses';
 
 const BUILD_TIMEOUT_MS = 600_000;
+const TOUR_TIMEOUT_MS = 300_000;
+const TOUR_OPTIONS = { actionTimeout: 30_000, contextOptions: { reducedMotion: 'reduce' } } as const;
 
 function getDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');
@@ -28,22 +30,39 @@ export default defineConfig({
       args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
     },
   },
-  projects: [{ name: 'flows', testMatch: '*.spec.ts' }],
-  webServer: [
+  webServer: {
+    command: `npm run export:preview && npx expo serve dist/preview --port ${PREVIEW_PORT}`,
+    env: { EXPO_PUBLIC_DEV_SERVER_PORT: SERVER_PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    port: Number(PREVIEW_PORT),
+    reuseExistingServer: true,
+    timeout: BUILD_TIMEOUT_MS,
+  },
+  projects: [
     {
-      command: 'go run ./dev -fixtures',
-      cwd: 'apps/server',
-      env: { PORT: SERVER_PORT, DATABASE_URL: getDatabaseUrl() },
-      url: `${SERVER_URL}/health`,
-      reuseExistingServer: true,
-      timeout: BUILD_TIMEOUT_MS,
+      name: 'flows',
+      testMatch: '*.spec.ts',
+      webServer: {
+        command: 'go run ./dev -fixtures',
+        cwd: 'apps/server',
+        env: { PORT: SERVER_PORT, DATABASE_URL: getDatabaseUrl() },
+        url: `${SERVER_URL}/health`,
+        reuseExistingServer: true,
+        timeout: BUILD_TIMEOUT_MS,
+      },
     },
     {
-      command: `npm run export:preview && npx expo serve dist/preview --port ${PREVIEW_PORT}`,
-      env: { EXPO_PUBLIC_DEV_SERVER_PORT: SERVER_PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      port: Number(PREVIEW_PORT),
-      reuseExistingServer: true,
-      timeout: BUILD_TIMEOUT_MS,
+      name: 'accessibility',
+      testMatch: 'screens/accessibility.ts',
+      fullyParallel: true,
+      timeout: TOUR_TIMEOUT_MS,
+      use: TOUR_OPTIONS,
+    },
+    {
+      name: 'screenshots',
+      testMatch: 'screens/screenshots.ts',
+      fullyParallel: true,
+      timeout: TOUR_TIMEOUT_MS,
+      use: { ...TOUR_OPTIONS, deviceScaleFactor: 2 },
     },
   ],
 });

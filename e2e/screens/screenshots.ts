@@ -1,0 +1,50 @@
+import { test } from '@playwright/test';
+
+import { AppDriver } from './app-driver';
+import { writeContactSheets, type Screenshot } from './contact-sheet';
+import { TOURS } from './tours';
+
+const VARIANTS = [
+  { locale: 'en', colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  { locale: 'ko', colorScheme: 'dark', viewport: { width: 320, height: 568 } },
+  { locale: 'ja', colorScheme: 'light', viewport: { width: 430, height: 932 } },
+] as const;
+
+const MAX_PAGE_COUNT = 5;
+
+/** Captures the screen, and again after each scroll down its content. */
+async function capturePages(app: AppDriver, stateName: string, directory: string) {
+  const screenshots: Screenshot[] = [];
+  do {
+    const label = screenshots.length ? `${stateName} (${screenshots.length + 1})` : stateName;
+    await app.waitUntilRendered();
+    const png = await app.page.screenshot({ path: `${directory}/${label}.png` });
+    screenshots.push({ label, png });
+  } while (screenshots.length < MAX_PAGE_COUNT && (await app.scrollDown()));
+  return screenshots;
+}
+
+for (const variant of VARIANTS) {
+  const { locale, colorScheme, viewport } = variant;
+  const variantName = `${locale}-${colorScheme}-${viewport.width}`;
+
+  test.describe(variantName, () => {
+    test.use(variant);
+
+    for (const { name, scenario, states } of TOURS) {
+      test(name, async ({ page, browser }) => {
+        const pathPrefix = `screenshots/${variantName}/${name}`;
+        const app = new AppDriver(page, locale);
+        const screenshots: Screenshot[] = [];
+        await app.openScenario(scenario);
+
+        for (const [stateName, steps] of Object.entries(states)) {
+          for (const runStep of steps) await runStep(app);
+          screenshots.push(...(await capturePages(app, stateName, pathPrefix)));
+        }
+
+        await writeContactSheets(browser, screenshots, { pathPrefix, width: viewport.width });
+      });
+    }
+  });
+}

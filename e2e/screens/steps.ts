@@ -1,0 +1,81 @@
+import { createDevice } from '@/dev/in-memory-server/device-handlers';
+import { createGarden, createTickResult } from '@/dev/in-memory-server/garden-fixtures';
+import { createItems } from '@/dev/in-memory-server/item-fixtures';
+import { createUser } from '@/dev/in-memory-server/user-handlers';
+
+import type { AppDriver } from './app-driver';
+
+export type Step = (app: AppDriver) => Promise<unknown>;
+
+export function pressButtons(...labels): Step {
+  return (app) => app.pressButtons(...labels);
+}
+
+export function openTab(name): Step {
+  return (app) => app.openTab(name);
+}
+
+export function selectOption(label): Step {
+  return (app) => app.selectOption(label);
+}
+
+export function fillField(label, text): Step {
+  return (app) => app.fillField(label, text);
+}
+
+export function waitForText(label): Step {
+  return (app) => app.waitForText(label);
+}
+
+export function updateUser(changes): Step {
+  return (app) => app.updateUser(changes);
+}
+
+/** Presses a tree of the Forest tab, which opens its day. */
+export function pressTree(index): Step {
+  return (app) => app.page.getByRole('group').getByRole('button').nth(index).click();
+}
+
+export function setPurchaseBehavior(behavior): Step {
+  return async (app) => {
+    await app.openDevMenu();
+    await app.selectOption(new RegExp(behavior));
+    await app.pressButtons('common.close');
+  };
+}
+
+/** Reopens the Garden tab at `time`, on a garden with the given fields. */
+export function showGarden({ time = '15:20', plantCount, summary, ...fields }): Step {
+  const garden = createGarden(plantCount, fields);
+  return async (app) => {
+    await app.openTab('teams');
+    await app.setTime(time);
+    await app.replaceResponses({
+      'GET /garden': garden,
+      'POST /garden/tick': createTickResult(garden, [], summary),
+    });
+    await app.openTab('garden');
+  };
+}
+
+export const goBack = pressButtons('common.back');
+
+export const pressClose = pressButtons('common.close');
+
+export const waitForError = waitForText('common.errorTitle');
+
+export async function goOffline(app: AppDriver) {
+  await app.openDevMenu();
+  await app.pressButtons(/Go offline/);
+}
+
+export function linkComputer(app: AppDriver) {
+  const devices = [createDevice('MacBook Pro', 'macos')];
+  return app.replaceResponses({ 'GET /devices': { devices } });
+}
+
+export function unlockItems(app: AppDriver) {
+  const state = { isEmpty: false, user: createUser(false) };
+  const items = createItems(state, ['hat_builder', 'decor_fountain']);
+  return app.replaceResponses({ 'GET /items': { items } });
+}
