@@ -26,10 +26,10 @@ func TestTeamAlertNamesTheSenderAndTeamInTheRecipientsLanguage(t *testing.T) {
 	}{
 		{"en", "kudos", "Bob sent you kudos", "Your work got noticed in Night Owls. Nicely done!"},
 		{"en", "nudge", "Bob nudged you", "Your teammates in Night Owls miss you. Drop by when you're ready."},
-		{"ko", "kudos", "Bob님이 칭찬을 보냈어요", "Night Owls에서 응원하고 있어요. 멋져요!"},
-		{"ko", "nudge", "Bob님이 콕 찔렀어요", "Night Owls에서 기다리고 있어요. 편할 때 들러 주세요."},
+		{"ko", "kudos", "Bob 님이 칭찬을 보냈어요", "‘Night Owls’ 팀이 응원하고 있어요. 멋져요!"},
+		{"ko", "nudge", "Bob 님이 콕 찔렀어요", "‘Night Owls’ 팀이 기다리고 있어요. 편할 때 들러 주세요."},
 		{"ja", "kudos", "Bobさんから拍手が届きました", "「Night Owls」の仲間が応援しています。その調子！"},
-		{"ja", "nudge", "Bobさんが声をかけています", "「Night Owls」のみんなが待っています。気が向いたらのぞいてみてください。"},
+		{"ja", "nudge", "Bobさんから声がかかりました", "「Night Owls」のみんなが待っています。気が向いたらのぞいてみてください。"},
 	} {
 		f.alice.Patch("/me", apitest.JSON{"locale": testCase.locale}).RequireSuccess()
 		f.Clock.Advance(24 * time.Hour)

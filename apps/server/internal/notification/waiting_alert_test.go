@@ -44,7 +44,7 @@ func TestWaitingAlertNamesTheToolProjectAndComputerInTheUsersLanguage(t *testing
 		{"en", "turn_finished", "gemini_cli", "shop", "Gemini CLI has finished", "Your turn in shop on Laptop."},
 		{"en", "permission", "codex", "", "Codex needs you", "Waiting for your answer on Laptop."},
 		{"en", "permission", "codex", "<R&D> {{.Tool}}", "Codex needs you", "Waiting for your answer in <R&D> {{.Tool}} on Laptop."},
-		{"ko", "permission", "cursor", "shop", "Cursor에서 확인이 필요해요", "Laptop의 shop 프로젝트에서 응답을 기다리고 있어요."},
+		{"ko", "permission", "cursor", "shop", "Cursor에서 확인이 필요해요", "Laptop의 shop 프로젝트에서 승인이나 답변을 기다리고 있어요."},
 		{"ko", "turn_finished", "cursor", "", "Cursor 작업이 끝났어요", "Laptop에서 다음 요청을 기다리고 있어요."},
 		{"ja", "permission", "codex", "shop", "Codexが確認を待っています", "Laptopの「shop」で承認または回答が必要です。"},
 		{"ja", "turn_finished", "codex", "shop", "Codexの作業が終わりました", "あなたの番です。Laptopの「shop」で次の指示を待っています。"},
