@@ -92,20 +92,6 @@ export class AppDriver {
     });
   }
 
-  /** Scrolls the content in view down by most of its height. Returns false at its end. */
-  scrollDown() {
-    return this.page.evaluate(() => {
-      const MIN_DISTANCE = 24;
-      const container = document
-        .elementsFromPoint(innerWidth / 2, innerHeight * 0.6)
-        .find((element) => getComputedStyle(element).overflowY === 'auto');
-      if (!container) return false;
-      const previousOffset = container.scrollTop;
-      container.scrollTop += container.clientHeight * 0.9;
-      return container.scrollTop - previousOffset >= MIN_DISTANCE;
-    });
-  }
-
   private async pressControl(role: 'button' | 'radio' | 'tab', label: Label) {
     const sheet = this.page.locator('[aria-modal]');
     const scope = (await sheet.count()) > 0 ? sheet : this.page;

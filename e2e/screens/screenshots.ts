@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { AppDriver } from './app-driver';
 import { writeContactSheets, type Screenshot } from './contact-sheet';
@@ -10,7 +10,28 @@ const VARIANTS = [
   { locale: 'ja', colorScheme: 'light', viewport: { width: 430, height: 932 } },
 ] as const;
 
-const MAX_PAGE_COUNT = 5;
+/**
+ * Scrolls the content in view down a page. After its last page it returns to the top and returns
+ * false, as it does for the same content from then on.
+ */
+function scrollToNextPage(page: Page) {
+  return page.evaluate(() => {
+    const MIN_DISTANCE = 24;
+    const MAX_OFFSET = 2000;
+    const container = document
+      .elementsFromPoint(innerWidth / 2, innerHeight * 0.6)
+      .find((element) => getComputedStyle(element).overflowY === 'auto');
+    if (!container || container.hasAttribute('data-captured')) return false;
+
+    const offset = container.scrollTop;
+    container.scrollTop += container.clientHeight * 0.9;
+    if (container.scrollTop - offset >= MIN_DISTANCE && offset < MAX_OFFSET) return true;
+
+    container.scrollTop = 0;
+    container.toggleAttribute('data-captured');
+    return false;
+  });
+}
 
 /** Captures the screen, and again after each scroll down its content. */
 async function capturePages(app: AppDriver, stateName: string, directory: string) {
@@ -20,7 +41,7 @@ async function capturePages(app: AppDriver, stateName: string, directory: string
     await app.waitUntilRendered();
     const png = await app.page.screenshot({ path: `${directory}/${label}.png` });
     screenshots.push({ label, png });
-  } while (screenshots.length < MAX_PAGE_COUNT && (await app.scrollDown()));
+  } while (await scrollToNextPage(app.page));
   return screenshots;
 }
 
