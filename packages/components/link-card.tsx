@@ -9,8 +9,6 @@ interface LinkCardProps {
   leading: ReactNode;
   title: string;
   description: string;
-  /** Shown before the chevron. */
-  trailing?: ReactNode;
   isTinted?: boolean;
   onPress: () => void;
 }
@@ -20,7 +18,6 @@ export function LinkCard({
   leading,
   title,
   description,
-  trailing,
   isTinted = false,
   onPress,
 }: LinkCardProps): ReactNode {
@@ -35,7 +32,6 @@ export function LinkCard({
         <Text variant="subheading">{title}</Text>
         <Text variant="caption">{description}</Text>
       </View>
-      {trailing}
       <Icon name="chevron-forward" size={18} />
     </Pressable>
   );

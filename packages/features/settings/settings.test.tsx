@@ -162,11 +162,11 @@ describe('signing out offline with queued kudos', () => {
   async function signOutOffline() {
     const context = createTestContext();
     context.services.push.isRegistered = true;
-    context.services.widgets.summary = { entries: [] };
     renderApp(context);
     await fireEventAsync.press(await screen.findByLabelText(/^Teams/));
     await pressButton(/Night Owls/);
     await screen.findByText('Noor');
+    await waitFor(() => expect(context.services.widgets.summary).not.toBeNull());
     await act(async () => context.services.connectivity.setOnline(false));
     await pressButton('Send kudos to Sam');
     await pressButton('Back');
