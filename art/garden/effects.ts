@@ -1,4 +1,4 @@
-import { applyOpacity, fillEllipse, Raster, type SpriteSet } from '../lib';
+import { addOutline, applyOpacity, fillEllipse, Raster, type SpriteSet } from '../lib';
 import { COLORS, drawGrid } from '../palette';
 
 import { drawOutlinedGrid, joinFrames } from './grid';
@@ -49,12 +49,15 @@ const TURN_BUBBLE_GRID = `
 `;
 
 const SLEEP_GRID = `
-  .....eeee
-  .......e.
-  ......e..
-  eee..eeee
-  .e.......
-  eee......
+  .............
+  .......bbbbb.
+  ..........b..
+  .........b...
+  .bbbb...b....
+  ...b...bbbbb.
+  ..b..........
+  .bbbb........
+  .............
 `;
 
 const PLOT_CURSOR_GRID = `
@@ -109,7 +112,7 @@ export const effectSprites: SpriteSet = {
   'effect/sparkle': joinFrames(SPARKLE_GRIDS.map((grid) => drawGrid(grid))),
   'effect/alert-bubble': drawOutlinedGrid({ grid: ALERT_BUBBLE_GRID, primary: orange }),
   'effect/turn-bubble': drawOutlinedGrid({ grid: TURN_BUBBLE_GRID }),
-  'effect/sleep': drawOutlinedGrid({ grid: SLEEP_GRID, primary: indigo }),
+  'effect/sleep': addOutline(drawGrid(SLEEP_GRID, indigo), COLORS.white),
   'effect/plot-cursor': drawOutlinedGrid({ grid: PLOT_CURSOR_GRID, primary: indigo }),
   'effect/plot-target': new Raster(14, 10)
     .fillRect(1, 1, 12, 8, '#ffffffa0')
