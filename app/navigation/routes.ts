@@ -1,5 +1,4 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { ComponentType } from 'react';
 
 import type { ItemId, ItemType } from '@/packages/api/types';
 
@@ -34,8 +33,6 @@ export type StackParamList = {
   DeleteAccount: undefined;
   Paywall: undefined;
 };
-
-export type StackScreens = Partial<Record<keyof StackParamList, ComponentType>>;
 
 declare global {
   namespace ReactNavigation {

@@ -53,9 +53,11 @@ export class InMemoryServer {
   }
 
   fetch = async (request: Request, { signal }: { signal: AbortSignal }): Promise<Response> => {
-    const abortion = new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+    const abortPromise = new Promise((_resolve, reject) =>
+      signal.addEventListener('abort', reject),
+    );
     try {
-      const result = await Promise.race([this.handleRequest(request), abortion]);
+      const result = await Promise.race([this.handleRequest(request), abortPromise]);
       return result === undefined
         ? new Response(null, { status: 204 })
         : createJsonResponse(200, result);
