@@ -774,7 +774,6 @@ components:
         - history_locked
         - pro_required
         - item_locked
-        - not_enough_energy
         - no_seeds
         - invalid_team_name
         - invalid_invite_code
