@@ -11,6 +11,7 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/require"
 
+	"github.com/mossbit/mossbit/apps/server/dev/testkeys"
 	"github.com/mossbit/mossbit/apps/server/internal/billing/appstore"
 )
 
@@ -41,13 +42,13 @@ type AppStoreSubscription struct {
 
 func NewAppStore(t testing.TB, signer Signer) *AppStore {
 	t.Helper()
-	store := &AppStore{Signer: signer, apiKey: generateKey(t)}
+	store := &AppStore{Signer: signer, apiKey: testkeys.GenerateECKey(t)}
 	url := store.startServer(t, http.HandlerFunc(store.serveStatuses))
 	var err error
 	store.Client, err = appstore.NewClient(appstore.Config{
 		IssuerID:         issuerID,
 		KeyID:            keyID,
-		PrivateKey:       encodePrivateKey(t, store.apiKey),
+		PrivateKey:       testkeys.EncodePrivateKey(t, store.apiKey),
 		BundleID:         applicationID,
 		RootCertificates: signer.RootPEM,
 		URL:              url + "/Production",

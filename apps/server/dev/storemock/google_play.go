@@ -1,9 +1,6 @@
 package storemock
 
 import (
-	"crypto/rand"
-	"crypto/rsa"
-	"encoding/json"
 	"net/http"
 	"strings"
 	"sync"
@@ -13,6 +10,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"github.com/mossbit/mossbit/apps/server/dev/testkeys"
 	"github.com/mossbit/mossbit/apps/server/internal/billing/googleplay"
 )
 
@@ -20,9 +18,6 @@ const (
 	purchasesPath = "/androidpublisher/v3/applications/" + applicationID + "/purchases"
 	accessToken   = "test-access-token"
 )
-
-// getServiceAccountKey shares one key among tests, because RSA key generation is slow.
-var getServiceAccountKey = sync.OnceValues(func() (*rsa.PrivateKey, error) { return rsa.GenerateKey(rand.Reader, 2048) })
 
 // GooglePlay is a mock of the Play Developer API and its OAuth token endpoint.
 type GooglePlay struct {
@@ -44,16 +39,9 @@ func NewGooglePlay(t testing.TB) *GooglePlay {
 	mux.HandleFunc("POST "+purchasesPath+"/subscriptions/mossbit_pro_monthly/tokens/{method}", requireAccessToken(store.serveAcknowledgement))
 	url := store.startServer(t, mux)
 
-	key, err := getServiceAccountKey()
-	require.NoError(t, err)
-	account, err := json.Marshal(Fields{
-		"type":         "service_account",
-		"client_email": "billing@example.com",
-		"private_key":  encodePrivateKey(t, key),
-		"token_uri":    url + "/token",
-	})
-	require.NoError(t, err)
-	store.Client, err = googleplay.NewClient(googleplay.Config{PackageName: applicationID, ServiceAccountJSON: string(account), URL: url})
+	account := testkeys.BuildServiceAccountJSON(t, url+"/token")
+	var err error
+	store.Client, err = googleplay.NewClient(googleplay.Config{PackageName: applicationID, ServiceAccountJSON: account, URL: url})
 	require.NoError(t, err)
 	return store
 }

@@ -2,17 +2,13 @@
 package storemock
 
 import (
-	"crypto/x509"
 	"encoding/json"
-	"encoding/pem"
 	"maps"
 	"net/http"
 	"net/http/httptest"
 	"sync"
 	"sync/atomic"
 	"testing"
-
-	"github.com/stretchr/testify/require"
 )
 
 const applicationID = "com.example.mossbit"
@@ -54,11 +50,4 @@ func mergeFields(defaults, overrides Fields) Fields {
 	merged := maps.Clone(defaults)
 	maps.Copy(merged, overrides)
 	return merged
-}
-
-func encodePrivateKey(t testing.TB, key any) string {
-	t.Helper()
-	der, err := x509.MarshalPKCS8PrivateKey(key)
-	require.NoError(t, err)
-	return string(pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: der}))
 }

@@ -2,7 +2,6 @@ package storemock
 
 import (
 	"crypto/ecdsa"
-	"crypto/elliptic"
 	"crypto/rand"
 	"crypto/x509"
 	"crypto/x509/pkix"
@@ -14,6 +13,8 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/require"
+
+	"github.com/mossbit/mossbit/apps/server/dev/testkeys"
 )
 
 // Signer signs payloads as the App Store does, with a generated certificate chain.
@@ -34,7 +35,7 @@ func NewSigner(t testing.TB, edits ...func(leaf, intermediate *x509.Certificate)
 		edit(leaf, intermediate)
 	}
 
-	rootKey, intermediateKey, leafKey := generateKey(t), generateKey(t), generateKey(t)
+	rootKey, intermediateKey, leafKey := testkeys.GenerateECKey(t), testkeys.GenerateECKey(t), testkeys.GenerateECKey(t)
 	rootDER := signCertificate(t, root, rootKey, root, rootKey)
 	return Signer{
 		RootPEM: string(pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: rootDER})),
@@ -72,11 +73,4 @@ func signCertificate(t testing.TB, template *x509.Certificate, key *ecdsa.Privat
 	der, err := x509.CreateCertificate(rand.Reader, template, issuer, key.Public(), issuerKey)
 	require.NoError(t, err)
 	return der
-}
-
-func generateKey(t testing.TB) *ecdsa.PrivateKey {
-	t.Helper()
-	key, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
-	require.NoError(t, err)
-	return key
 }

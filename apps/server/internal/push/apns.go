@@ -8,12 +8,12 @@ import (
 	"net/http"
 	"net/url"
 	"strconv"
-	"strings"
 	"sync"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 
+	"github.com/mossbit/mossbit/apps/server/internal/credential"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -65,8 +65,7 @@ type apnsResponse struct {
 }
 
 func newAPNsClient(config APNsConfig, httpClient *http.Client) (*apnsClient, error) {
-	// An env file holds the key on one line, with escaped line breaks.
-	privateKey, err := jwt.ParseECPrivateKeyFromPEM([]byte(strings.ReplaceAll(config.PrivateKey, `\n`, "\n")))
+	privateKey, err := credential.ParseAppleKey(config.PrivateKey)
 	if err != nil {
 		return nil, fmt.Errorf("parse APNS_PRIVATE_KEY: %w", err)
 	}

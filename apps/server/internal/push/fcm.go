@@ -7,10 +7,10 @@ import (
 	"net/http"
 	"net/url"
 
-	"github.com/golang-jwt/jwt/v5"
 	"golang.org/x/oauth2"
-	"golang.org/x/oauth2/google"
 	"golang.org/x/sync/singleflight"
+
+	"github.com/mossbit/mossbit/apps/server/internal/credential"
 )
 
 const (
@@ -70,18 +70,14 @@ type fcmResponse struct {
 }
 
 func newFCMClient(config FCMConfig, httpClient *http.Client) (*fcmClient, error) {
-	account, err := google.JWTConfigFromJSON([]byte(config.ServiceAccountJSON), fcmScope)
+	tokenSource, err := credential.NewGoogleTokenSource(config.ServiceAccountJSON, fcmScope, httpClient)
 	if err != nil {
 		return nil, fmt.Errorf("parse FCM_SERVICE_ACCOUNT_JSON: %w", err)
-	}
-	// The oauth2 package would report a malformed key only at the first push.
-	if _, err := jwt.ParseRSAPrivateKeyFromPEM(account.PrivateKey); err != nil {
-		return nil, fmt.Errorf("parse private_key of FCM_SERVICE_ACCOUNT_JSON: %w", err)
 	}
 	return &fcmClient{
 		sendURL:     config.URL + "/v1/projects/" + url.PathEscape(config.ProjectID) + "/messages:send",
 		httpClient:  httpClient,
-		tokenSource: account.TokenSource(context.WithValue(context.Background(), oauth2.HTTPClient, httpClient)),
+		tokenSource: tokenSource,
 	}, nil
 }
 
@@ -102,10 +98,10 @@ func (c *fcmClient) send(ctx context.Context, token Token, message Message) erro
 		return fmt.Errorf("post to FCM: %w", err)
 	case statusCode == http.StatusOK:
 		return nil
-	case response.errorCode() == "UNREGISTERED":
+	case response.getErrorCode() == "UNREGISTERED":
 		return &UnregisteredError{}
 	default:
-		return newStatusError("FCM", statusCode, response.errorCode())
+		return newStatusError("FCM", statusCode, response.getErrorCode())
 	}
 }
 
@@ -137,8 +133,8 @@ func buildFCMPayload(token Token, message Message) (fcmPayload, error) {
 	}}, nil
 }
 
-// errorCode is the FCM error code or, without one, the generic status name.
-func (r fcmResponse) errorCode() string {
+// getErrorCode returns the FCM error code or, without one, the generic status name.
+func (r fcmResponse) getErrorCode() string {
 	for _, detail := range r.Error.Details {
 		if detail.Type == fcmErrorType {
 			return detail.ErrorCode

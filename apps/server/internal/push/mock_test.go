@@ -2,21 +2,15 @@ package push
 
 import (
 	"crypto/ecdsa"
-	"crypto/elliptic"
-	"crypto/rand"
-	"crypto/rsa"
-	"crypto/x509"
-	"encoding/json"
-	"encoding/pem"
 	"io"
 	"net/http"
 	"net/http/httptest"
-	"sync"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/require"
 
+	"github.com/mossbit/mossbit/apps/server/dev/testkeys"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -32,7 +26,6 @@ var (
 		TimeToLive:      10 * time.Minute,
 		IsTimeSensitive: true,
 	}
-	getServiceAccountKey = sync.OnceValues(func() (*rsa.PrivateKey, error) { return rsa.GenerateKey(rand.Reader, 2048) })
 )
 
 type recordedRequest struct {
@@ -68,10 +61,9 @@ func startMockServices(t *testing.T, handlePush http.HandlerFunc) *mockServices 
 	mock.server.StartTLS()
 	t.Cleanup(mock.server.Close)
 
-	var err error
-	mock.apnsKey, err = ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
-	require.NoError(t, err)
+	mock.apnsKey = testkeys.GenerateECKey(t)
 	mock.config = buildTestConfig(t, mock.server.URL, mock.apnsKey)
+	var err error
 	mock.gateway, err = newGateway(mock.config, mock.server.Client())
 	require.NoError(t, err)
 	return mock
@@ -84,33 +76,17 @@ func (m *mockServices) sendMessage(t *testing.T, token Token) error {
 
 func buildTestConfig(t *testing.T, serverURL string, apnsKey *ecdsa.PrivateKey) Config {
 	t.Helper()
-	serviceAccountKey, err := getServiceAccountKey()
-	require.NoError(t, err)
-	serviceAccount, err := json.Marshal(map[string]string{
-		"type":         "service_account",
-		"client_email": "push@mossbit.test",
-		"private_key":  encodePrivateKey(t, serviceAccountKey),
-		"token_uri":    serverURL + "/oauth",
-	})
-	require.NoError(t, err)
 	return Config{
 		APNs: APNsConfig{
 			TeamID:     "TEAM123456",
 			KeyID:      "KEY1234567",
-			PrivateKey: encodePrivateKey(t, apnsKey),
+			PrivateKey: testkeys.EncodePrivateKey(t, apnsKey),
 			Topic:      "app.mossbit",
 			URL:        serverURL + "/production",
 			SandboxURL: serverURL + "/sandbox",
 		},
-		FCM: FCMConfig{ProjectID: "mossbit", ServiceAccountJSON: string(serviceAccount), URL: serverURL},
+		FCM: FCMConfig{ProjectID: "mossbit", ServiceAccountJSON: testkeys.BuildServiceAccountJSON(t, serverURL+"/oauth"), URL: serverURL},
 	}
-}
-
-func encodePrivateKey(t *testing.T, key any) string {
-	t.Helper()
-	der, err := x509.MarshalPKCS8PrivateKey(key)
-	require.NoError(t, err)
-	return string(pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: der}))
 }
 
 func respondWith(statusCode int, body string) http.HandlerFunc {

@@ -17,6 +17,7 @@ import (
 
 	"github.com/mossbit/mossbit/apps/server/internal/billing"
 	"github.com/mossbit/mossbit/apps/server/internal/billing/storehttp"
+	"github.com/mossbit/mossbit/apps/server/internal/credential"
 )
 
 const bearerTokenLifetime = 5 * time.Minute
@@ -55,7 +56,7 @@ type Client struct {
 }
 
 func NewClient(config Config) (*Client, error) {
-	privateKey, err := jwt.ParseECPrivateKeyFromPEM([]byte(config.PrivateKey))
+	privateKey, err := credential.ParseAppleKey(config.PrivateKey)
 	if err != nil {
 		return nil, fmt.Errorf("parse APP_STORE_PRIVATE_KEY: %w", err)
 	}

@@ -8,12 +8,11 @@ import (
 	"net/url"
 	"strings"
 
-	"github.com/golang-jwt/jwt/v5"
 	"golang.org/x/oauth2"
-	"golang.org/x/oauth2/google"
 
 	"github.com/mossbit/mossbit/apps/server/internal/billing"
 	"github.com/mossbit/mossbit/apps/server/internal/billing/storehttp"
+	"github.com/mossbit/mossbit/apps/server/internal/credential"
 )
 
 const oauthScope = "https://www.googleapis.com/auth/androidpublisher"
@@ -32,20 +31,15 @@ type Client struct {
 }
 
 func NewClient(config Config) (*Client, error) {
-	account, err := google.JWTConfigFromJSON([]byte(config.ServiceAccountJSON), oauthScope)
+	tokenSource, err := credential.NewGoogleTokenSource(config.ServiceAccountJSON, oauthScope, &http.Client{Timeout: storehttp.Timeout})
 	if err != nil {
 		return nil, fmt.Errorf("parse GOOGLE_PLAY_SERVICE_ACCOUNT_JSON: %w", err)
 	}
-	// The oauth2 package would report a malformed key only at the first purchase.
-	if _, err := jwt.ParseRSAPrivateKeyFromPEM(account.PrivateKey); err != nil {
-		return nil, fmt.Errorf("parse private_key of GOOGLE_PLAY_SERVICE_ACCOUNT_JSON: %w", err)
-	}
-	tokenContext := context.WithValue(context.Background(), oauth2.HTTPClient, &http.Client{Timeout: storehttp.Timeout})
 	return &Client{
 		purchasesURL: config.URL + "/androidpublisher/v3/applications/" + url.PathEscape(config.PackageName) + "/purchases",
 		httpClient: &http.Client{
 			Timeout:   storehttp.Timeout,
-			Transport: &oauth2.Transport{Source: account.TokenSource(tokenContext)},
+			Transport: &oauth2.Transport{Source: tokenSource},
 		},
 	}, nil
 }
