@@ -28,7 +28,7 @@ func newTestServer(t *testing.T) testServer {
 	t.Helper()
 	appStore, googlePlay := storemock.NewAppStore(t, storemock.NewSigner(t)), storemock.NewGooglePlay(t)
 	server := apitest.NewServer(t)
-	server.Garden.Stores["ios"], server.Garden.Stores["android"] = appStore.Client, googlePlay.Client
+	server.Stores["ios"], server.Stores["android"] = appStore.Client, googlePlay.Client
 	return testServer{Server: server, appStore: appStore, googlePlay: googlePlay}
 }
 

@@ -77,7 +77,7 @@ func (s *Service) completePurchase(ctx context.Context, subscription Subscriptio
 	if purchase.NeedsAcknowledgement {
 		// The refresh that applyPurchase scheduled retries a failure.
 		if err := s.stores[subscription.Platform].AcknowledgePurchase(ctx, purchase); err != nil {
-			s.logger.WarnContext(ctx, "purchase acknowledgement failed", "user_id", subscription.UserID, "error", err)
+			s.logger.WarnContext(ctx, "purchase acknowledgement failed", "userId", subscription.UserID, "error", err)
 		}
 	}
 	if purchase.ReplacedToken == "" {

@@ -12,7 +12,6 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
-// With these limits, a run lasts at most five store timeouts while a store hangs.
 const (
 	refreshBatchSize   = 50
 	refreshConcurrency = 10
@@ -21,12 +20,21 @@ const (
 // RefreshDueSubscriptions asks the stores about the subscriptions whose RefreshAt has passed, which
 // applies renewals, refunds and expiries while the app is closed.
 func (s *Service) RefreshDueSubscriptions(ctx context.Context) error {
-	var due []Subscription
-	err := s.db.WithContext(ctx).Where("refresh_at <= ?", s.clock.Now()).
-		Order("refresh_at").Limit(refreshBatchSize).Find(&due).Error
-	if err != nil {
-		return fmt.Errorf("list due subscriptions: %w", err)
+	// Each refresh, failed or not, moves RefreshAt past now, so the loop ends.
+	now := s.clock.Now()
+	for {
+		var due []Subscription
+		err := s.db.WithContext(ctx).Where("refresh_at <= ?", now).Order("refresh_at").Limit(refreshBatchSize).Find(&due).Error
+		if err != nil {
+			return fmt.Errorf("list due subscriptions: %w", err)
+		}
+		if err := s.refreshSubscriptions(ctx, due); err != nil || len(due) < refreshBatchSize {
+			return err
+		}
 	}
+}
+
+func (s *Service) refreshSubscriptions(ctx context.Context, due []Subscription) error {
 	var group errgroup.Group
 	group.SetLimit(refreshConcurrency)
 	for _, subscription := range due {
@@ -46,7 +54,7 @@ func (s *Service) RefreshSubscription(ctx context.Context, stored Subscription) 
 	purchase, err := s.stores[stored.Platform].VerifyPurchase(ctx, stored.PurchaseToken)
 	now, refreshed := s.clock.Now(), stored
 	if err != nil {
-		s.logger.WarnContext(ctx, "subscription refresh failed", "user_id", stored.UserID, "error", err)
+		s.logger.WarnContext(ctx, "subscription refresh failed", "userId", stored.UserID, "error", err)
 		refreshed.applyStoreFailure(now)
 		return s.replaceSubscription(ctx, stored, refreshed, now)
 	}

@@ -9,6 +9,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/dev/apitest"
 	"github.com/mossbit/mossbit/apps/server/dev/storemock"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/worker"
 )
 
 func TestExpiryUnequipsAndLocksAProHatWithTheAppClosed(t *testing.T) {
@@ -173,4 +174,19 @@ func TestPendingPurchaseIsGrantedAndAcknowledgedOncePaid(t *testing.T) {
 
 	assert.True(t, getEntitlement(alice).IsPro)
 	assert.True(t, server.googlePlay.IsAcknowledged("token"))
+}
+
+func TestOneRunRefreshesEveryDueSubscription(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	alice := server.CreateUser("Alice")
+	for range 60 {
+		alice.GrantPro()
+	}
+	server.Store.ExpirePurchases(alice.ID)
+	server.Clock.Advance(day)
+
+	server.RunJob(worker.SubscriptionRefreshJob)
+
+	assert.False(t, getEntitlement(alice).IsPro)
 }

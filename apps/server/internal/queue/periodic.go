@@ -10,8 +10,7 @@ import (
 	"github.com/hibiken/asynq"
 )
 
-// periodicJobMaxRetries is low because the next interval repeats the job anyway.
-const periodicJobMaxRetries = 2
+const enqueueTimeout = time.Second
 
 type periodicJob struct {
 	name     string
@@ -38,8 +37,6 @@ func (q *Queue) RunScheduler(ctx context.Context) {
 	schedulers.Wait()
 }
 
-// scheduleJob runs on every replica. The replicas derive the same task ID for a time slot,
-// so Redis accepts only the first of their tasks.
 func (q *Queue) scheduleJob(ctx context.Context, job periodicJob) {
 	for {
 		slot := time.Now().Truncate(job.interval).Add(job.interval)
@@ -48,12 +45,20 @@ func (q *Queue) scheduleJob(ctx context.Context, job periodicJob) {
 			return
 		case <-time.After(time.Until(slot)):
 		}
-		err := q.enqueue(ctx, asynq.NewTask(job.name, nil,
-			asynq.TaskID(fmt.Sprintf("%s:%d", job.name, slot.UnixMilli())),
-			asynq.Retention(max(job.interval, time.Minute)),
-			asynq.MaxRetry(periodicJobMaxRetries)))
-		if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
+		if err := q.enqueueRun(ctx, job, slot); err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 			q.logger.WarnContext(ctx, "periodic job skipped", "task", job.name, "error", err)
 		}
 	}
+}
+
+// enqueueRun derives the task's ID from its time slot, so Redis accepts only the first replica's.
+// A run ends by the next slot, which is also its retry, so a slow job cannot occupy every worker.
+func (q *Queue) enqueueRun(ctx context.Context, job periodicJob, slot time.Time) error {
+	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
+	defer cancel()
+	lifetime := max(job.interval, time.Minute)
+	_, err := q.client.EnqueueContext(ctx, asynq.NewTask(job.name, nil),
+		asynq.TaskID(fmt.Sprintf("%s:%d", job.name, slot.UnixMilli())),
+		asynq.Timeout(lifetime), asynq.Retention(lifetime), asynq.MaxRetry(0))
+	return err
 }

@@ -1,10 +1,9 @@
-// Package queue runs background tasks through asynq. A task runs at least once, on any replica,
-// so its handler must be idempotent.
+// Package queue runs periodic jobs through asynq. Each run is a task that executes at least once,
+// on any replica, so its handler must be idempotent.
 package queue
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"log/slog"
 	"time"
@@ -14,15 +13,11 @@ import (
 )
 
 const (
-	workerCount    = 4
-	pollInterval   = 100 * time.Millisecond
-	enqueueTimeout = time.Second
+	workerCount  = 4
+	pollInterval = 100 * time.Millisecond
 )
 
-// Task names a kind of background work whose payload is P, encoded as JSON.
-type Task[P any] string
-
-// Queue is both producer and consumer. Register every handler and periodic job before running it.
+// Queue is both producer and consumer. Register every job before running it.
 type Queue struct {
 	redis        *redis.Client
 	client       *asynq.Client
@@ -38,35 +33,6 @@ func New(redisClient *redis.Client, logger *slog.Logger) *Queue {
 		mux:    asynq.NewServeMux(),
 		logger: logger,
 	}
-}
-
-// Handle registers the handler of task. A handler that returns an error is retried with backoff.
-func Handle[P any](q *Queue, task Task[P], handler func(context.Context, P) error) {
-	q.mux.HandleFunc(string(task), func(ctx context.Context, message *asynq.Task) error {
-		var payload P
-		if err := json.Unmarshal(message.Payload(), &payload); err != nil {
-			return fmt.Errorf("decode payload: %w: %w", err, asynq.SkipRetry)
-		}
-		return handler(ctx, payload)
-	})
-}
-
-// Enqueue adds one task to the queue.
-func Enqueue[P any](ctx context.Context, q *Queue, task Task[P], payload P, options ...asynq.Option) error {
-	encoded, err := json.Marshal(payload)
-	if err != nil {
-		return fmt.Errorf("encode payload of %s: %w", task, err)
-	}
-	return q.enqueue(ctx, asynq.NewTask(string(task), encoded, options...))
-}
-
-func (q *Queue) enqueue(ctx context.Context, task *asynq.Task) error {
-	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
-	defer cancel()
-	if _, err := q.client.EnqueueContext(ctx, task); err != nil {
-		return fmt.Errorf("enqueue %s: %w", task.Type(), err)
-	}
-	return nil
 }
 
 // RunWorkers processes tasks until ctx ends.
