@@ -41,8 +41,8 @@ func run(loadsFixtures bool) error {
 		return err
 	}
 	slog.SetLogLoggerLevel(settings.LogLevel)
-	// Listening on every interface lets a phone on the same network connect.
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+	// The default of every interface lets a phone on the same network connect.
+	listener, err := net.Listen("tcp", settings.ListenAddress())
 	if err != nil {
 		return explainListenError(err, settings.Port)
 	}
@@ -65,7 +65,7 @@ func run(loadsFixtures bool) error {
 		}
 	}
 	fixtures.RegisterRoutes(server.Router, logins)
-	go server.Hook.Binaries.BuildHostBinary(ctx)
+	go server.HookBinaries.BuildHostBinary(ctx)
 	printBanner(settings.Port, logins)
 	return server.Run(ctx, listener)
 }

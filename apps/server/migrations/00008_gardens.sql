@@ -3,6 +3,7 @@
 CREATE TABLE gardens (
     user_id              uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
     energy               bigint NOT NULL CHECK (energy >= 0),
+    energy_debt          integer NOT NULL CHECK (energy_debt >= 0),
     seed_count           integer NOT NULL CHECK (seed_count >= 0),
     harvest_count        integer NOT NULL,
     plant_count          integer NOT NULL,

@@ -3,20 +3,13 @@ package main
 
 import (
 	"context"
-	"errors"
-	"fmt"
 	"log/slog"
 	"net"
 	"os"
 	"os/signal"
 	"syscall"
 
-	"github.com/caarlos0/env/v11"
-
-	"github.com/mossbit/mossbit/apps/server/internal/clock"
-	"github.com/mossbit/mossbit/apps/server/internal/config"
 	"github.com/mossbit/mossbit/apps/server/internal/database"
-	"github.com/mossbit/mossbit/apps/server/internal/mail"
 	"github.com/mossbit/mossbit/apps/server/internal/server"
 )
 
@@ -56,36 +49,10 @@ func run(logLevel *slog.LevelVar) error {
 	if err != nil {
 		return err
 	}
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+	listener, err := net.Listen("tcp", settings.ListenAddress())
 	if err != nil {
 		return err
 	}
 	slog.Info("server listening", "port", settings.Port)
 	return replica.Run(ctx, listener)
-}
-
-// loadDependencies builds everything that needs no connection, and reports all invalid settings at once.
-func loadDependencies() (server.Dependencies, error) {
-	settings, settingsErr := config.Parse(env.ToMap(os.Environ()))
-	mailer, mailErr := loadMailer()
-	garden, gardenErr := loadGardenDependencies()
-	social, socialErr := loadSocialDependencies()
-	hook, hookErr := loadHookDependencies()
-	return server.Dependencies{
-		Config: settings,
-		Logger: slog.Default(),
-		Clock:  clock.System{},
-		Mailer: mailer,
-		Garden: garden,
-		Social: social,
-		Hook:   hook,
-	}, errors.Join(settingsErr, mailErr, gardenErr, socialErr, hookErr)
-}
-
-func loadMailer() (*mail.SMTPSender, error) {
-	settings, err := env.ParseAs[mail.Config]()
-	if err != nil {
-		return nil, err
-	}
-	return mail.NewSMTPSender(settings)
 }

@@ -28,6 +28,13 @@ type Client struct {
 	httpClient *http.Client
 }
 
+// NewClient returns a client without a token for the server at url.
+func NewClient(t testing.TB, url string) Client {
+	httpClient := &http.Client{Transport: &http.Transport{}}
+	t.Cleanup(httpClient.CloseIdleConnections)
+	return Client{URL: url, t: t, httpClient: httpClient}
+}
+
 // WithToken returns a copy of c that sends token.
 func (c Client) WithToken(token string) Client {
 	c.Token = token
@@ -125,4 +132,20 @@ func (r Response) requireConformance(request *http.Request) {
 		Header:                 r.Header,
 		Body:                   io.NopCloser(bytes.NewReader(r.Body)),
 	}))
+}
+
+// SendConcurrently calls send with each index below requestCount at once, and counts the responses
+// by status.
+func SendConcurrently(requestCount int, send func(index int) Response) map[int]int {
+	responses := make([]Response, requestCount)
+	var requests sync.WaitGroup
+	for index := range responses {
+		requests.Go(func() { responses[index] = send(index) })
+	}
+	requests.Wait()
+	countByStatus := map[int]int{}
+	for _, response := range responses {
+		countByStatus[response.Status]++
+	}
+	return countByStatus
 }

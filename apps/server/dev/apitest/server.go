@@ -6,7 +6,6 @@ import (
 	"context"
 	"log/slog"
 	"net"
-	"net/http"
 	"testing"
 	"time"
 
@@ -16,7 +15,6 @@ import (
 	"github.com/mossbit/mossbit/apps/server/dev/devserver"
 	"github.com/mossbit/mossbit/apps/server/dev/fakeclock"
 	"github.com/mossbit/mossbit/apps/server/dev/testdb"
-	"github.com/mossbit/mossbit/apps/server/internal/server"
 )
 
 // StartTime is the initial time of every test's clock: noon on a Wednesday.
@@ -32,8 +30,15 @@ type Server struct {
 // NewServer starts a server that stops when the test ends.
 func NewServer(t testing.TB) *Server {
 	t.Helper()
+	return NewServerWithSettings(t, map[string]string{})
+}
+
+// NewServerWithSettings is NewServer with additional environment variables.
+func NewServerWithSettings(t testing.TB, variables map[string]string) *Server {
+	t.Helper()
 	listener, url := listenOnLoopback(t)
-	settings, err := devserver.ParseConfig(map[string]string{"PUBLIC_URL": url, "SCHEDULE_JOBS": "false"})
+	variables["PUBLIC_URL"], variables["SCHEDULE_JOBS"] = url, "false"
+	settings, err := devserver.ParseConfig(variables)
 	require.NoError(t, err)
 
 	db := testdb.Open(t)
@@ -46,17 +51,17 @@ func NewServer(t testing.TB) *Server {
 	t.Cleanup(func() { assert.NoError(t, devServer.Close()) })
 	runUntilCleanup(t, devServer.Run, listener)
 
-	return &Server{Server: devServer, Client: newClient(t, url), queryCounter: counter}
+	return &Server{Server: devServer, Client: NewClient(t, url), queryCounter: counter}
 }
 
 // StartReplica starts a second server on the same database and Redis, and returns a client for it.
 func (s *Server) StartReplica() Client {
 	s.t.Helper()
-	replica, err := server.New(s.BuildDependencies())
+	replica, err := s.NewReplica()
 	require.NoError(s.t, err)
 	listener, url := listenOnLoopback(s.t)
 	runUntilCleanup(s.t, replica.Run, listener)
-	return newClient(s.t, url)
+	return NewClient(s.t, url)
 }
 
 // RunJob runs a periodic job to completion.
@@ -80,10 +85,4 @@ func runUntilCleanup(t testing.TB, run func(context.Context, net.Listener) error
 		cancel()
 		assert.NoError(t, <-result)
 	})
-}
-
-func newClient(t testing.TB, url string) Client {
-	httpClient := &http.Client{Transport: &http.Transport{}}
-	t.Cleanup(httpClient.CloseIdleConnections)
-	return Client{URL: url, t: t, httpClient: httpClient}
 }

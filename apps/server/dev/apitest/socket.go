@@ -3,6 +3,7 @@ package apitest
 import (
 	"encoding/json"
 	"fmt"
+	"os"
 	"slices"
 	"strings"
 	"testing"
@@ -97,6 +98,26 @@ func (s *Socket) WaitForResourceChange(resource openapi.Resource) {
 func (s *Socket) WaitForDisconnect() {
 	s.t.Helper()
 	s.waitForPacket(packetDisconnect)
+}
+
+// WaitForTransportClose requires that the connection ends in a way after which a client reconnects.
+func (s *Socket) WaitForTransportClose() {
+	s.t.Helper()
+	require.NoError(s.t, s.conn.SetReadDeadline(time.Now().Add(socketReadTimeout)))
+	for {
+		_, packet, err := s.conn.ReadMessage()
+		if err != nil {
+			require.False(s.t, os.IsTimeout(err), "the connection is still open")
+			return
+		}
+		require.NotEqual(s.t, packetDisconnect, string(packet))
+	}
+}
+
+// Close drops the connection without a closing handshake.
+func (s *Socket) Close() {
+	s.t.Helper()
+	require.NoError(s.t, s.conn.Close())
 }
 
 // waitForPacket returns the data of the next packet that starts with prefix.

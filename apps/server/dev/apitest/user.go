@@ -1,13 +1,15 @@
 package apitest
 
 import (
+	"fmt"
 	"regexp"
 	"strings"
-	"time"
+	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"github.com/mossbit/mossbit/apps/server/internal/mail"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -18,14 +20,6 @@ type User struct {
 	Client
 	ID    uuid.UUID
 	Email string
-
-	server *Server
-}
-
-// Device is a client with a device token.
-type Device struct {
-	Client
-	ID uuid.UUID
 
 	server *Server
 }
@@ -50,45 +44,41 @@ func (s *Server) SignIn(email string) *User {
 func (s *Server) RequestSignInCode(email string) string {
 	s.t.Helper()
 	s.Post("/auth/request", JSON{"email": email}).RequireSuccess()
-	messages := s.Mail.ListMessages(email)
-	require.NotEmpty(s.t, messages)
+	return FindSignInCode(s.t, s.Mail.ListMessages(email))
+}
+
+// FindSignInCode returns the code in the last of messages.
+func FindSignInCode(t testing.TB, messages []mail.Message) string {
+	t.Helper()
+	require.NotEmpty(t, messages)
 	return signInCodePattern.FindString(messages[len(messages)-1].Text)
 }
 
-// PairDevice pairs a computer named "Laptop".
-func (u *User) PairDevice() *Device {
+func (u *User) BlockUser(other *User) {
 	u.t.Helper()
-	pairing := Decode[openapi.Pairing](u.Post("/devices/pairing", nil))
-	result := Decode[openapi.PairDeviceResult](
-		u.server.Post("/devices", JSON{"pairingToken": pairing.Token, "name": "Laptop", "os": "macos"}))
-	return &Device{Client: u.WithToken(result.DeviceToken), ID: result.Device.ID, server: u.server}
+	u.Put("/blocks/"+other.ID.String(), nil).RequireSuccess()
 }
 
-// NewEvent returns an event at the current time, from Claude Code's "session-1" on project "shop".
-func (s *Server) NewEvent(kind openapi.EventKind) openapi.ActivityEvent {
-	return openapi.ActivityEvent{
-		ID:        uuid.New(),
-		SessionID: "session-1",
-		Tool:      openapi.ToolClaudeCode,
-		Kind:      kind,
-		Project:   "shop",
-		At:        s.Clock.Now(),
+// CloneRows copies the user's rows in tables, which must start with "users", for cloneCount new
+// users, and returns their ids. It is for tests that need more users than the API creates quickly.
+func (u *User) CloneRows(cloneCount int, tables ...string) []uuid.UUID {
+	u.t.Helper()
+	cloneIDs := make(uuid.UUIDs, cloneCount)
+	for i := range cloneIDs {
+		cloneIDs[i] = uuid.New()
 	}
-}
-
-// Ingest posts events as one batch, and requires that it is accepted.
-func (d *Device) Ingest(events ...openapi.ActivityEvent) openapi.IngestResult {
-	d.t.Helper()
-	return Decode[openapi.IngestResult](d.Post("/ingest", openapi.IngestRequest{Events: events}))
-}
-
-// IngestMinutes posts a prompt in each of the minuteCount minutes that end with the current one.
-func (d *Device) IngestMinutes(minuteCount int) {
-	d.t.Helper()
-	events := make([]openapi.ActivityEvent, minuteCount)
-	for i := range events {
-		events[i] = d.server.NewEvent(openapi.EventKindPrompt)
-		events[i].At = events[i].At.Add(-time.Duration(i) * time.Minute)
+	for _, table := range tables {
+		userColumn := "user_id"
+		if table == "users" {
+			userColumn = "id"
+		}
+		query := fmt.Sprintf(`
+			INSERT INTO %[1]s
+			SELECT clone.*
+			FROM %[1]s original, unnest(string_to_array(?, ',')) clone_id,
+				jsonb_populate_record(original, jsonb_build_object('%[2]s', clone_id, 'email', clone_id)) clone
+			WHERE original.%[2]s = ?`, table, userColumn)
+		require.NoError(u.t, u.server.DB.Exec(query, strings.Join(cloneIDs.Strings(), ","), u.ID).Error)
 	}
-	d.Ingest(events...)
+	return cloneIDs
 }

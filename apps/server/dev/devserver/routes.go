@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"github.com/mossbit/mossbit/apps/server/internal/api"
 	"github.com/mossbit/mossbit/apps/server/internal/apperror"
@@ -17,11 +18,13 @@ func (s *Server) registerRoutes() {
 	s.Router.GET("/dev/emails", func(c *gin.Context) {
 		c.JSON(http.StatusOK, s.Mail.ListMessages(c.Query("to")))
 	})
+	s.Router.GET("/dev/push-messages", handleUserQuery(s.Push.ListMessages))
 	s.Router.POST("/dev/clock", handleJSON(s.setClock))
 	s.Router.POST("/dev/sign-in", handleJSON(s.signIn))
 	s.Router.POST("/dev/simulations", handleJSON(s.runSimulation))
-	s.registerGardenRoutes()
-	s.registerSocialRoutes()
+	s.Router.GET("/dev/purchases", handleUserQuery(s.listPurchases))
+	s.Router.POST("/dev/purchases", handleJSON(s.createPurchase))
+	s.Router.POST("/dev/purchases/expire", handleJSON(s.expirePurchases))
 }
 
 // handleJSON adapts a function from a JSON request body to a JSON response body.
@@ -38,6 +41,18 @@ func handleJSON[Request, Response any](handle func(context.Context, Request) (Re
 			return
 		}
 		c.JSON(http.StatusOK, response)
+	}
+}
+
+// handleUserQuery adapts a function from the userId query parameter to a JSON response body.
+func handleUserQuery[Response any](handle func(userID uuid.UUID) Response) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		userID, err := uuid.Parse(c.Query("userId"))
+		if err != nil {
+			api.AbortWithError(c, apperror.New(openapi.ErrorCodeInvalidRequest, "invalid userId: expected a UUID"))
+			return
+		}
+		c.JSON(http.StatusOK, handle(userID))
 	}
 }
 

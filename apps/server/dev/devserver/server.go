@@ -5,6 +5,7 @@ package devserver
 import (
 	"context"
 	"fmt"
+	"io"
 	"log/slog"
 	"maps"
 	"net"
@@ -16,7 +17,12 @@ import (
 
 	"github.com/mossbit/mossbit/apps/server/dev/fakeclock"
 	"github.com/mossbit/mossbit/apps/server/dev/fakemail"
+	"github.com/mossbit/mossbit/apps/server/dev/fakepush"
+	"github.com/mossbit/mossbit/apps/server/dev/fakestore"
+	"github.com/mossbit/mossbit/apps/server/dev/hookbuild"
+	"github.com/mossbit/mossbit/apps/server/internal/billing"
 	"github.com/mossbit/mossbit/apps/server/internal/config"
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/server"
 )
 
@@ -28,12 +34,18 @@ type Server struct {
 	DB     *gorm.DB
 	Clock  *fakeclock.Clock
 	Redis  *miniredis.Miniredis
-	Mail   *fakemail.Sender
-	Garden GardenFakes
-	Social SocialFakes
-	Hook   HookFakes
 
-	redisClient *redis.Client
+	Mail         *fakemail.Sender
+	Push         *fakepush.Sender
+	HookBinaries *hookbuild.Source
+	Store        *fakestore.Store
+	// Stores maps both platforms to Store. A test can replace its entries before the first purchase.
+	Stores billing.Stores
+
+	// NewReplica builds another server on the same database, Redis and fakes.
+	NewReplica func() (*server.Server, error)
+
+	redisClient io.Closer
 }
 
 // ParseConfig reads the settings in variables, with a default for each required one.
@@ -58,36 +70,37 @@ func ParseConfig(variables map[string]string) (config.Config, error) {
 
 // New builds a server on a migrated database. The caller must Close it.
 func New(settings config.Config, db *gorm.DB, clock *fakeclock.Clock, logger *slog.Logger) (*Server, error) {
-	s := &Server{Config: settings, Logger: logger, DB: db, Clock: clock, Mail: &fakemail.Sender{}}
-	s.Garden, s.Social, s.Hook = newGardenFakes(s), newSocialFakes(s), newHookFakes(s)
+	store := fakestore.New(clock)
+	if err := store.LoadPurchases(db); err != nil {
+		return nil, err
+	}
+	s := &Server{
+		Config:       settings,
+		Logger:       logger,
+		DB:           db,
+		Clock:        clock,
+		Mail:         &fakemail.Sender{},
+		Push:         fakepush.NewSender(clock.Now),
+		HookBinaries: hookbuild.NewSource(),
+		Store:        store,
+		Stores:       billing.Stores{openapi.MobilePlatformIos: store, openapi.MobilePlatformAndroid: store},
+	}
 
 	var err error
 	if s.Redis, err = miniredis.Run(); err != nil {
 		return nil, fmt.Errorf("start embedded Redis: %w", err)
 	}
-	if s.redisClient, err = server.NewRedisClient("redis://" + s.Redis.Addr()); err != nil {
+	redisClient, err := server.NewRedisClient("redis://" + s.Redis.Addr())
+	if err != nil {
 		return nil, err
 	}
-	if s.Server, err = server.New(s.BuildDependencies()); err != nil {
+	s.redisClient = redisClient
+	s.NewReplica = func() (*server.Server, error) { return server.New(buildDependencies(s, redisClient)) }
+	if s.Server, err = s.NewReplica(); err != nil {
 		return nil, err
 	}
 	s.registerRoutes()
 	return s, nil
-}
-
-// BuildDependencies returns the fakes. A server that is built from them is another replica of s.
-func (s *Server) BuildDependencies() server.Dependencies {
-	return server.Dependencies{
-		Config: s.Config,
-		Logger: s.Logger,
-		Clock:  s.Clock,
-		DB:     s.DB,
-		Redis:  s.redisClient,
-		Mailer: s.Mail,
-		Garden: s.Garden.buildDependencies(),
-		Social: s.Social.buildDependencies(),
-		Hook:   s.Hook.buildDependencies(),
-	}
 }
 
 // Run serves on listener until ctx ends.
@@ -112,5 +125,19 @@ func (s *Server) expireRedisKeys(ctx context.Context) {
 		case <-ticker.C:
 			s.Redis.FastForward(time.Second)
 		}
+	}
+}
+
+func buildDependencies(s *Server, redisClient *redis.Client) server.Dependencies {
+	return server.Dependencies{
+		Config:       s.Config,
+		Logger:       s.Logger,
+		Clock:        s.Clock,
+		DB:           s.DB,
+		Redis:        redisClient,
+		Mailer:       s.Mail,
+		Push:         s.Push,
+		Stores:       s.Stores,
+		HookBinaries: s.HookBinaries,
 	}
 }

@@ -3,12 +3,10 @@ package fakepush
 
 import (
 	"context"
-	"net/http"
 	"slices"
 	"sync"
 	"time"
 
-	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
 
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
@@ -83,19 +81,4 @@ func (s *Sender) ListMessages(userID uuid.UUID) []Message {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return slices.DeleteFunc(slices.Clone(s.messages), func(message Message) bool { return message.UserID != userID })
-}
-
-// RegisterRoutes adds GET /dev/push-messages?userId= to the root router.
-func (s *Sender) RegisterRoutes(router gin.IRouter) {
-	router.GET("/dev/push-messages", func(c *gin.Context) {
-		userID, err := uuid.Parse(c.Query("userId"))
-		if err != nil {
-			c.JSON(http.StatusBadRequest, openapi.ErrorBody{
-				Code:    openapi.ErrorCodeInvalidRequest,
-				Message: "invalid userId: expected a UUID",
-			})
-			return
-		}
-		c.JSON(http.StatusOK, s.ListMessages(userID))
-	})
 }

@@ -80,7 +80,7 @@ func (a *allocator) ensureConnection(ctx context.Context) error {
 	if a.admin != nil {
 		return nil
 	}
-	url, err := localdb.ReplaceDatabaseName(serverURL, localdb.MaintenanceDatabase)
+	url, err := BuildURL(localdb.MaintenanceDatabase)
 	if err != nil {
 		return err
 	}

@@ -39,8 +39,13 @@ func Open(t testing.TB) *gorm.DB {
 	return db
 }
 
+// BuildURL returns the URL of a database on the tests' PostgreSQL server.
+func BuildURL(name string) (string, error) {
+	return localdb.ReplaceDatabaseName(serverURL, name)
+}
+
 func openDatabase(name string) (*gorm.DB, error) {
-	url, err := localdb.ReplaceDatabaseName(serverURL, name)
+	url, err := BuildURL(name)
 	if err != nil {
 		return nil, err
 	}

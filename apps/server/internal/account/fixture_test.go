@@ -26,7 +26,7 @@ func newFixture(t *testing.T) fixture {
 	server := apitest.NewServer(t)
 	alice, bob := server.CreateUser("Alice"), server.CreateUser("Bob")
 	f := fixture{Server: server, t: t, alice: alice, bob: bob, laptop: alice.PairDevice(), team: alice.CreateTeam(bob)}
-	f.pairingToken = apitest.Decode[openapi.Pairing](alice.Post("/devices/pairing", nil)).Token
+	f.pairingToken = alice.CreatePairingToken()
 	alice.RegisterPushToken("secret-push-token")
 	alice.GrantPro()
 	alice.CreateTeam()

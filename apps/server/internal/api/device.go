@@ -4,15 +4,13 @@ import (
 	"context"
 
 	"github.com/mossbit/mossbit/apps/server/internal/device"
+	"github.com/mossbit/mossbit/apps/server/internal/hookrelease"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
-// PairingCommandsFunc returns the one-line commands that install the hook and pair it.
-type PairingCommandsFunc func(pairingToken string) openapi.PairingCommands
-
 type DeviceHandler struct {
-	Devices              *device.Service
-	BuildPairingCommands PairingCommandsFunc
+	Devices   *device.Service
+	PublicURL string
 }
 
 func (h DeviceHandler) CreatePairingToken(ctx context.Context, _ openapi.CreatePairingTokenRequestObject) (openapi.CreatePairingTokenResponseObject, error) {
@@ -24,7 +22,7 @@ func (h DeviceHandler) CreatePairingToken(ctx context.Context, _ openapi.CreateP
 		Token:            token,
 		ExpiresAt:        expiresAt,
 		ExpiresInSeconds: int(device.PairingTokenLifetime.Seconds()),
-		Commands:         h.BuildPairingCommands(token),
+		Commands:         hookrelease.BuildPairingCommands(h.PublicURL, token),
 	}, nil
 }
 

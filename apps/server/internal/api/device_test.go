@@ -11,10 +11,6 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
-func createPairingToken(user *apitest.User) string {
-	return apitest.Decode[openapi.Pairing](user.Post("/devices/pairing", nil)).Token
-}
-
 func pairDevice(server *apitest.Server, pairingToken, name string) apitest.Response {
 	return server.Post("/devices", apitest.JSON{"pairingToken": pairingToken, "name": name, "os": "linux"})
 }
@@ -44,7 +40,7 @@ func TestPairingCommandsHoldAShortToken(t *testing.T) {
 func TestPairingTokenIgnoresCaseSpacesAndHyphens(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	token := createPairingToken(server.CreateUser("Alice"))
+	token := server.CreateUser("Alice").CreatePairingToken()
 
 	pairDevice(server, strings.ToLower(token[:4]+"- "+token[4:]), "Desktop").RequireSuccess()
 }
@@ -52,7 +48,7 @@ func TestPairingTokenIgnoresCaseSpacesAndHyphens(t *testing.T) {
 func TestPairingTokenWorksOnceEvenForConcurrentRequests(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	token := createPairingToken(server.CreateUser("Alice"))
+	token := server.CreateUser("Alice").CreatePairingToken()
 
 	actual := apitest.SendConcurrently(5, func(int) apitest.Response { return pairDevice(server, token, "Desktop") })
 
@@ -62,7 +58,7 @@ func TestPairingTokenWorksOnceEvenForConcurrentRequests(t *testing.T) {
 func TestPairingTokenExpiresAfter15Minutes(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	token := createPairingToken(server.CreateUser("Alice"))
+	token := server.CreateUser("Alice").CreatePairingToken()
 
 	server.Clock.Advance(15 * time.Minute)
 
@@ -75,7 +71,7 @@ func TestPairingAdjustsAnUnusableHostName(t *testing.T) {
 	alice := server.CreateUser("Alice")
 
 	for name, expected := range map[string]string{"": "linux", strings.Repeat("é", 61): strings.Repeat("é", 60)} {
-		result := apitest.Decode[openapi.PairDeviceResult](pairDevice(server, createPairingToken(alice), name))
+		result := apitest.Decode[openapi.PairDeviceResult](pairDevice(server, alice.CreatePairingToken(), name))
 
 		assert.Equal(t, expected, result.Device.Name)
 	}
@@ -87,7 +83,7 @@ func TestPairingPastTheDeviceLimitKeepsTheTokenUsable(t *testing.T) {
 	for range 99 {
 		alice.PairDevice()
 	}
-	token := createPairingToken(alice.User)
+	token := alice.CreatePairingToken()
 
 	pairDevice(alice.server, token, "Desktop").RequireError(409, openapi.ErrorCodeDeviceLimitReached)
 

@@ -6,6 +6,7 @@ import (
 	"math"
 	"net/http"
 	"strconv"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -40,7 +41,6 @@ var statusByErrorCode = map[openapi.ErrorCode]int{
 	openapi.ErrorCodeInvalidInviteCode: http.StatusNotFound,
 
 	openapi.ErrorCodeDeviceLimitReached: http.StatusConflict,
-	openapi.ErrorCodeNotEnoughEnergy:    http.StatusConflict,
 	openapi.ErrorCodeNoSeeds:            http.StatusConflict,
 	openapi.ErrorCodeTeamLimitReached:   http.StatusConflict,
 	openapi.ErrorCodeTeamFull:           http.StatusConflict,
@@ -68,11 +68,17 @@ func AbortWithError(c *gin.Context, err error) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
-	_ = c.Error(err)
-
 	appErr, ok := errors.AsType[*apperror.Error](err)
 	if !ok {
 		appErr = errInternal
+	}
+	status := statusByErrorCode[appErr.Code]
+	if status >= http.StatusInternalServerError {
+		_ = c.Error(err)
+	}
+	if c.Writer.Written() {
+		abortConnection(c)
+		return
 	}
 	if appErr.RetryAfter > 0 {
 		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(appErr.RetryAfter.Seconds()))))
@@ -81,7 +87,14 @@ func AbortWithError(c *gin.Context, err error) {
 	if appErr.InvalidEvents != nil {
 		body.InvalidEvents = &appErr.InvalidEvents
 	}
-	c.AbortWithStatusJSON(statusByErrorCode[appErr.Code], body)
+	c.AbortWithStatusJSON(status, body)
+}
+
+// abortConnection keeps a response that has started from ending normally, so that the client
+// cannot mistake a part of the body for all of it.
+func abortConnection(c *gin.Context) {
+	c.Abort()
+	_ = http.NewResponseController(c.Writer).SetWriteDeadline(time.Now())
 }
 
 func abortWithDecodingError(c *gin.Context, _ error) {

@@ -215,7 +215,7 @@ func TestPurgeKeepsTheMinutesThatALateEventCanStillFallInto(t *testing.T) {
 func TestPurgeDeletesExpiredCredentials(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	createPairingToken(server.CreateUser("Alice"))
+	server.CreateUser("Alice").CreatePairingToken()
 	server.Clock.Advance(366 * day)
 
 	server.RunJob(worker.PurgeJob)

@@ -2,6 +2,8 @@ package api
 
 import (
 	"bytes"
+	"errors"
+	"io"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
@@ -59,4 +61,22 @@ func TestIPv6ClientsAreLimitedByNetwork(t *testing.T) {
 
 		assert.Equal(t, expected, getClientNetwork(c))
 	}
+}
+
+func TestErrorAfterThePartialBodyFailsTheDownload(t *testing.T) {
+	router := gin.New()
+	router.GET("/", func(c *gin.Context) {
+		c.String(http.StatusOK, "partial")
+		c.Writer.Flush()
+		AbortWithError(c, errors.New("connection lost"))
+	})
+	server := httptest.NewServer(router)
+	defer server.Close()
+
+	response, err := http.Get(server.URL)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	_, err = io.ReadAll(response.Body)
+
+	assert.ErrorIs(t, err, io.ErrUnexpectedEOF)
 }

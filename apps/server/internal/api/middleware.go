@@ -36,7 +36,7 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 			slog.Int("status", c.Writer.Status()),
 			slog.Int64("durationMs", time.Since(startedAt).Milliseconds()),
 		}
-		if err := c.Errors.Last(); err != nil && c.Writer.Status() >= http.StatusInternalServerError {
+		if err := c.Errors.Last(); err != nil {
 			level = slog.LevelError
 			attributes = append(attributes, slog.String("error", err.Error()))
 		}

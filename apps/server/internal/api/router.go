@@ -23,8 +23,14 @@ type Handlers struct {
 	DeviceHandler
 	IngestHandler
 	ActivityHandler
-	GardenHandlers
-	SocialHandlers
+	GardenHandler
+	ItemHandler
+	NotificationHandler
+	TeamHandler
+	FeedHandler
+	ModerationHandler
+	BillingHandler
+	AccountHandler
 }
 
 // RouterOptions holds what NewRouter needs. Only TrustedProxies is optional.

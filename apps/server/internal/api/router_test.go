@@ -1,7 +1,6 @@
 package api_test
 
 import (
-	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -89,38 +88,4 @@ func TestDifferentlyCasedKeyDoesNotEscapeValidation(t *testing.T) {
 	alice.Patch("/me", []byte(`{"slimeColor": 2, "SLIMECOLOR": 99}`)).RequireSuccess()
 
 	assert.Equal(t, 2, getProfile(alice.User).SlimeColor)
-}
-
-func TestBodyOverOneMegabyteIsRefused(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-
-	server.Post("/auth/request", apitest.JSON{"email": strings.Repeat("a", 1<<20)}).RequireError(413, openapi.ErrorCodeBodyTooLarge)
-}
-
-func TestPairingIsRateLimitedPerAddress(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	for range 500 {
-		server.Post("/devices", nil).RequireError(400, openapi.ErrorCodeInvalidRequest)
-	}
-
-	// The limit refills in real time, so a slow run allows a few more.
-	countByStatus := apitest.SendConcurrently(50, func(int) apitest.Response { return server.Post("/devices", nil) })
-
-	assert.Positive(t, countByStatus[429])
-}
-
-func TestRateLimitsAllowABurstOf5000EventsAnd100Requests(t *testing.T) {
-	t.Parallel()
-	alice := newCoder(t)
-
-	for range 10 {
-		alice.device.Ingest(alice.newEvents(500, openapi.EventKindEdit)...)
-	}
-	for range 100 {
-		alice.Get("/devices").RequireSuccess()
-	}
-
-	assert.Equal(t, 5000, alice.getActivity().Today.Edits)
 }

@@ -211,3 +211,13 @@ func TestRefusedSignInDoesNotRevealWhetherTheAccountExists(t *testing.T) {
 	assert.Equal(t, withoutAccount.Status, withAccount.Status)
 	assert.Equal(t, withoutAccount.Body, withAccount.Body)
 }
+
+func TestCodeRequestDoesNotRevealWhetherTheAccountExists(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.SignIn(testEmail)
+
+	for _, email := range []string{testEmail, "unknown@example.com"} {
+		assert.Equal(t, 204, server.Post("/auth/request", apitest.JSON{"email": email}).Status)
+	}
+}

@@ -3,9 +3,13 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
+	"net"
+	"net/mail"
 	"net/url"
+	"strconv"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -15,6 +19,7 @@ const minJWTSecretBytes = 32
 
 // Config is documented in docs/deployment.md.
 type Config struct {
+	ListenHost             string     `env:"LISTEN_HOST"`
 	Port                   int        `env:"PORT" envDefault:"8080"`
 	PublicURL              string     `env:"PUBLIC_URL,notEmpty"`
 	DatabaseURL            string     `env:"DATABASE_URL,notEmpty"`
@@ -42,13 +47,22 @@ func Parse(variables map[string]string) (Config, error) {
 	return config, config.validate()
 }
 
+// ListenAddress returns the address for net.Listen. An empty ListenHost means every interface.
+func (c Config) ListenAddress() string {
+	return net.JoinHostPort(c.ListenHost, strconv.Itoa(c.Port))
+}
+
 func (c Config) validate() error {
+	var errs []error
 	if len(c.JWTSecret) < minJWTSecretBytes {
-		return fmt.Errorf("invalid JWT_SECRET length %d: expected at least %d bytes", len(c.JWTSecret), minJWTSecretBytes)
+		errs = append(errs, fmt.Errorf("invalid JWT_SECRET length %d: expected at least %d bytes", len(c.JWTSecret), minJWTSecretBytes))
 	}
 	publicURL, err := url.Parse(c.PublicURL)
 	if err != nil || publicURL.Host == "" || (publicURL.Scheme != "http" && publicURL.Scheme != "https") {
-		return fmt.Errorf("invalid PUBLIC_URL %q: expected an http or https URL", c.PublicURL)
+		errs = append(errs, fmt.Errorf("invalid PUBLIC_URL %q: expected an http or https URL", c.PublicURL))
+	}
+	if address, err := mail.ParseAddress(c.SupportEmail); err != nil || address.Address != c.SupportEmail {
+		errs = append(errs, fmt.Errorf("invalid SUPPORT_EMAIL %q: expected an address such as support@example.com", c.SupportEmail))
 	}
 	for name, value := range map[string]int{
 		"DATABASE_MAX_CONNECTIONS": c.DatabaseMaxConnections,
@@ -56,8 +70,8 @@ func (c Config) validate() error {
 		"USER_EVENTS_PER_SECOND":   c.UserEventsPerSecond,
 	} {
 		if value < 1 {
-			return fmt.Errorf("invalid %s %d: expected at least 1", name, value)
+			errs = append(errs, fmt.Errorf("invalid %s %d: expected at least 1", name, value))
 		}
 	}
-	return nil
+	return errors.Join(errs...)
 }

@@ -27,6 +27,7 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		"JWT_SECRET":             strings.Repeat("s", 31),
 		"DATABASE_URL":           "",
 		"PUBLIC_URL":             "api.example.com",
+		"SUPPORT_EMAIL":          "support",
 		"USER_EVENTS_PER_SECOND": "0",
 	} {
 		_, err := parseWith(name, value)

@@ -18,7 +18,7 @@ var messageFiles embed.FS
 
 var bundle = mustLoadBundle()
 
-// Params holds the values of a message's {{.Name}} placeholders. "Count" also selects the plural form.
+// Params holds the values of a message's {{.Name}} placeholders.
 type Params map[string]any
 
 // Translate returns a message as plain text. It panics on an unknown messageID.
@@ -26,7 +26,6 @@ func Translate(locale openapi.Locale, messageID string, params Params) string {
 	return goi18n.NewLocalizer(bundle, string(locale)).MustLocalize(&goi18n.LocalizeConfig{
 		MessageID:    messageID,
 		TemplateData: params,
-		PluralCount:  params["Count"],
 	})
 }
 

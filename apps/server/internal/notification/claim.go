@@ -86,7 +86,7 @@ func claimAlert(tx *gorm.DB, alert dueAlert, now time.Time) (isClaimed bool, err
 	if alert.isCanceled(now) {
 		return false, finishAlert(tx, alert.Alert)
 	}
-	if limitEnd := alert.rateLimitEnd(); limitEnd.After(now) {
+	if limitEnd := alert.getRateLimitEnd(); limitEnd.After(now) {
 		alert.DueAt = &limitEnd
 		return false, updateAlert(tx, alert.Alert, "due_at")
 	}

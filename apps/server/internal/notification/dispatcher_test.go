@@ -23,7 +23,7 @@ func TestTemporaryFailureIsRetried(t *testing.T) {
 	f.ingestEvent(openapi.EventKindWaiting)
 	<-attempts
 
-	f.Social.Push.SetResponse(fakepush.AcceptToken)
+	f.Push.SetResponse(fakepush.AcceptToken)
 	f.Clock.Advance(30 * time.Second)
 
 	assert.Equal(t, []time.Duration{30 * time.Second}, f.listPushTimes())
@@ -54,7 +54,7 @@ func TestAlertIsDroppedAfterAnOutageOfOver2Hours(t *testing.T) {
 	f.ingestEvent(openapi.EventKindWaiting)
 	<-attempts
 
-	f.Social.Push.SetResponse(fakepush.AcceptToken)
+	f.Push.SetResponse(fakepush.AcceptToken)
 	f.Clock.Advance(2*time.Hour + time.Second)
 
 	assert.Empty(t, f.alice.ListPushes())
@@ -67,7 +67,7 @@ func TestAlertWhoseSendNeverReportsAResultIsSentAgain(t *testing.T) {
 	f.ingestEvent(openapi.EventKindWaiting)
 	<-attempts
 
-	f.Social.Push.SetResponse(fakepush.AcceptToken)
+	f.Push.SetResponse(fakepush.AcceptToken)
 	f.Clock.Advance(30 * time.Second)
 
 	assert.Len(t, f.alice.ListPushes(), 1)

@@ -54,7 +54,7 @@ func (f fixture) listPushTimes() []time.Duration {
 // The channel receives every token that is tried.
 func (f fixture) setPushErrors(errorsByToken map[string]error) <-chan string {
 	attempts := make(chan string, 100)
-	f.Social.Push.SetResponse(func(_ context.Context, token push.Token) error {
+	f.Push.SetResponse(func(_ context.Context, token push.Token) error {
 		attempts <- token.Value
 		return errorsByToken[token.Value]
 	})
@@ -65,7 +65,7 @@ func (f fixture) setPushErrors(errorsByToken map[string]error) <-chan string {
 // The channel receives every token that is tried.
 func (f fixture) blockPushes() (_ <-chan string, release func()) {
 	attempts, released := make(chan string, 100), make(chan struct{})
-	f.Social.Push.SetResponse(func(ctx context.Context, token push.Token) error {
+	f.Push.SetResponse(func(ctx context.Context, token push.Token) error {
 		attempts <- token.Value
 		select {
 		case <-released:

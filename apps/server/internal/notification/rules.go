@@ -54,9 +54,9 @@ func (a dueAlert) isEnabled() bool {
 	}[a.Kind]
 }
 
-// rateLimitEnd is when the agent session may push again. A retry is not limited, because
+// getRateLimitEnd returns when the agent session may push again. A retry is not limited, because
 // LastSentAt is then the time of its own previous attempt.
-func (a Alert) rateLimitEnd() time.Time {
+func (a Alert) getRateLimitEnd() time.Time {
 	if a.LastSentAt == nil || a.AttemptCount > 0 {
 		return time.Time{}
 	}

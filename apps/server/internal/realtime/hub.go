@@ -8,7 +8,6 @@ import (
 	"net/http"
 
 	"github.com/google/uuid"
-	"github.com/redis/go-redis/v9"
 
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
@@ -34,6 +33,17 @@ type Identity struct {
 // AuthenticateFunc resolves a session token. It refuses one with the error code unauthorized.
 type AuthenticateFunc func(ctx context.Context, token string) (Identity, error)
 
+const outboxCapacity = 4096
+
+// command is an emit or a disconnection, which each replica applies to its own sockets.
+type command struct {
+	ReplicaID  uuid.UUID `json:"replicaId"`
+	Rooms      []string  `json:"rooms"`
+	Event      Event     `json:"event,omitempty"`
+	Payload    any       `json:"payload,omitempty"`
+	Disconnect bool      `json:"disconnect,omitempty"`
+}
+
 // localSockets is the sockets of this replica. It is an interface so that no Socket.IO type is
 // reachable from Hub: every importer would compile the library's generics again, for seconds each.
 type localSockets interface {
@@ -48,19 +58,22 @@ type localSockets interface {
 type Hub struct {
 	sockets   localSockets
 	logger    *slog.Logger
-	redis     *redis.Client
 	replicaID uuid.UUID
 	outbox    chan command
 }
 
-func NewHub(redisClient *redis.Client, authenticate AuthenticateFunc, logger *slog.Logger) *Hub {
+func NewHub(authenticate AuthenticateFunc, logger *slog.Logger) *Hub {
 	return &Hub{
 		sockets:   newSocketServer(authenticate, logger),
 		logger:    logger,
-		redis:     redisClient,
 		replicaID: uuid.New(),
 		outbox:    make(chan command, outboxCapacity),
 	}
+}
+
+// Run closes unauthorized sockets periodically, and every socket once ctx ends.
+func (h *Hub) Run(ctx context.Context) {
+	h.sockets.runUntilDone(ctx)
 }
 
 func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
@@ -69,11 +82,10 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 
 // Emit sends an event to every socket of a user.
 func (h *Hub) Emit(userID uuid.UUID, event Event, payload any) {
-	h.EmitToUsers([]uuid.UUID{userID}, event, payload)
+	h.emitToUsers([]uuid.UUID{userID}, event, payload)
 }
 
-// EmitToUsers sends an event to every socket of each user.
-func (h *Hub) EmitToUsers(userIDs []uuid.UUID, event Event, payload any) {
+func (h *Hub) emitToUsers(userIDs []uuid.UUID, event Event, payload any) {
 	rooms := make([]string, len(userIDs))
 	for i, userID := range userIDs {
 		rooms[i] = getUserRoom(userID)
@@ -88,7 +100,7 @@ func (h *Hub) EmitResourceChange(userID uuid.UUID, resources ...openapi.Resource
 
 // EmitResourceChangeToUsers tells each user's apps to fetch resources again.
 func (h *Hub) EmitResourceChangeToUsers(userIDs []uuid.UUID, resources ...openapi.Resource) {
-	h.EmitToUsers(userIDs, EventResourceChange, openapi.ResourceChange{Resources: resources})
+	h.emitToUsers(userIDs, EventResourceChange, openapi.ResourceChange{Resources: resources})
 }
 
 // DisconnectUser closes every socket of a user. The clients do not reconnect.
@@ -107,4 +119,16 @@ func getUserRoom(userID uuid.UUID) string {
 
 func getAuthSessionRoom(authSessionID uuid.UUID) string {
 	return "auth-session:" + authSessionID.String()
+}
+
+// broadcastCommand applies cmd here and queues it for the other replicas, so that a request
+// never waits for Redis and local sockets work without it.
+func (h *Hub) broadcastCommand(cmd command) {
+	cmd.ReplicaID = h.replicaID
+	h.sockets.applyCommand(cmd)
+	select {
+	case h.outbox <- cmd:
+	default:
+		h.logger.Warn("realtime command dropped: outbox is full", "event", cmd.Event)
+	}
 }

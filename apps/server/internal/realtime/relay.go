@@ -6,78 +6,66 @@ import (
 	"sync"
 	"time"
 
-	"github.com/google/uuid"
+	"github.com/redis/go-redis/v9"
 )
 
 const (
 	redisChannel   = "mossbit:realtime"
 	publishTimeout = 250 * time.Millisecond
-	outboxCapacity = 4096
 )
 
-// command is an emit or a disconnection, which each replica applies to its own sockets.
-type command struct {
-	ReplicaID  uuid.UUID `json:"replicaId"`
-	Rooms      []string  `json:"rooms"`
-	Event      Event     `json:"event,omitempty"`
-	Payload    any       `json:"payload,omitempty"`
-	Disconnect bool      `json:"disconnect,omitempty"`
+// Relay connects a Hub to those of the other replicas. Hub holds no Redis client, because every
+// package that can reach that type compiles thousands of its method wrappers again.
+type Relay struct {
+	hub   *Hub
+	redis *redis.Client
 }
 
-// Run exchanges commands with the other replicas until ctx ends, and then closes every socket.
-func (h *Hub) Run(ctx context.Context) {
+func NewRelay(hub *Hub, redisClient *redis.Client) Relay {
+	return Relay{hub: hub, redis: redisClient}
+}
+
+// Run exchanges commands with the other replicas until ctx ends.
+func (r Relay) Run(ctx context.Context) {
 	var loops sync.WaitGroup
-	loops.Go(func() { h.runPublisher(ctx) })
-	loops.Go(func() { h.runSubscriber(ctx) })
-	loops.Go(func() { h.sockets.runUntilDone(ctx) })
+	loops.Go(func() { r.runPublisher(ctx) })
+	loops.Go(func() { r.runSubscriber(ctx) })
 	loops.Wait()
 }
 
-// broadcastCommand applies cmd here and queues it for the other replicas, so that a request
-// never waits for Redis and local sockets work without it.
-func (h *Hub) broadcastCommand(cmd command) {
-	cmd.ReplicaID = h.replicaID
-	h.sockets.applyCommand(cmd)
-	select {
-	case h.outbox <- cmd:
-	default:
-		h.logger.Warn("realtime command dropped: outbox is full", "event", cmd.Event)
-	}
-}
-
-func (h *Hub) runPublisher(ctx context.Context) {
+func (r Relay) runPublisher(ctx context.Context) {
 	for {
 		select {
 		case <-ctx.Done():
 			return
-		case cmd := <-h.outbox:
-			if err := h.publishCommand(ctx, cmd); err != nil && ctx.Err() == nil {
-				h.logger.Warn("realtime command not relayed", "event", cmd.Event, "error", err)
+		case cmd := <-r.hub.outbox:
+			if err := r.publishCommand(ctx, cmd); err != nil && ctx.Err() == nil {
+				r.hub.logger.Warn("realtime command not relayed", "event", cmd.Event, "error", err)
 			}
 		}
 	}
 }
 
-func (h *Hub) publishCommand(ctx context.Context, cmd command) error {
+func (r Relay) publishCommand(ctx context.Context, cmd command) error {
 	encoded, err := json.Marshal(cmd)
 	if err != nil {
 		return err
 	}
 	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
-	return h.redis.Publish(ctx, redisChannel, encoded).Err()
+	return r.redis.Publish(ctx, redisChannel, encoded).Err()
 }
 
-func (h *Hub) runSubscriber(ctx context.Context) {
+func (r Relay) runSubscriber(ctx context.Context) {
 	// The subscription reconnects by itself, and closing it closes its channel.
-	subscription := h.redis.Subscribe(ctx, redisChannel)
+	subscription := r.redis.Subscribe(ctx, redisChannel)
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 	for message := range subscription.Channel() {
 		var cmd command
 		if err := json.Unmarshal([]byte(message.Payload), &cmd); err != nil {
-			h.logger.Error("invalid realtime command", "error", err)
-		} else if cmd.ReplicaID != h.replicaID {
-			h.sockets.applyCommand(cmd)
+			r.hub.logger.Error("invalid realtime command", "error", err)
+		} else if cmd.ReplicaID != r.hub.replicaID {
+			r.hub.sockets.applyCommand(cmd)
 		}
 	}
 }

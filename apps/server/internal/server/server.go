@@ -15,15 +15,13 @@ import (
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
-	"github.com/mossbit/mossbit/apps/server/internal/auth"
+	"github.com/mossbit/mossbit/apps/server/internal/billing"
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
 	"github.com/mossbit/mossbit/apps/server/internal/config"
-	"github.com/mossbit/mossbit/apps/server/internal/device"
-	"github.com/mossbit/mossbit/apps/server/internal/ingest"
+	"github.com/mossbit/mossbit/apps/server/internal/hookrelease"
 	"github.com/mossbit/mossbit/apps/server/internal/mail"
-	"github.com/mossbit/mossbit/apps/server/internal/queue"
+	"github.com/mossbit/mossbit/apps/server/internal/push"
 	"github.com/mossbit/mossbit/apps/server/internal/realtime"
-	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
 const (
@@ -42,22 +40,28 @@ type Dependencies struct {
 	Clock  clock.Clock
 	DB     *gorm.DB
 	Redis  *redis.Client
-	Mailer mail.Sender
-	Garden GardenDependencies
-	Social SocialDependencies
-	Hook   HookDependencies
+
+	Mailer       mail.Sender
+	Push         push.Sender
+	Stores       billing.Stores
+	HookBinaries hookrelease.Source
+}
+
+// JobRunner is the part of queue.Queue that runs jobs. See realtime.Relay for why Server exposes
+// no type that holds a Redis client.
+type JobRunner interface {
+	RunWorkers(ctx context.Context) error
+	RunPeriodicJob(ctx context.Context, name string) error
 }
 
 // Server is one replica.
 type Server struct {
-	Router  *gin.Engine
-	Hub     *realtime.Hub
-	Queue   *queue.Queue
-	Auth    *auth.Service
-	Users   *user.Service
-	Devices *device.Service
-	Ingest  *ingest.Service
+	Services
+	Router *gin.Engine
+	Hub    *realtime.Hub
+	Queue  JobRunner
 
+	// Each of loops runs until its context ends.
 	loops []func(context.Context)
 }
 

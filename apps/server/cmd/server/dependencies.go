@@ -1,0 +1,50 @@
+package main
+
+import (
+	"errors"
+	"log/slog"
+	"os"
+
+	"github.com/caarlos0/env/v11"
+
+	"github.com/mossbit/mossbit/apps/server/internal/billing"
+	"github.com/mossbit/mossbit/apps/server/internal/billing/appstore"
+	"github.com/mossbit/mossbit/apps/server/internal/billing/googleplay"
+	"github.com/mossbit/mossbit/apps/server/internal/clock"
+	"github.com/mossbit/mossbit/apps/server/internal/config"
+	"github.com/mossbit/mossbit/apps/server/internal/hookrelease"
+	"github.com/mossbit/mossbit/apps/server/internal/mail"
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/push"
+	"github.com/mossbit/mossbit/apps/server/internal/server"
+	"github.com/mossbit/mossbit/apps/server/internal/storage"
+)
+
+// loadDependencies builds everything that needs no connection, and reports all invalid settings at once.
+func loadDependencies() (server.Dependencies, error) {
+	settings, settingsErr := config.Parse(env.ToMap(os.Environ()))
+	mailer, mailErr := loadService(mail.NewSMTPSender)
+	pushGateway, pushErr := loadService(push.NewGateway)
+	appStore, appStoreErr := loadService(appstore.NewClient)
+	googlePlay, googlePlayErr := loadService(googleplay.NewClient)
+	bucketSettings, bucketErr := env.ParseAs[storage.Config]()
+
+	return server.Dependencies{
+		Config:       settings,
+		Logger:       slog.Default(),
+		Clock:        clock.System{},
+		Mailer:       mailer,
+		Push:         pushGateway,
+		Stores:       billing.Stores{openapi.MobilePlatformIos: appStore, openapi.MobilePlatformAndroid: googlePlay},
+		HookBinaries: hookrelease.NewBucketSource(bucketSettings),
+	}, errors.Join(settingsErr, mailErr, pushErr, appStoreErr, googlePlayErr, bucketErr)
+}
+
+// loadService reads a service's settings from the environment and passes them to its constructor.
+func loadService[Settings, Service any](newService func(Settings) (*Service, error)) (*Service, error) {
+	settings, err := env.ParseAs[Settings]()
+	if err != nil {
+		return nil, err
+	}
+	return newService(settings)
+}
