@@ -1798,6 +1798,10 @@ components:
         fromUserId: { type: string, format: uuid }
         fromDisplayName: { type: string }
         fromSlime: { $ref: '#/components/schemas/Slime' }
+        teamId:
+          type: string
+          format: uuid
+          description: Absent once the team is deleted.
         teamName:
           type: string
           description: Absent once the team is deleted.

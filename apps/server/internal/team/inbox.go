@@ -20,6 +20,7 @@ type inboxRow struct {
 	Kind            openapi.TeamMessageKind
 	FromUserID      uuid.UUID
 	FromDisplayName string
+	TeamID          *uuid.UUID
 	TeamName        *string
 	At              time.Time
 	IsRead          bool
@@ -35,7 +36,7 @@ func (s *Service) GetInbox(ctx context.Context, userID uuid.UUID) (openapi.Inbox
 func loadInbox(db *gorm.DB, userID uuid.UUID, now time.Time) (openapi.Inbox, error) {
 	var rows []inboxRow
 	err := selectInbox(db, userID).
-		Select("team_messages.id, kind, from_user_id, display_name AS from_display_name, teams.name AS team_name, at, is_read").
+		Select("team_messages.id, kind, from_user_id, display_name AS from_display_name, teams.id AS team_id, teams.name AS team_name, at, is_read").
 		Joins("JOIN users ON users.id = from_user_id").
 		Joins("LEFT JOIN teams ON teams.id = team_id").
 		Order("at DESC, team_messages.id").Limit(inboxPageSize).Find(&rows).Error
@@ -89,6 +90,7 @@ func attachSenderSlimes(db *gorm.DB, rows []inboxRow, now time.Time) ([]openapi.
 			FromUserID:      row.FromUserID,
 			FromDisplayName: row.FromDisplayName,
 			FromSlime:       slimes[row.FromUserID],
+			TeamID:          row.TeamID,
 			TeamName:        row.TeamName,
 			At:              row.At,
 			IsRead:          row.IsRead,

@@ -26,6 +26,7 @@ func TestKudosArrivesInTheInbox(t *testing.T) {
 		FromUserID:      f.alice.ID,
 		FromDisplayName: "Alice",
 		FromSlime:       openapi.Slime{SproutLevel: 1},
+		TeamID:          &f.team.ID,
 		TeamName:        new("Night Owls"),
 		At:              apitest.StartTime,
 	}}}, inbox)
@@ -69,6 +70,7 @@ func TestMessageOutlivesItsTeam(t *testing.T) {
 	f.removeMember(f.bob, f.bob).RequireSuccess()
 
 	require.Len(t, getInbox(f.bob).Messages, 1)
+	assert.Nil(t, getInbox(f.bob).Messages[0].TeamID)
 	assert.Nil(t, getInbox(f.bob).Messages[0].TeamName)
 }
 
