@@ -2,24 +2,18 @@
 package database
 
 import (
-	"context"
 	"errors"
 	"fmt"
 	"log/slog"
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	gormlogger "gorm.io/gorm/logger"
 )
 
-const (
-	connectionIdleTimeout = time.Minute
-	slowQueryThreshold    = time.Second
-)
+const connectionIdleTimeout = time.Minute
 
 // Open returns a pool of at most maxConnections connections to the database at url.
 func Open(url string, maxConnections int, logger *slog.Logger) (*gorm.DB, error) {
@@ -27,7 +21,7 @@ func Open(url string, maxConnections int, logger *slog.Logger) (*gorm.DB, error)
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
-	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(connectionIdleTimeout)
@@ -35,12 +29,7 @@ func Open(url string, maxConnections int, logger *slog.Logger) (*gorm.DB, error)
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
-		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
-			LogLevel:                  gormlogger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 newQueryLogger(logger),
 	})
 	if err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
@@ -55,14 +44,4 @@ func Close(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
-}
-
-// scanTimestampsInUTC keeps the host's time zone out of responses.
-func scanTimestampsInUTC(_ context.Context, conn *pgx.Conn) error {
-	conn.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
