@@ -39,7 +39,7 @@ func StoreEvents(tx *gorm.DB, userID, deviceID uuid.UUID, events []openapi.Activ
 		return nil, fmt.Errorf("encode events: %w", err)
 	}
 	var insertedIDs []uuid.UUID
-	if err := tx.Raw(insertEventsSQL, userID, deviceID, string(encoded)).Scan(&insertedIDs).Error; err != nil {
+	if err := tx.Raw(insertEventsSQL, userID, deviceID, string(encoded)).Find(&insertedIDs).Error; err != nil {
 		return nil, fmt.Errorf("insert events: %w", err)
 	}
 	return selectEventsByID(events, insertedIDs), nil
@@ -74,11 +74,12 @@ func (s *Service) PurgeExpired(ctx context.Context) error {
 }
 
 // deleteEventsBefore works in batches, so that an interrupted purge keeps its progress.
+// Selecting by ctid saves a lookup in the primary key for each row.
 func deleteEventsBefore(db *gorm.DB, cutoff time.Time) error {
 	for {
 		deletion := db.Exec(`
 			DELETE FROM activity_events
-			WHERE (user_id, id) IN (SELECT user_id, id FROM activity_events WHERE at < ? LIMIT ?)`,
+			WHERE ctid = ANY (ARRAY(SELECT ctid FROM activity_events WHERE at < ? ORDER BY at LIMIT ?))`,
 			cutoff, purgeBatchSize)
 		if deletion.Error != nil || deletion.RowsAffected < purgeBatchSize {
 			return deletion.Error

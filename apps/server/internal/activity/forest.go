@@ -64,7 +64,7 @@ func buildForest(first calendar.Date, stats []DailyStat, access historyAccess) o
 func hasActivityBefore(db *gorm.DB, userID uuid.UUID, date calendar.Date) (bool, error) {
 	var exists bool
 	err := db.Raw("SELECT EXISTS (SELECT FROM daily_stats WHERE user_id = ? AND date < ?)", userID, date).
-		Scan(&exists).Error
+		Find(&exists).Error
 	if err != nil {
 		return false, fmt.Errorf("find activity before %s: %w", date, err)
 	}

@@ -44,6 +44,11 @@ func RecordEvents(tx *gorm.DB, owner user.User, events []openapi.ActivityEvent) 
 	return saveAggregates(tx, aggregates)
 }
 
+// CountsOnlyItsMinute reports whether event adds nothing to the aggregates but its active minute.
+func CountsOnlyItsMinute(event openapi.ActivityEvent) bool {
+	return event.Files == 0 && (event.Kind == openapi.EventKindToolUse || event.Kind == openapi.EventKindPrompt)
+}
+
 func isInactive(event openapi.ActivityEvent) bool {
 	return event.Kind == openapi.EventKindWaiting || event.Kind == openapi.EventKindSessionEnd
 }

@@ -2,7 +2,6 @@ package agentsession
 
 import (
 	"fmt"
-	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -37,19 +36,17 @@ func (u Update) IsVisible() bool {
 	return u.IsNewWait() || u.Session.ActiveMinutes != advanced.ActiveMinutes || compareRecency(u.Session, advanced) != 0
 }
 
-// RecordEvents applies at least one newly stored event to the sessions of sender's user, whom tx
-// has locked. newMinutes holds the active minutes to add to each session.
-func RecordEvents(tx *gorm.DB, sender device.Device, events []openapi.ActivityEvent, newMinutes map[string]int) ([]Update, error) {
+// RecordEvents applies at least one newly stored event to storedByID, the result of LoadSessions
+// for events. newMinutes holds the active minutes to add to each session.
+func RecordEvents(
+	tx *gorm.DB, sender device.Device, storedByID map[string]Session, events []openapi.ActivityEvent, newMinutes map[string]int,
+) ([]Update, error) {
 	partsByID := map[string][]Session{}
 	for _, event := range events {
 		partsByID[event.SessionID] = append(partsByID[event.SessionID], newSession(sender.UserID, sender.ID, event))
 	}
-	ids := slices.Sorted(maps.Keys(partsByID))
-	storedByID, err := loadSessions(tx, sender.UserID, ids)
-	if err != nil {
-		return nil, err
-	}
 
+	ids := listSessionIDs(events)
 	sessions, updates := make([]Session, len(ids)), make([]Update, len(ids))
 	for i, id := range ids {
 		parts := partsByID[id]
@@ -66,9 +63,10 @@ func RecordEvents(tx *gorm.DB, sender device.Device, events []openapi.ActivityEv
 	return updates, nil
 }
 
-func loadSessions(tx *gorm.DB, userID uuid.UUID, ids []string) (map[string]Session, error) {
+// LoadSessions returns the stored sessions that events belong to, by ID. tx has locked the user.
+func LoadSessions(tx *gorm.DB, userID uuid.UUID, events []openapi.ActivityEvent) (map[string]Session, error) {
 	var sessions []Session
-	if err := tx.Where("user_id = ? AND id IN ?", userID, ids).Find(&sessions).Error; err != nil {
+	if err := tx.Where("user_id = ? AND id IN ?", userID, listSessionIDs(events)).Find(&sessions).Error; err != nil {
 		return nil, fmt.Errorf("read agent sessions: %w", err)
 	}
 	sessionsByID := make(map[string]Session, len(sessions))
@@ -76,4 +74,13 @@ func loadSessions(tx *gorm.DB, userID uuid.UUID, ids []string) (map[string]Sessi
 		sessionsByID[session.ID] = session
 	}
 	return sessionsByID, nil
+}
+
+func listSessionIDs(events []openapi.ActivityEvent) []string {
+	ids := make([]string, len(events))
+	for i, event := range events {
+		ids[i] = event.SessionID
+	}
+	slices.Sort(ids)
+	return slices.Compact(ids)
 }

@@ -49,6 +49,13 @@ func (s Session) StateAt(now time.Time) openapi.AgentSessionState {
 	}
 }
 
+// HasCountedMinuteOf reports whether the session's newest event was an active one with the minute,
+// tool and project of event.
+func (s Session) HasCountedMinuteOf(event openapi.ActivityEvent) bool {
+	return s.State == openapi.AgentSessionStateActive && s.Tool == event.Tool && s.Project == event.Project &&
+		s.LastEventAt.Truncate(time.Minute).Equal(event.At.Truncate(time.Minute))
+}
+
 // ToAPI returns the session as it reads at now.
 func (s Session) ToAPI(deviceName string, now time.Time) openapi.AgentSession {
 	result := openapi.AgentSession{

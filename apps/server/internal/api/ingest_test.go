@@ -136,6 +136,21 @@ func TestSentAtCorrectsAClockThatIsOverAMinuteOff(t *testing.T) {
 	}
 }
 
+func TestSentAtCorrectsAClockThatIsCenturiesOff(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, year := range []int{1, 9999} {
+		alice := addCoder(server, "Alice "+strconv.Itoa(year))
+		sentAt := time.Date(year, time.June, 1, 0, 0, 0, 0, time.UTC)
+		events := alice.newEvents(1, openapi.EventKindEdit)
+		events[0].At = sentAt.Add(-time.Hour)
+
+		alice.device.Post("/ingest", apitest.JSON{"sentAt": sentAt, "events": events}).RequireSuccess()
+
+		assert.Equal(t, apitest.StartTime.Add(-time.Hour), alice.listSessions()[0].LastEventAt, year)
+	}
+}
+
 func TestProjectIsNormalizedAndCutTo80Characters(t *testing.T) {
 	t.Parallel()
 	alice := newCoder(t)

@@ -46,3 +46,11 @@ func TestIngestQueryCountDoesNotDependOnTheBatchSize(t *testing.T) {
 		assert.Equal(t, 10, alice.server.CountQueries(func() { alice.device.Ingest(events...) }))
 	}
 }
+
+func TestToolUseInACountedMinuteReadsNoAggregate(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+	alice.ingestEvent(openapi.EventKindPrompt)
+
+	assert.Equal(t, 5, alice.server.CountQueries(func() { alice.ingestEvent(openapi.EventKindToolUse) }))
+}

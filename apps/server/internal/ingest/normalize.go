@@ -27,7 +27,7 @@ func normalizeBatch(batch openapi.IngestRequest, now time.Time) ([]openapi.Activ
 	normalized := make([]openapi.ActivityEvent, len(batch.Events))
 	for i, event := range batch.Events {
 		received[i] = &batch.Events[i]
-		normalized[i] = normalizeEvent(event, getClockCorrection(batch.SentAt, now))
+		normalized[i] = normalizeEvent(event, getSenderTime(batch.SentAt, now), now)
 	}
 	if invalidEvents := listInvalidEvents(received, batch.SentAt, now); len(invalidEvents) > 0 {
 		return nil, newInvalidEventsError(invalidEvents)
@@ -35,8 +35,8 @@ func normalizeBatch(batch openapi.IngestRequest, now time.Time) ([]openapi.Activ
 	return normalized, nil
 }
 
-func normalizeEvent(event openapi.ActivityEvent, clockCorrection time.Duration) openapi.ActivityEvent {
-	event.At = event.At.Add(clockCorrection).UTC().Truncate(time.Millisecond)
+func normalizeEvent(event openapi.ActivityEvent, senderNow, now time.Time) openapi.ActivityEvent {
+	event.At = now.Add(event.At.Sub(senderNow)).UTC().Truncate(time.Millisecond)
 	// The session ID is opaque, but PostgreSQL cannot store NUL.
 	event.SessionID = strings.ReplaceAll(event.SessionID, "\x00", "\ufffd")
 	event.Project = text.Truncate(text.NormalizeName(event.Project), maxProjectLength)
@@ -44,16 +44,16 @@ func normalizeEvent(event openapi.ActivityEvent, clockCorrection time.Duration) 
 	return event
 }
 
-// getClockCorrection returns the offset that converts the sender's clock to the server's.
-func getClockCorrection(sentAt *time.Time, now time.Time) time.Duration {
+// getSenderTime returns what the sender's clock reads at now.
+func getSenderTime(sentAt *time.Time, now time.Time) time.Time {
 	if sentAt == nil || now.Sub(*sentAt).Abs() <= clockSkewTolerance {
-		return 0
+		return now
 	}
-	return now.Sub(*sentAt)
+	return *sentAt
 }
 
 func listInvalidEvents(events []*openapi.ActivityEvent, sentAt *time.Time, now time.Time) []openapi.InvalidEvent {
-	senderNow := now.Add(-getClockCorrection(sentAt, now))
+	senderNow := getSenderTime(sentAt, now)
 	var invalidEvents []openapi.InvalidEvent
 	for index, event := range events {
 		var code openapi.InvalidEventCode

@@ -4,6 +4,7 @@ package ingest
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -71,11 +72,15 @@ func applyEvents(tx *gorm.DB, sender device.Device, events []openapi.ActivityEve
 	if err != nil || len(newEvents) == 0 {
 		return outcome{}, err
 	}
-	change, err := recordActivity(tx, owner, newEvents)
+	sessions, err := agentsession.LoadSessions(tx, owner.ID, newEvents)
 	if err != nil {
 		return outcome{}, err
 	}
-	updates, err := agentsession.RecordEvents(tx, sender, newEvents, change.MinutesBySession)
+	change, err := recordActivity(tx, owner, dropRedundantEvents(newEvents, sessions))
+	if err != nil {
+		return outcome{}, err
+	}
+	updates, err := agentsession.RecordEvents(tx, sender, sessions, newEvents, change.MinutesBySession)
 	if err != nil {
 		return outcome{}, err
 	}
@@ -83,6 +88,14 @@ func applyEvents(tx *gorm.DB, sender device.Device, events []openapi.ActivityEve
 		return outcome{}, err
 	}
 	return outcome{newEvents: newEvents, isFirstBatch: !owner.HasActivity, activityChange: change, sessionUpdates: updates}, nil
+}
+
+// dropRedundantEvents leaves out the events that cannot change an aggregate. That is two in five
+// single-event requests, which then read no aggregate.
+func dropRedundantEvents(events []openapi.ActivityEvent, sessions map[string]agentsession.Session) []openapi.ActivityEvent {
+	return slices.DeleteFunc(slices.Clone(events), func(event openapi.ActivityEvent) bool {
+		return activity.CountsOnlyItsMinute(event) && sessions[event.SessionID].HasCountedMinuteOf(event)
+	})
 }
 
 // recordActivity updates the owner's stats and credits the garden with the energy that they earn.
