@@ -49,7 +49,7 @@ CREATE TABLE streak_runs (
     user_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     start_date date NOT NULL,
     end_date   date NOT NULL CHECK (end_date >= start_date),
-    PRIMARY KEY (user_id, end_date)
+    PRIMARY KEY (user_id, end_date) INCLUDE (start_date)
 );
 
 CREATE TABLE lifetime_totals (

@@ -3,16 +3,17 @@ package feed
 
 import (
 	"context"
-	"database/sql"
 	"log/slog"
 	"slices"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/realtime"
 )
@@ -29,18 +30,20 @@ type Service struct {
 	hub    *realtime.Hub
 	logger *slog.Logger
 
-	cacheMutex    sync.Mutex
-	cachedRanking ranking
+	refreshMutex sync.Mutex
+	lastRanking  atomic.Pointer[ranking]
 }
 
 func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, logger *slog.Logger) *Service {
-	return &Service{db: db, clock: clock, hub: hub, logger: logger}
+	service := &Service{db: db, clock: clock, hub: hub, logger: logger}
+	service.lastRanking.Store(&ranking{})
+	return service
 }
 
 // Get returns a viewer's page of the feed.
 func (s *Service) Get(ctx context.Context, viewerID uuid.UUID) (openapi.Feed, error) {
 	db := s.db.WithContext(ctx)
-	current, err := s.getRanking(db)
+	current, err := s.getRanking(ctx)
 	if err != nil {
 		return openapi.Feed{}, err
 	}
@@ -69,7 +72,7 @@ func (s *Service) broadcastPages(ctx context.Context) error {
 	defer cancel()
 	db := s.db.WithContext(ctx)
 	for viewerIDs := range slices.Chunk(s.hub.ListFeedSubscribers(), viewerBatchSize) {
-		current, err := s.getRanking(db)
+		current, err := s.getRanking(ctx)
 		if err != nil {
 			return err
 		}
@@ -85,18 +88,21 @@ func (s *Service) broadcastPages(ctx context.Context) error {
 }
 
 // getRanking reuses a truncated ranking for updateInterval, because its query reads every active
-// coder. A complete ranking is cheap, so it is always current.
-func (s *Service) getRanking(db *gorm.DB) (ranking, error) {
-	s.cacheMutex.Lock()
-	defer s.cacheMutex.Unlock()
+// coder. A complete ranking is cheap, so each caller loads its own.
+func (s *Service) getRanking(ctx context.Context) (ranking, error) {
+	if s.lastRanking.Load().isTruncated() {
+		s.refreshMutex.Lock()
+		defer s.refreshMutex.Unlock()
+	}
 	now := s.clock.Now()
-	if s.cachedRanking.isTruncated() && now.Sub(s.cachedRanking.loadedAt).Abs() < updateInterval {
-		return s.cachedRanking, nil
+	if last := s.lastRanking.Load(); last.isTruncated() && now.Sub(last.loadedAt).Abs() < updateInterval {
+		return *last, nil
 	}
 	// One snapshot gives every ranked coder a slime, even if the account is deleted meanwhile.
-	err := db.Transaction(func(tx *gorm.DB) (err error) {
-		s.cachedRanking, err = loadRanking(tx, now)
-		return err
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return s.cachedRanking, err
+	loaded, err := database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (ranking, error) { return loadRanking(tx, now) })
+	if err != nil {
+		return ranking{}, err
+	}
+	s.lastRanking.Store(&loaded)
+	return loaded, nil
 }

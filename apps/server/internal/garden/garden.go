@@ -2,6 +2,7 @@
 package garden
 
 import (
+	"errors"
 	"fmt"
 	"math/rand/v2"
 	"time"
@@ -12,6 +13,7 @@ import (
 
 	"github.com/mossbit/mossbit/apps/server/internal/garden/simulation"
 	"github.com/mossbit/mossbit/apps/server/internal/item"
+	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
 // garden is a row of gardens, with the rows of its plots.
@@ -63,17 +65,27 @@ func AddEnergy(tx *gorm.DB, userID uuid.UUID, amount int) error {
 
 // GetHarvestCount returns the user's lifetime number of harvests.
 func GetHarvestCount(db *gorm.DB, userID uuid.UUID) (int, error) {
+	found, err := takeGarden(db.Select("harvest_count"), userID)
+	return found.HarvestCount, err
+}
+
+// takeGarden returns a garden without its plots, or user.ErrNotFound if the account is deleted.
+func takeGarden(query *gorm.DB, userID uuid.UUID) (garden, error) {
 	var found garden
-	if err := db.Select("harvest_count").Where("user_id = ?", userID).Take(&found).Error; err != nil {
-		return 0, fmt.Errorf("read harvest count: %w", err)
+	err := query.Where("user_id = ?", userID).Take(&found).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return garden{}, user.ErrNotFound
 	}
-	return found.HarvestCount, nil
+	if err != nil {
+		return garden{}, fmt.Errorf("read garden: %w", err)
+	}
+	return found, nil
 }
 
 func loadGarden(db *gorm.DB, userID uuid.UUID) (*garden, error) {
-	var found garden
-	if err := db.Where("user_id = ?", userID).Take(&found).Error; err != nil {
-		return nil, fmt.Errorf("read garden: %w", err)
+	found, err := takeGarden(db, userID)
+	if err != nil {
+		return nil, err
 	}
 	if err := db.Model(&plot{}).Where("user_id = ?", userID).Order("plot_id").Find(&found.Plots).Error; err != nil {
 		return nil, fmt.Errorf("read plots: %w", err)

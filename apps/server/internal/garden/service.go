@@ -2,7 +2,6 @@ package garden
 
 import (
 	"context"
-	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,6 +9,7 @@ import (
 
 	"github.com/mossbit/mossbit/apps/server/internal/apperror"
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/garden/simulation"
 	"github.com/mossbit/mossbit/apps/server/internal/item"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
@@ -28,16 +28,14 @@ func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub) *Service {
 }
 
 // Get reads the garden from one snapshot, without spending energy.
-func (s *Service) Get(ctx context.Context, owner user.User) (result openapi.Garden, err error) {
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+func (s *Service) Get(ctx context.Context, owner user.User) (openapi.Garden, error) {
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.Garden, error) {
 		found, err := loadGarden(tx, owner.ID)
 		if err != nil {
-			return err
+			return openapi.Garden{}, err
 		}
-		result, err = describeGarden(tx, found, owner.Today(s.clock.Now()))
-		return err
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return result, err
+		return describeGarden(tx, found, owner.Today(s.clock.Now()))
+	})
 }
 
 // SetFocus changes the kind of work that gardeners prefer.

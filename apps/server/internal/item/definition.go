@@ -36,6 +36,17 @@ func GetPlantKind(itemID openapi.ItemID) (openapi.PlantKind, bool) {
 	return openapi.PlantKind(kind), isSeed
 }
 
+// GetMaxThreshold returns the total beyond which none of metrics unlocks anything.
+func GetMaxThreshold(metrics ...openapi.UnlockMetric) int {
+	maxThreshold := 0
+	for _, definition := range catalog {
+		if rule := definition.Rule; rule != nil && slices.Contains(metrics, rule.Metric) {
+			maxThreshold = max(maxThreshold, rule.Threshold)
+		}
+	}
+	return maxThreshold
+}
+
 func isWearable(itemID openapi.ItemID) bool {
 	itemType := GetType(itemID)
 	return itemType != openapi.ItemTypeDecor && itemType != openapi.ItemTypeSeed

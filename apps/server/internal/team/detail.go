@@ -11,21 +11,24 @@ import (
 	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/activity"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
 type teamDetail struct {
 	teamStats
-	team       Team
-	streakRuns map[uuid.UUID][]activity.StreakRun
-	policy     messagePolicy
+	team Team
+	// currentRuns holds each member's runs that end yesterday or later.
+	currentRuns map[uuid.UUID][]activity.StreakRun
+	visibleRuns []activity.StreakRun
+	policy      messagePolicy
 }
 
 // Get returns a team as one of its members sees it.
 func (s *Service) Get(ctx context.Context, viewer user.User, teamID uuid.UUID) (openapi.Team, error) {
 	now := s.clock.Now()
-	detail, err := readSnapshot(ctx, s.db, func(tx *gorm.DB) (teamDetail, error) {
+	detail, err := database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (teamDetail, error) {
 		return loadTeamDetail(tx, viewer, teamID, now)
 	})
 	if err != nil {
@@ -59,31 +62,36 @@ func loadTeamDetail(db *gorm.DB, viewer user.User, teamID uuid.UUID, now time.Ti
 		return teamDetail{}, err
 	}
 	memberIDs := collectUserIDs(members)
-	// A member who joined this Monday still has the streak that ended on Sunday.
-	if detail.streakRuns, err = activity.ListStreakRuns(db, memberIDs, findFirstVisibleDate(members).AddDays(-1)); err != nil {
+	if detail.currentRuns, err = activity.ListStreakRuns(db, memberIDs, earliestDate.AddDays(-1)); err != nil {
+		return teamDetail{}, err
+	}
+	if detail.visibleRuns, err = listVisibleRuns(db, teamID); err != nil {
 		return teamDetail{}, err
 	}
 	detail.policy, err = loadMessagePolicy(db, viewer, memberIDs, now)
 	return detail, err
 }
 
+// listVisibleRuns returns the members' streak runs from their first visible dates on. Of the runs
+// that start on one date it returns only the longest, so more members add no rows.
+func listVisibleRuns(db *gorm.DB, teamID uuid.UUID) ([]activity.StreakRun, error) {
+	var runs []activity.StreakRun
+	err := db.Raw(`
+		SELECT GREATEST(start_date, first_visible_date) AS start_date, max(end_date) AS end_date
+		FROM team_members JOIN streak_runs USING (user_id)
+		WHERE team_id = ? AND end_date >= first_visible_date
+		GROUP BY 1`, teamID).Find(&runs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list the members' streak runs: %w", err)
+	}
+	return runs, nil
+}
+
 // calculateTeamStreak counts the consecutive dates on which any member met the streak goal.
 // A date breaks the streak only once it has ended in every member's time zone.
 func (d teamDetail) calculateTeamStreak(now time.Time) int {
-	var visibleRuns []activity.StreakRun
-	for _, member := range d.members {
-		for _, run := range d.streakRuns[member.UserID] {
-			if run.EndDate.Before(member.FirstVisibleDate) {
-				continue
-			}
-			if run.StartDate.Before(member.FirstVisibleDate) {
-				run.StartDate = member.FirstVisibleDate
-			}
-			visibleRuns = append(visibleRuns, run)
-		}
-	}
 	earliestDate, _ := getCurrentDateRange(d.members, now)
-	return activity.CalculateStreak(activity.MergeStreakRuns(visibleRuns), earliestDate)
+	return activity.CalculateStreak(activity.MergeStreakRuns(d.visibleRuns), earliestDate)
 }
 
 func (d teamDetail) buildMembers(now time.Time) []openapi.TeamMember {
@@ -97,7 +105,7 @@ func (d teamDetail) buildMembers(now time.Time) []openapi.TeamMember {
 			Slime:          d.slimes[member.UserID],
 			JoinedAt:       member.JoinedAt,
 			TodayMinutes:   d.counts.sumTodayMinutes(now, member),
-			Streak:         activity.CalculateStreak(d.streakRuns[member.UserID], member.TimeZone.DateAt(now)),
+			Streak:         activity.CalculateStreak(d.currentRuns[member.UserID], member.TimeZone.DateAt(now)),
 			LastActiveAt:   member.LastActiveAt,
 			IsCodingNow:    member.isCodingNow(now),
 			CanSendKudos:   kudosErrorCode == nil,

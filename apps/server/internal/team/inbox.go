@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/slime"
 )
@@ -28,7 +29,7 @@ type inboxRow struct {
 
 // GetInbox returns the newest kudos and nudges that a user received.
 func (s *Service) GetInbox(ctx context.Context, userID uuid.UUID) (openapi.Inbox, error) {
-	return readSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.Inbox, error) {
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.Inbox, error) {
 		return loadInbox(tx, userID, s.clock.Now())
 	})
 }

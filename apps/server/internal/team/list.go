@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/slime"
 )
@@ -16,7 +17,7 @@ const maxSlimesPerSummary = 5
 
 // List returns a user's teams in the order of joining.
 func (s *Service) List(ctx context.Context, userID uuid.UUID) (openapi.TeamList, error) {
-	return readSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.TeamList, error) {
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.TeamList, error) {
 		return loadTeamList(tx, userID, s.clock.Now())
 	})
 }

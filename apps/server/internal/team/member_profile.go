@@ -64,7 +64,7 @@ func (m memberProfile) isCodingNow(now time.Time) bool {
 	return m.LastActiveAt != nil && now.Sub(*m.LastActiveAt) < agentsession.IdleTimeout
 }
 
-func (m memberProfile) idleSince() time.Time {
+func (m memberProfile) getIdleStart() time.Time {
 	if m.LastActiveAt == nil {
 		return m.JoinedAt
 	}

@@ -64,13 +64,13 @@ func (s *Service) SendMessage(ctx context.Context, message Message) error {
 	return nil
 }
 
-// CountKudos returns the totals that unlock items.
-func CountKudos(db *gorm.DB, userID uuid.UUID) (KudosCounts, error) {
+// CountKudos returns the totals that unlock items. Each count stops at limit.
+func CountKudos(db *gorm.DB, userID uuid.UUID, limit int) (KudosCounts, error) {
 	var counts KudosCounts
-	err := db.Model(&teamMessage{}).
-		Select("count(*) FILTER (WHERE from_user_id = ?) AS sent, count(*) FILTER (WHERE to_user_id = ?) AS received", userID, userID).
-		Where("kind = ? AND (from_user_id = ? OR to_user_id = ?)", openapi.TeamMessageKindKudos, userID, userID).
-		Find(&counts).Error
+	err := db.Raw(`SELECT
+		(SELECT count(*) FROM (SELECT FROM team_messages WHERE from_user_id = @userID AND kind = @kind LIMIT @limit) kudos) AS sent,
+		(SELECT count(*) FROM (SELECT FROM team_messages WHERE to_user_id = @userID AND kind = @kind LIMIT @limit) kudos) AS received`,
+		map[string]any{"userID": userID, "kind": openapi.TeamMessageKindKudos, "limit": limit}).Find(&counts).Error
 	if err != nil {
 		return KudosCounts{}, fmt.Errorf("count kudos: %w", err)
 	}

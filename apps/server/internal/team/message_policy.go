@@ -65,7 +65,7 @@ func (p messagePolicy) findViolation(kind openapi.TeamMessageKind, recipient mem
 		return errUserBlocked
 	case !isNudge && p.kudosCountToday >= maxKudosPerDay:
 		return errKudosLimitReached
-	case isNudge && p.now.Sub(recipient.idleSince()) < minNudgeIdleTime:
+	case isNudge && p.now.Sub(recipient.getIdleStart()) < minNudgeIdleTime:
 		return errTeammateNotIdle
 	case isNudge && p.isNudgedToday[recipient.UserID]:
 		return errAlreadyNudged

@@ -174,7 +174,7 @@ func TestCountKudosLeavesOutNudges(t *testing.T) {
 	f.bob.SendKudos(f.team, f.alice).RequireSuccess()
 	f.bob.SendNudge(f.team, f.alice).RequireSuccess()
 
-	counts, err := team.CountKudos(f.DB, f.alice.ID)
+	counts, err := team.CountKudos(f.DB, f.alice.ID, 10)
 
 	require.NoError(t, err)
 	assert.Equal(t, team.KudosCounts{Sent: 2, Received: 1}, counts)

@@ -13,6 +13,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/apperror"
 	"github.com/mossbit/mossbit/apps/server/internal/billing"
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
@@ -20,7 +21,7 @@ import (
 // GetReport returns one of the viewer's weeks. Each member's days are that member's own dates.
 // Without Pro, a week that starts before the free history is locked.
 func (s *Service) GetReport(ctx context.Context, viewer user.User, teamID uuid.UUID, weeksAgo int) (openapi.TeamReport, error) {
-	return readSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.TeamReport, error) {
+	return database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (openapi.TeamReport, error) {
 		return loadReport(tx, viewer, teamID, weeksAgo, s.clock.Now())
 	})
 }

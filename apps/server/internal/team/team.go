@@ -6,8 +6,6 @@
 package team
 
 import (
-	"context"
-	"database/sql"
 	"errors"
 	"time"
 
@@ -48,16 +46,6 @@ type Service struct {
 
 func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, wakeAlertDispatcher func()) *Service {
 	return &Service{db: db, clock: clock, hub: hub, wakeAlertDispatcher: wakeAlertDispatcher}
-}
-
-// readSnapshot runs the queries of read on one snapshot, so that a member who leaves or deletes
-// their account meanwhile appears whole or not at all.
-func readSnapshot[T any](ctx context.Context, db *gorm.DB, read func(tx *gorm.DB) (T, error)) (result T, err error) {
-	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		result, err = read(tx)
-		return err
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return result, err
 }
 
 // takeTeam returns the team that query selects, or notFoundErr.

@@ -22,7 +22,8 @@ func loadProgress(db *gorm.DB, userID uuid.UUID) (item.Progress, error) {
 	if err != nil {
 		return nil, err
 	}
-	kudos, err := team.CountKudos(db, userID)
+	kudosLimit := item.GetMaxThreshold(openapi.UnlockMetricKudosSent, openapi.UnlockMetricKudosReceived)
+	kudos, err := team.CountKudos(db, userID, kudosLimit)
 	if err != nil {
 		return nil, err
 	}
