@@ -5,14 +5,32 @@ export interface ConnectivityService {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+const OFFLINE_POLL_INTERVAL_MS = 2000;
+
 export const connectivity: ConnectivityService = {
   subscribe(listener) {
+    let isOnline = true;
+
     function reportState(state: Network.NetworkState): void {
-      listener(state.isConnected !== false);
+      isOnline = state.isConnected !== false;
+      listener(isOnline);
     }
 
-    void Network.getNetworkStateAsync().then(reportState);
+    function readState(): void {
+      void Network.getNetworkStateAsync().then(reportState);
+    }
+
+    readState();
     const subscription = Network.addNetworkStateListener(reportState);
-    return () => subscription.remove();
+    // Android can deliver a lost network last after a change in the background, with no correction:
+    // https://github.com/expo/expo/issues/47846
+    const timer = setInterval(() => {
+      if (!isOnline) readState();
+    }, OFFLINE_POLL_INTERVAL_MS);
+
+    return () => {
+      subscription.remove();
+      clearInterval(timer);
+    };
   },
 };
