@@ -1,9 +1,10 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type Persister } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useAuthSessionStore, useSignedInUserId } from '@/packages/api/auth-context';
+import { createCachePersister } from '@/packages/api/cache-persister';
 import { createApiClient } from '@/packages/api/client';
 import {
   isQueuedMutation,
@@ -15,14 +16,12 @@ import { useShowToast } from '@/packages/components/toast';
 import { translateError } from '@/packages/lib/i18n/translate-error';
 import { useServices } from '@/packages/platform/services';
 
-const CACHE_KEY = 'query-cache';
-
 /** Gives each account its own query cache, restored from storage before `children` mount. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
   const { cacheStorage } = useServices();
   const userId = useSignedInUserId();
   const [persister] = useState(() =>
-    createAsyncStoragePersister({ storage: cacheStorage, key: CACHE_KEY, throttleTime: 250 }),
+    createCachePersister(cacheStorage, Constants.expoConfig?.version),
   );
 
   useEffect(() => {
