@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { RealtimeService } from '@/packages/platform/realtime';
 
+import { createThrottledInvalidation } from './throttled-invalidation';
 import type { Resource } from './types';
 
 /** The first element of the key of each query that a change to the resource outdates. */
@@ -17,8 +18,10 @@ const OUTDATED_KEYS: Record<Resource, string[]> = {
 
 /** Applies socket events to the query cache. Returns a function that stops doing so. */
 export function applyServerEvents(realtime: RealtimeService, queryClient: QueryClient): () => void {
+  const invalidateKey = createThrottledInvalidation(queryClient);
+
   function invalidateKeys(keys: string[]): void {
-    new Set(keys).forEach((key) => void queryClient.invalidateQueries({ queryKey: [key] }));
+    new Set(keys).forEach(invalidateKey);
   }
 
   const removeListeners = [
@@ -33,7 +36,10 @@ export function applyServerEvents(realtime: RealtimeService, queryClient: QueryC
     ),
     realtime.addListener('event:first', () => invalidateKeys(['user', 'devices'])),
     realtime.addListener('session:update', () => invalidateKeys(['sessions'])),
-    realtime.addListener('session:waiting', () => invalidateKeys(['sessions'])),
+    // A new wait is never throttled.
+    realtime.addListener('session:waiting', () => {
+      void queryClient.invalidateQueries({ queryKey: ['sessions'] });
+    }),
     realtime.addListener('garden:actions', () => invalidateKeys(['garden'])),
     realtime.addListener('feed:update', (feed) => queryClient.setQueryData(['feed'], feed)),
   ];
