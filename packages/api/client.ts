@@ -15,7 +15,9 @@ async function fetchWithTimeout(transport: Transport, request: Request): Promise
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    return await transport.fetch(request, { signal: controller.signal });
+    const response = await transport.fetch(request, { signal: controller.signal });
+    // `fetch` resolves at the headers. Reading the body here puts it under the timeout too.
+    return new Response((await response.text()) || null, { status: response.status });
   } catch (error) {
     const code = controller.signal.aborted ? 'request_timeout' : 'server_unreachable';
     throw new ApiError(code, `${request.method} ${request.url} failed: ${String(error)}`);

@@ -7,7 +7,7 @@ it.each(['https://api.example.com', 'https://api.example.com/', ' https://api.ex
   },
 );
 
-it.each([undefined, '', 'api.example.com', 'https://'])(
+it.each([undefined, '', 'api.example.com', 'https://', 'https://example.com/api'])(
   'names the setting when it is %j',
   (value) => {
     expect(() => parseApiUrl(value)).toThrow('invalid EXPO_PUBLIC_API_URL');
