@@ -1,12 +1,9 @@
 import type { Locale, Summary, SummaryEntry } from '@/packages/api/types';
+import { formatHoursMinutes } from '@/packages/lib/format-hours-minutes';
 import { createFormatters } from '@/packages/lib/formatters';
 import { i18n } from '@/packages/lib/i18n';
 import type { WidgetEntry, WidgetSummary } from '@/packages/platform/widgets/widget-summary';
 import { getSlimeLayers } from '@/packages/sprites/slime-layers';
-
-function formatShortDuration(minutes: number): string {
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
 
 function buildEntry({ date, streak, days }: SummaryEntry, locale: Locale): WidgetEntry {
   const t = i18n.getFixedT(locale);
@@ -24,7 +21,7 @@ function buildEntry({ date, streak, days }: SummaryEntry, locale: Locale): Widge
     date,
     isEmpty: weekMinutes === 0,
     todayText: texts.today,
-    todayShortText: formatShortDuration(todayMinutes),
+    todayShortText: formatHoursMinutes(todayMinutes),
     weekText: texts.week,
     streakText: texts.streak,
     inlineText: t('widgets.inline', texts),

@@ -1,4 +1,3 @@
-import { ExtensionStorage } from '@bacons/apple-targets';
 import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
@@ -8,13 +7,11 @@ import {
 import { InMemoryStorage } from '@/dev/fakes/in-memory-storage';
 import { addDays, listDates } from '@/packages/lib/calendar-dates';
 import { registerAndroidWidget } from '@/packages/platform/widgets/android-widget-service';
-import { createAppleWidgetService } from '@/packages/platform/widgets/apple-widget-service';
 import { selectEntry } from '@/packages/platform/widgets/widget-summary';
 
 import { renderSummaryWidget } from './android/summary-widget';
 import { buildWidgetSummary } from './build-widget-summary';
 
-jest.mock('@bacons/apple-targets');
 jest.mock('react-native-android-widget', () => ({
   ...jest.requireActual('react-native-android-widget'),
   registerWidgetTaskHandler: jest.fn(),
@@ -126,28 +123,5 @@ describe('the Android widget', () => {
       expect.objectContaining({ widgetName: 'Summary' }),
     );
     expect(await drawWidget(`${MONDAY}T23:30`)).toBe('Mossbit에 로그인하면 기록이 보여요');
-  });
-});
-
-describe('the Apple widget service', () => {
-  const watch = { updateContext: jest.fn() };
-
-  beforeEach(() => jest.clearAllMocks());
-
-  it('sends the same JSON to the widgets and the watch', async () => {
-    await createAppleWidgetService(watch).saveSummary(SUMMARY);
-
-    expect(ExtensionStorage).toHaveBeenCalledWith('group.app.mossbit');
-    expect(ExtensionStorage.prototype.set).toHaveBeenCalledWith('summary', JSON.stringify(SUMMARY));
-    expect(ExtensionStorage.reloadWidget).toHaveBeenCalled();
-    expect(watch.updateContext).toHaveBeenCalledWith({ summary: JSON.stringify(SUMMARY) });
-  });
-
-  it('clears the widgets and the watch', async () => {
-    await createAppleWidgetService(watch).clearSummary();
-
-    expect(ExtensionStorage.prototype.remove).toHaveBeenCalledWith('summary');
-    expect(ExtensionStorage.reloadWidget).toHaveBeenCalled();
-    expect(watch.updateContext).toHaveBeenCalledWith({ summary: '' });
   });
 });

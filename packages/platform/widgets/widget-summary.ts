@@ -1,4 +1,5 @@
 // `npm run check:native` compares these types with targets/_shared/WidgetSummary.swift.
+// A stored summary outlives an app update: when these types change, change its storage keys too.
 import type { SpriteName } from '@/packages/sprites/sprite';
 
 export interface WidgetDay {

@@ -21,7 +21,7 @@ const HEADER_HEIGHT = 48;
 const FOOTER_HEIGHT = 22;
 /** The scene is shown where it leaves this much width for the figures. */
 const MIN_CONTENT_WIDTH = 170;
-const MASCOT_LAYERS: SpriteName[] = [
+const DEFAULT_SLIME_LAYERS: SpriteName[] = [
   'slime/shadow',
   'slime/body-green',
   'slime/default-open',
@@ -161,7 +161,7 @@ interface SummaryWidgetProps extends Appearance {
 function SummaryWidget({ summary, phoneLocale, ...appearance }: SummaryWidgetProps): ReactElement {
   if (!summary) {
     const label = i18n.t('widgets.signedOut', { lng: phoneLocale });
-    return <MessageWidget {...appearance} label={label} slimeLayers={MASCOT_LAYERS} />;
+    return <MessageWidget {...appearance} label={label} slimeLayers={DEFAULT_SLIME_LAYERS} />;
   }
   const entry = selectEntry(summary, getLocalDate());
   if (entry.isEmpty) {
