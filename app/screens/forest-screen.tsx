@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useForest, useToday } from '@/packages/api/queries/activity';
+import type { Forest } from '@/packages/api/types';
 import { PeriodStepper } from '@/packages/components/period-stepper';
 import { QueryView } from '@/packages/components/query-view';
 import { CardCaptureLayer } from '@/packages/components/share-card/card-capture-layer';
@@ -15,6 +16,11 @@ import { ForestMonth } from '@/packages/features/forest/forest-month';
 import { ForestSkeleton } from '@/packages/features/forest/forest-skeleton';
 import { addMonths, getMonth } from '@/packages/lib/calendar-dates';
 import { useFormatters } from '@/packages/lib/formatters';
+
+/** The card of such a month would claim that it has no trees. */
+function isFullyLocked({ trees, lockedDates }: Forest): boolean {
+  return trees.length === 0 && lockedDates.length > 0;
+}
 
 export function ForestScreen(): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +41,7 @@ export function ForestScreen(): ReactNode {
           <IconButton
             icon="share-outline"
             label={t('common.share')}
-            isDisabled={!query.data}
+            isDisabled={!query.data || isFullyLocked(query.data)}
             isLoading={isSharing}
             onPress={shareCard}
           />

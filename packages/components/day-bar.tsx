@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { DayMinutes } from '@/packages/api/types';
+import { formatHoursMinutes } from '@/packages/lib/format-hours-minutes';
 import { useFormatters } from '@/packages/lib/formatters';
 
 import { Text } from './ui/text';
@@ -10,11 +11,6 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 84;
 /** Keeps a week of a few minutes from filling the chart. */
 const MIN_SCALE_MINUTES = 60;
-
-/** "3:26", which fits above a bar in every language. */
-function formatHoursMinutes(minutes: number): string {
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
 
 function getBarClass(minutes: number, isHighlighted: boolean): string {
   if (minutes === 0) return 'bg-border';
@@ -35,14 +31,20 @@ export function DayBar({ day, days, isHighlighted }: DayBarProps): ReactNode {
   const labelClass = isHighlighted ? 'font-bold text-foreground' : undefined;
 
   return (
-    <View className="items-center gap-1 px-1">
+    <View className="items-center gap-1">
       {day.minutes > 0 && (
-        <Text variant="footnote" maxFontSizeMultiplier={1.1} className={labelClass}>
+        <Text
+          variant="footnote"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+          className={labelClass}
+        >
           {formatHoursMinutes(day.minutes)}
         </Text>
       )}
       <View
-        className={`self-stretch rounded-lg ${getBarClass(day.minutes, isHighlighted)}`}
+        className={`mx-1 self-stretch rounded-lg ${getBarClass(day.minutes, isHighlighted)}`}
         style={{ height: Math.max(MIN_BAR_HEIGHT, (day.minutes / maxMinutes) * MAX_BAR_HEIGHT) }}
       />
       <Text variant="footnote" className={labelClass}>

@@ -10,6 +10,7 @@ export function ListContent<Item>(props: FlatListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh();
   return (
     <FlatList
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}
       {...refreshProps}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/packages/api/api-error';
-import { useDailyStat } from '@/packages/api/queries/activity';
+import { useActivity, useDailyStat } from '@/packages/api/queries/activity';
 import { useUser } from '@/packages/api/queries/user';
 import { EmptyState } from '@/packages/components/empty-state';
 import { QueryView } from '@/packages/components/query-view';
@@ -12,38 +12,41 @@ import { Skeleton } from '@/packages/components/ui/skeleton';
 
 import { ActivitySkeleton } from './activity-skeleton';
 import { DayOverview } from './day-overview';
+import { EmptyDay } from './empty-day';
+
+const SKELETON = (
+  <>
+    <Skeleton className="h-40" />
+    <ActivitySkeleton />
+  </>
+);
 
 export function DayDetail({ date }: { date: string }): ReactNode {
+  const query = useDailyStat(date);
+  // The calendar identifies a locked or empty day before the response arrives, and offline.
+  const calendarDay = useActivity().data?.calendar.find((day) => day.date === date);
+
+  if (calendarDay?.isLocked || getErrorCode(query.error) === 'history_locked') return <LockedDay />;
+  if (!query.data && calendarDay?.minutes === 0) return <EmptyDay date={date} />;
+  return (
+    <QueryView query={query} skeleton={SKELETON}>
+      {(stat) => <DayOverview stat={stat} />}
+    </QueryView>
+  );
+}
+
+function LockedDay(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { slime } = useUser();
-  const query = useDailyStat(date);
 
-  if (getErrorCode(query.error) === 'history_locked') {
-    return (
-      <EmptyState
-        slime={slime}
-        title={t('activity.locked.title')}
-        message={t('activity.locked.description')}
-      >
-        <Button
-          label={t('activity.locked.action')}
-          onPress={() => navigation.navigate('Paywall')}
-        />
-      </EmptyState>
-    );
-  }
   return (
-    <QueryView
-      query={query}
-      skeleton={
-        <>
-          <Skeleton className="h-40" />
-          <ActivitySkeleton />
-        </>
-      }
+    <EmptyState
+      slime={slime}
+      title={t('activity.locked.title')}
+      message={t('activity.locked.description')}
     >
-      {(stat) => <DayOverview stat={stat} />}
-    </QueryView>
+      <Button label={t('activity.locked.action')} onPress={() => navigation.navigate('Paywall')} />
+    </EmptyState>
   );
 }

@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useToday } from '@/packages/api/queries/activity';
-import { useUser } from '@/packages/api/queries/user';
 import type { DailyStat, ForestTree } from '@/packages/api/types';
-import { EmptyState } from '@/packages/components/empty-state';
 import { Card } from '@/packages/components/ui/card';
 import { Chip } from '@/packages/components/ui/chip';
 import { PixelText } from '@/packages/components/ui/pixel-text';
@@ -16,6 +13,7 @@ import { Meadow } from '@/packages/sprites/meadow';
 import { Sprite } from '@/packages/sprites/sprite';
 import { TreeSprite } from '@/packages/sprites/tree-sprite';
 
+import { EmptyDay } from './empty-day';
 import { HourlyChart } from './hourly-chart';
 import { TotalsSummary } from './totals-summary';
 
@@ -24,19 +22,9 @@ const SCENE_SCALE = 5;
 export function DayOverview({ stat }: { stat: DailyStat }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { slime } = useUser();
-  const emptyKey = stat.date === useToday() ? 'emptyToday' : 'emptyPast';
   const { tree } = stat;
 
-  if (!tree) {
-    return (
-      <EmptyState
-        slime={{ ...slime, eyes: 'eyes_sleepy' }}
-        title={t(`activity.day.${emptyKey}.title`)}
-        message={t(`activity.day.${emptyKey}.message`)}
-      />
-    );
-  }
+  if (!tree) return <EmptyDay date={stat.date} />;
   return (
     <>
       <Card className="overflow-hidden p-0">

@@ -83,6 +83,12 @@ describe('card', () => {
     expect(getShareCard()).toHaveTextContent(/^April 20271 tree/);
   });
 
+  it('is not offered for a month whose trees are all locked', async () => {
+    await renderForest({ trees: [], lockedDates: ['2027-04-01'] });
+
+    expect(screen.getByLabelText('Share')).toBeDisabled();
+  });
+
   it('has a watermark', async () => {
     await renderForest();
 

@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import type { WeeklyRecap } from '@/packages/api/types';
 import { CardText } from '@/packages/components/share-card/card-text';
+import { SoilColumn } from '@/packages/components/soil-column';
 import { useFormatters } from '@/packages/lib/formatters';
 import { DEFAULT_SCALE } from '@/packages/sprites/sprite';
 import { TreeSprite } from '@/packages/sprites/tree-sprite';
-
-import { SoilColumn } from './soil-column';
 
 // In art pixels.
 const MIN_BAR_HEIGHT = 12;

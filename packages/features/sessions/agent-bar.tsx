@@ -3,23 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { useAgentSessions } from '@/packages/api/queries/sessions';
+import { AgentAvatar } from '@/packages/components/agent-avatar';
 import { Icon } from '@/packages/components/ui/icon';
 import { Text } from '@/packages/components/ui/text';
 import { TONE_STYLES } from '@/packages/components/ui/tone';
 import { TOOL_NAMES } from '@/packages/lib/tool-names';
 
-import { AgentAvatar } from './agent-avatar';
 import { listLiveSessions, STATUS_STYLES } from './session-status';
 
 /** Shows the most urgent live session, or nothing when there is none. */
 export function AgentBar({ onPress }: { onPress: (sessionId: string) => void }): ReactNode {
   const { t } = useTranslation();
   const { data: sessions = [] } = useAgentSessions();
-  const [mostUrgent, ...otherSessions] = listLiveSessions(sessions);
+  const [firstSession, ...otherSessions] = listLiveSessions(sessions);
 
-  if (!mostUrgent) return null;
-  const { session, status } = mostUrgent;
-  const { backgroundClass, textClass, iconColor } = TONE_STYLES[STATUS_STYLES[status].tone];
+  if (!firstSession) return null;
+  const { session, status } = firstSession;
+  const { tone, pose } = STATUS_STYLES[status];
+  const { backgroundClass, textClass, iconColor } = TONE_STYLES[tone];
 
   return (
     <Pressable
@@ -27,7 +28,7 @@ export function AgentBar({ onPress }: { onPress: (sessionId: string) => void }):
       onPress={() => onPress(session.id)}
       className={`mx-3 my-1.5 min-h-11 flex-row items-center gap-2 rounded-2xl px-3 active:opacity-70 ${backgroundClass}`}
     >
-      <AgentAvatar session={session} scale={1.5} />
+      <AgentAvatar tool={session.tool} pose={pose} scale={1.5} />
       <Text numberOfLines={1} maxFontSizeMultiplier={1.4} className={`flex-1 text-sm ${textClass}`}>
         <Text maxFontSizeMultiplier={1.4} className={`text-sm font-semibold ${textClass}`}>
           {t(`sessions.headline.${status}`, { tool: TOOL_NAMES[session.tool] })}
@@ -35,7 +36,11 @@ export function AgentBar({ onPress }: { onPress: (sessionId: string) => void }):
         {session.project !== '' && ` · ${session.project}`}
       </Text>
       {otherSessions.length > 0 && (
-        <Text variant="caption" className={`font-semibold ${textClass}`}>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1.4}
+          className={`font-semibold ${textClass}`}
+        >
           +{otherSessions.length}
         </Text>
       )}

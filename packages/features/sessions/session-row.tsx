@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { AgentSession } from '@/packages/api/types';
+import { AgentAvatar } from '@/packages/components/agent-avatar';
 import { Chip } from '@/packages/components/ui/chip';
 import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
@@ -11,7 +12,6 @@ import { TOOL_NAMES } from '@/packages/lib/tool-names';
 import { useNow } from '@/packages/lib/use-now';
 import { Sprite } from '@/packages/sprites/sprite';
 
-import { AgentAvatar } from './agent-avatar';
 import { getSessionStatus, STATUS_STYLES } from './session-status';
 
 interface SessionRowProps {
@@ -24,7 +24,7 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const status = getSessionStatus(session);
-  const { tone, icon } = STATUS_STYLES[status];
+  const { tone, icon, pose } = STATUS_STYLES[status];
 
   return (
     <Pressable
@@ -37,7 +37,7 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
       )}
     >
       <View className="flex-row items-center gap-2.5">
-        <AgentAvatar session={session} scale={2} />
+        <AgentAvatar tool={session.tool} pose={pose} scale={2} />
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <Text variant="label" className="flex-1" numberOfLines={isExpanded ? undefined : 1}>

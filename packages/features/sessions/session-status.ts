@@ -1,4 +1,5 @@
 import type { AgentSession, AgentSessionState } from '@/packages/api/types';
+import type { AgentPose } from '@/packages/components/agent-avatar';
 import type { IconName } from '@/packages/components/ui/icon';
 import type { Tone } from '@/packages/components/ui/tone';
 
@@ -8,7 +9,7 @@ export type SessionStatus = AgentSessionState | 'turnFinished';
 interface StatusStyle {
   tone: Tone;
   icon: IconName;
-  pose: 'work' | 'wave' | 'walk' | 'nap';
+  pose: AgentPose;
 }
 
 export const STATUS_STYLES: Record<SessionStatus, StatusStyle> = {
