@@ -25,15 +25,21 @@ export function useToday(): string {
   return serverDate > localDate ? serverDate : localDate;
 }
 
-export function useDailyStat(date: string): UseQueryResult<DailyStat> {
-  const api = useApi();
-  const latestStat = useActivity().data?.today;
-  return useQuery({
+export function createDailyStatQuery(api: ApiClient, date: string): UseQueryOptions<DailyStat> {
+  return {
     queryKey: ['activity', 'days', date],
     queryFn: () => unwrapResponse(api.GET('/days/{date}', { params: { path: { date } } })),
-    initialData: latestStat?.date === date ? latestStat : undefined,
-    initialDataUpdatedAt: 0,
-  });
+  };
+}
+
+/** Reads the latest day from the overview, so that both always show the same figures. */
+export function useDailyStat(date: string): UseQueryResult<DailyStat> {
+  const api = useApi();
+  const { queryKey, queryFn } = createActivityQuery(api);
+  const latestDayQuery = useQuery({ queryKey, queryFn, select: (activity) => activity.today });
+  const isLatestDay = latestDayQuery.data?.date === date;
+  const dayQuery = useQuery({ ...createDailyStatQuery(api, date), enabled: !isLatestDay });
+  return isLatestDay ? latestDayQuery : dayQuery;
 }
 
 export function createForestQuery(api: ApiClient, month: string): UseQueryOptions<Forest> {
@@ -55,10 +61,10 @@ export function useWeeklyRecaps(): UseQueryResult<WeeklyRecaps> {
   return useQuery(createWeeklyRecapsQuery(useApi()));
 }
 
-export function createSummaryQuery(api: ApiClient): UseQueryOptions<Summary> {
-  return { queryKey: ['activity', 'summary'], queryFn: () => unwrapResponse(api.GET('/summary')) };
-}
-
 export function useSummary(): UseQueryResult<Summary> {
-  return useQuery(createSummaryQuery(useApi()));
+  const api = useApi();
+  return useQuery({
+    queryKey: ['activity', 'summary'],
+    queryFn: () => unwrapResponse(api.GET('/summary')),
+  });
 }

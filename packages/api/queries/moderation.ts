@@ -44,7 +44,6 @@ export function useUnblockUser(userId: string): UseMutationResult<void, Error, v
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    meta: { suppressErrorToast: true },
     mutationFn: () =>
       unwrapResponse(api.DELETE('/blocks/{userId}', { params: { path: { userId } } })),
     onSuccess: () => invalidateBlockDependents(queryClient),

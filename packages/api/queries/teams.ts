@@ -6,7 +6,6 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useApi } from '../auth-context';
 import { unwrapResponse, type ApiClient } from '../client';
@@ -29,7 +28,7 @@ export function useTeams(): UseQueryResult<TeamList> {
   return useQuery({ ...createTeamsQuery(useApi()), refetchInterval: TEAM_POLL_INTERVAL_MS });
 }
 
-function createTeamQuery(api: ApiClient, id: string): UseQueryOptions<Team> {
+export function createTeamQuery(api: ApiClient, id: string): UseQueryOptions<Team> {
   return {
     queryKey: getTeamKey(id),
     queryFn: () => unwrapResponse(api.GET('/teams/{id}', { params: { path: { id } } })),
@@ -40,22 +39,20 @@ export function useTeam(id: string): UseQueryResult<Team> {
   return useQuery({ ...createTeamQuery(useApi(), id), refetchInterval: TEAM_POLL_INTERVAL_MS });
 }
 
-/** Caches a team, so that it opens at once and offline. */
-export function usePrefetchTeam(id: string): void {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  useEffect(() => {
-    void queryClient.prefetchQuery(createTeamQuery(api, id));
-  }, [api, id, queryClient]);
+export function createTeamReportQuery(
+  api: ApiClient,
+  id: string,
+  weeksAgo: number,
+): UseQueryOptions<TeamReport> {
+  const params = { path: { id }, query: { weeksAgo } };
+  return {
+    queryKey: [...getTeamKey(id), 'report', weeksAgo],
+    queryFn: () => unwrapResponse(api.GET('/teams/{id}/report', { params })),
+  };
 }
 
 export function useTeamReport(id: string, weeksAgo: number): UseQueryResult<TeamReport> {
-  const api = useApi();
-  const params = { path: { id }, query: { weeksAgo } };
-  return useQuery({
-    queryKey: [...getTeamKey(id), 'report', weeksAgo],
-    queryFn: () => unwrapResponse(api.GET('/teams/{id}/report', { params })),
-  });
+  return useQuery(createTeamReportQuery(useApi(), id, weeksAgo));
 }
 
 /** A mutation whose response is the changed team. */
