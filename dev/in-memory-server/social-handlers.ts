@@ -7,6 +7,7 @@ import {
 
 import { CODERS } from './coder-fixtures';
 import type { Handlers, ServerState } from './handler-types';
+import { createTeamRecords, type TeamRecord } from './team-fixtures';
 import { createTeamHandlers } from './team-handlers';
 import { getTimestampMinutesAgo } from './timestamps';
 
@@ -36,7 +37,7 @@ const COUNTRY_CODES = [
 function createMessage(
   kind: TeamMessageKind,
   coderIndex: number,
-  teamName: string,
+  team: TeamRecord,
   minutesAgo: number,
 ): TeamMessage {
   const { userId, displayName, slime } = CODERS[coderIndex];
@@ -46,20 +47,22 @@ function createMessage(
     fromUserId: userId,
     fromDisplayName: displayName,
     fromSlime: slime,
-    teamName,
+    teamId: team.id,
+    teamName: team.name,
     at: getTimestampMinutesAgo(minutesAgo),
     isRead: minutesAgo > 180,
   };
 }
 
-function createMessages(): TeamMessage[] {
+function createMessages(userId: string): TeamMessage[] {
+  const teams = createTeamRecords(userId);
   return [
-    createMessage('kudos', 0, 'Night Owls', 12),
-    createMessage('kudos', 4, 'Checkout Squad', 135),
-    createMessage('kudos', 2, 'Night Owls', 1500),
-    createMessage('kudos', 8, 'Weekend Open Source Collective', 4400),
-    createMessage('kudos', 5, 'Checkout Squad', 9000),
-    createMessage('nudge', 1, 'Night Owls', 19_000),
+    createMessage('kudos', 0, teams[0], 12),
+    createMessage('kudos', 4, teams[1], 135),
+    ...[1500, 1501, 1502].map((minutesAgo) => createMessage('kudos', 2, teams[0], minutesAgo)),
+    createMessage('kudos', 8, teams[2], 4400),
+    createMessage('kudos', 5, teams[1], 9000),
+    createMessage('nudge', 1, teams[0], 19_000),
   ];
 }
 
@@ -82,7 +85,7 @@ function createFeed({ isEmpty, user }: ServerState, blockedUserIds: Set<string>)
 
 export function createSocialHandlers(state: ServerState): Handlers {
   const blockedUserIds = new Set(state.isEmpty ? [] : ['coder-49']);
-  let messages = state.isEmpty ? [] : createMessages();
+  let messages = state.isEmpty ? [] : createMessages(state.user.id);
 
   return {
     ...createTeamHandlers(state, blockedUserIds),

@@ -23,17 +23,19 @@ export function FeedRow({ entry }: { entry: FeedEntry }): ReactNode {
       <View className="pb-2">
         <SlimeAvatar slime={entry.slime} scale={1.5} />
       </View>
-      <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="label" numberOfLines={1} className="shrink">
-            {entry.displayName}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="grow basis-1/2">
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="label" numberOfLines={1} className="shrink">
+              {entry.displayName}
+            </Text>
+            {entry.userId === user.id && <Chip label={t('feed.you')} />}
+          </View>
+          <Text variant="caption" numberOfLines={2}>
+            {[TOOL_NAMES[entry.tool], countryName].filter(Boolean).join(' · ')}
           </Text>
-          {entry.userId === user.id && <Chip label={t('feed.you')} />}
-          <PixelText className="ml-auto shrink-0">{formatDuration(entry.minutes)}</PixelText>
         </View>
-        <Text variant="caption" numberOfLines={2}>
-          {[TOOL_NAMES[entry.tool], countryName].filter(Boolean).join(' · ')}
-        </Text>
+        <PixelText>{formatDuration(entry.minutes)}</PixelText>
       </View>
     </View>
   );

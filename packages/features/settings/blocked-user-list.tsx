@@ -5,7 +5,6 @@ import { useBlockedUsers, useUnblockUser } from '@/packages/api/queries/moderati
 import { useUser } from '@/packages/api/queries/user';
 import type { BlockedUser } from '@/packages/api/types';
 import { EmptyState } from '@/packages/components/empty-state';
-import { ErrorBanner } from '@/packages/components/error-banner';
 import { ListContent } from '@/packages/components/list-content';
 import { QueryView } from '@/packages/components/query-view';
 import { Button } from '@/packages/components/ui/button';
@@ -64,7 +63,6 @@ function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
           />
         }
       />
-      <ErrorBanner error={unblockUser.error} />
     </Card>
   );
 }

@@ -51,7 +51,7 @@ export function MemberRow({ team, member, outgoingMessages, onPress }: MemberRow
               key={kind}
               kind={kind}
               teamId={team.id}
-              member={member}
+              recipient={member}
               outgoingMessages={outgoingMessages}
             />
           ))

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,15 +6,17 @@ import { useUser } from '@/packages/api/queries/user';
 import type { Team, TeamMember } from '@/packages/api/types';
 import { UserSheet, type UserAction } from '@/packages/components/moderation/user-sheet';
 import { Banner } from '@/packages/components/ui/banner';
-import { Chip } from '@/packages/components/ui/chip';
+import { Card } from '@/packages/components/ui/card';
 import { StatRow, StatTile } from '@/packages/components/ui/stat-tile';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
+import { useNow } from '@/packages/lib/use-now';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
-import { Sprite } from '@/packages/sprites/sprite';
+import { Landscape } from '@/packages/sprites/landscape';
+
+import { getTeamSkyPhase } from '../sky-phase';
 
 import { MemberRemoval } from './member-removal';
-import { MemberStatus } from './member-status';
 
 interface MemberSheetProps {
   team: Team;
@@ -37,34 +39,33 @@ export function MemberSheet({ team, member, onClose }: MemberSheetProps): ReactN
 
   return (
     <UserSheet user={member} extraActions={canRemove ? [removeAction] : []} onClose={onClose}>
-      <MemberProfile member={member} isOwner={member.userId === team.ownerId} />
+      <MemberProfile team={team} member={member} />
       <UnavailableReasons member={member} />
     </UserSheet>
   );
 }
 
-function MemberProfile({ member, isOwner }: { member: TeamMember; isOwner: boolean }): ReactNode {
+function MemberProfile({ team, member }: { team: Team; member: TeamMember }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatTimeAgo } = useFormatters();
-  const [openedAt] = useState(Date.now);
+  const nowMs = useNow(60_000);
+  const details = [
+    member.userId === team.ownerId && t('teams.member.owner'),
+    member.lastActiveAt &&
+      t('teams.member.lastActive', { time: formatTimeAgo(member.lastActiveAt, nowMs) }),
+    t('teams.member.joined', { time: formatTimeAgo(member.joinedAt, nowMs) }),
+  ];
 
   return (
     <>
-      <View className="flex-row items-end gap-3">
-        <AnimatedSlime slime={member.slime} />
-        <View className="flex-1 items-start gap-1 pb-1">
-          {isOwner && (
-            <Chip
-              leading={<Sprite name="glyph/star" scale={1.5} />}
-              label={t('teams.member.owner')}
-            />
-          )}
-          <MemberStatus member={member} />
-          <Text variant="caption">
-            {t('teams.member.joined', { time: formatTimeAgo(member.joinedAt, openedAt) })}
-          </Text>
-        </View>
-      </View>
+      <Card className="overflow-hidden p-0">
+        <Landscape season={team.season} skyPhase={getTeamSkyPhase(team.id)} height={120}>
+          <AnimatedSlime slime={member.slime} />
+        </Landscape>
+        <Text variant="caption" className="px-4 py-2.5 text-center">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Card>
       <StatRow>
         <StatTile value={formatDuration(member.todayMinutes)} label={t('teams.today')} />
         <StatTile value={t('teams.dayCount', { count: member.streak })} label={t('teams.streak')} />

@@ -2,19 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsOnline } from '@/packages/api/connection-status';
 import type { TeamMember } from '@/packages/api/types';
 import { LiveDot } from '@/packages/components/live-dot';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
 import { useNow } from '@/packages/lib/use-now';
 
-/** "Coding now", or when the member was last active. */
+/** "Coding now", or when the member was last active. Offline, `isCodingNow` may be days old. */
 export function MemberStatus({ member }: { member: TeamMember }): ReactNode {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
-  const now = useNow(60_000);
+  const nowMs = useNow(60_000);
+  const isOnline = useIsOnline();
 
-  if (member.isCodingNow) {
+  if (member.isCodingNow && isOnline) {
     return (
       <View className="flex-row items-center gap-1.5">
         <LiveDot />
@@ -27,7 +29,7 @@ export function MemberStatus({ member }: { member: TeamMember }): ReactNode {
   return (
     <Text variant="caption">
       {member.lastActiveAt
-        ? formatTimeAgo(member.lastActiveAt, now)
+        ? formatTimeAgo(member.lastActiveAt, nowMs)
         : t('teams.member.neverActive')}
     </Text>
   );

@@ -1,36 +1,77 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInbox } from '@/packages/api/queries/inbox';
+import { useTeams } from '@/packages/api/queries/teams';
 import { useUser } from '@/packages/api/queries/user';
 import { EmptyState } from '@/packages/components/empty-state';
 import { ListContent } from '@/packages/components/list-content';
+import { UserSheet } from '@/packages/components/moderation/user-sheet';
 import { QueryView } from '@/packages/components/query-view';
 import { RowSkeletons } from '@/packages/components/row-skeletons';
 import { Button } from '@/packages/components/ui/button';
-import { useNow } from '@/packages/lib/use-now';
+import { Card } from '@/packages/components/ui/card';
+import { Skeleton } from '@/packages/components/ui/skeleton';
 
-import { InboxRow } from './inbox-row';
+import { useRecentMessages } from '../messages/use-recent-messages';
+
+import { groupMessages, type MessageGroup } from './group-messages';
+import { InboxRow, MessageSummary } from './inbox-row';
+import { SenderScene } from './sender-scene';
 import { useNewMessageIds } from './use-new-message-ids';
+
+const SKELETON = (
+  <>
+    <Skeleton className="h-[156px]" />
+    <RowSkeletons rowCount={5} />
+  </>
+);
 
 export function InboxList(): ReactNode {
   const inboxQuery = useInbox();
-  const now = useNow(60_000);
+  const teams = useTeams().data?.teams;
+  const getRecentMessages = useRecentMessages();
+  const [selectedGroup, setSelectedGroup] = useState<MessageGroup | null>(null);
   const messages = inboxQuery.data?.messages ?? [];
   const newIds = useNewMessageIds(messages);
 
   return (
-    <ListContent
-      data={messages}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <InboxRow message={item} isNew={newIds.has(item.id)} now={now} />}
-      ListEmptyComponent={
-        <QueryView query={inboxQuery} skeleton={<RowSkeletons rowCount={6} />}>
-          {() => <EmptyInbox />}
-        </QueryView>
-      }
-    />
+    <>
+      <ListContent
+        data={groupMessages(messages)}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item }) => (
+          <InboxRow
+            group={item}
+            isNew={newIds.has(item.message.id)}
+            replyTeamId={teams?.find(({ id }) => id === item.message.teamId)?.id}
+            outgoingMessages={getRecentMessages(item.message.fromUserId)}
+            onPress={() => setSelectedGroup(item)}
+          />
+        )}
+        ListHeaderComponent={<SenderScene messages={messages} />}
+        ListEmptyComponent={
+          <QueryView query={inboxQuery} skeleton={SKELETON}>
+            {() => <EmptyInbox />}
+          </QueryView>
+        }
+      />
+      {selectedGroup && (
+        <SenderSheet group={selectedGroup} onClose={() => setSelectedGroup(null)} />
+      )}
+    </>
+  );
+}
+
+function SenderSheet({ group, onClose }: { group: MessageGroup; onClose: () => void }): ReactNode {
+  const { fromUserId: userId, fromDisplayName: displayName } = group.message;
+  return (
+    <UserSheet user={{ userId, displayName }} onClose={onClose}>
+      <Card className="py-1 pl-2">
+        <MessageSummary group={group} />
+      </Card>
+    </UserSheet>
   );
 }
 

@@ -11,10 +11,11 @@ import { Section } from '@/packages/components/ui/section';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 
+import { useSeason } from '../use-season';
+
 import { InvitationScene } from './invitation-scene';
 import { TeamCard } from './team-card';
 import { TeamLimitNotice } from './team-limit-notice';
-import { useSeason } from './use-season';
 
 export function TeamOverview(): ReactNode {
   return (

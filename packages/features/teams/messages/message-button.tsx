@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { useSendTeamMessage, type OutgoingMessage } from '@/packages/api/queries/team-messages';
-import type { TeamMember, TeamMessageKind } from '@/packages/api/types';
+import type { TeamMessageKind } from '@/packages/api/types';
 import { useShowToast } from '@/packages/components/toast';
 import { Icon } from '@/packages/components/ui/icon';
 import { playImpactHaptic } from '@/packages/platform/haptics';
 
-import { getUnavailableReason } from './message-availability';
+import { getUnavailableReason, type Recipient } from './message-availability';
 import { MESSAGE_ICONS } from './message-symbols';
 
 interface MessageButtonProps {
   kind: TeamMessageKind;
   teamId: string;
-  member: TeamMember;
-  /** The recent messages addressed to `member`. */
+  recipient: Recipient;
+  /** The recent messages addressed to `recipient`. */
   outgoingMessages: OutgoingMessage[];
 }
 
@@ -24,13 +24,13 @@ interface MessageButtonProps {
 export function MessageButton({
   kind,
   teamId,
-  member,
+  recipient,
   outgoingMessages,
 }: MessageButtonProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const sendMessage = useSendTeamMessage();
-  const reasonCode = getUnavailableReason(kind, member, outgoingMessages);
+  const reasonCode = getUnavailableReason(kind, recipient, outgoingMessages);
   const reason = reasonCode && t(`errors.${reasonCode}`);
   const isSent =
     reasonCode === 'already_nudged' || outgoingMessages.some((message) => message.kind === kind);
@@ -38,14 +38,14 @@ export function MessageButton({
   function handlePress(): void {
     if (reason) return showToast(reason, 'info');
     playImpactHaptic();
-    const { userId: toUserId, displayName: toDisplayName } = member;
+    const { userId: toUserId, displayName: toDisplayName } = recipient;
     sendMessage.mutate({ id: randomUUID(), kind, teamId, toUserId, toDisplayName });
   }
 
   return (
     <Pressable
       role="button"
-      aria-label={t(`teams.${kind}.action`, { name: member.displayName })}
+      aria-label={t(`teams.${kind}.action`, { name: recipient.displayName })}
       accessibilityHint={reason}
       onPress={handlePress}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-70 ${reason ? 'bg-track opacity-50' : 'bg-primary-tint'}`}

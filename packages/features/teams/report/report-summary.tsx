@@ -3,40 +3,51 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TeamReport } from '@/packages/api/types';
+import { GlyphCount } from '@/packages/components/glyph-count';
 import { Card } from '@/packages/components/ui/card';
 import { Chip } from '@/packages/components/ui/chip';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { Text } from '@/packages/components/ui/text';
 import { formatDateRange } from '@/packages/lib/format-date-range';
 import { useFormatters } from '@/packages/lib/formatters';
-import { Sprite } from '@/packages/sprites/sprite';
+import type { SpriteName } from '@/packages/sprites/sprite';
 
 import { DayChart } from './day-chart';
+import { PodiumScene } from './podium-scene';
 import { calculateWeeklyChange } from './weekly-change';
 
 const CHANGE_STYLES = {
   up: { tone: 'success', icon: 'trending-up' },
   down: { tone: 'neutral', icon: 'trending-down' },
-  level: { tone: 'neutral', icon: 'remove' },
+  unchanged: { tone: 'neutral', icon: 'remove' },
 } as const;
 
-const COUNT_GLYPHS = { commits: 'glyph/commit', testsPassed: 'glyph/check' } as const;
-
 interface ReportSummaryProps {
+  teamId: string;
   report: TeamReport;
-  isCurrentWeek: boolean;
+  isPartialWeek: boolean;
 }
 
-export function ReportSummary({ report, isCurrentWeek }: ReportSummaryProps): ReactNode {
+export function ReportSummary({ teamId, report, isPartialWeek }: ReportSummaryProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <MinutesCard report={report} />
-      <View className="flex-row gap-2">
-        <CountTile report={report} metric="commits" />
-        <CountTile report={report} metric="testsPassed" />
-      </View>
-      {isCurrentWeek && <Text variant="caption">{t('teams.report.partialWeekNote')}</Text>}
+      <Card className="overflow-hidden p-0">
+        <PodiumScene teamId={teamId} members={report.members} />
+        <View className="gap-4 p-4">
+          <TotalMinutes report={report} />
+          <DayChart days={report.days} />
+        </View>
+      </Card>
+      <Card className="flex-row flex-wrap gap-3">
+        <MetricCount report={report} metric="commits" glyph="glyph/commit" />
+        <MetricCount report={report} metric="testsPassed" glyph="glyph/check" />
+      </Card>
+      {isPartialWeek && (
+        <Text variant="caption" className="text-center">
+          {t('teams.report.partialWeekNote')}
+        </Text>
+      )}
       <Text role="heading" variant="subheading" className="mt-2">
         {t('teams.report.shares')}
       </Text>
@@ -44,48 +55,42 @@ export function ReportSummary({ report, isCurrentWeek }: ReportSummaryProps): Re
   );
 }
 
-function MinutesCard({ report }: { report: TeamReport }): ReactNode {
+function TotalMinutes({ report }: { report: TeamReport }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const change = calculateWeeklyChange(report);
 
   return (
-    <Card className="gap-4">
-      <View className="items-start gap-1">
-        <Text variant="caption">{formatDateRange(report.days)}</Text>
-        <PixelText size="display">{formatDuration(report.totals.minutes)}</PixelText>
-        {change && (
-          <Chip
-            {...CHANGE_STYLES[change.direction]}
-            label={t(`teams.report.${change.direction}`, { percent: change.percent })}
-          />
-        )}
-      </View>
-      <DayChart days={report.days} />
-    </Card>
+    <View className="items-start gap-1">
+      <Text variant="label" className="text-muted">
+        {formatDateRange(report.days)}
+      </Text>
+      <PixelText size="display">{formatDuration(report.totals.minutes)}</PixelText>
+      {change && (
+        <Chip
+          {...CHANGE_STYLES[change.direction]}
+          label={t(`teams.report.${change.direction}`, { percent: change.percent })}
+        />
+      )}
+    </View>
   );
 }
 
-interface CountTileProps {
+interface MetricCountProps {
   report: TeamReport;
-  metric: keyof typeof COUNT_GLYPHS;
+  metric: 'commits' | 'testsPassed';
+  glyph: SpriteName;
 }
 
-function CountTile({ report, metric }: CountTileProps): ReactNode {
+function MetricCount({ report, metric, glyph }: MetricCountProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <Card accessible className="flex-1 px-3.5 py-3">
-      <View className="flex-row items-center gap-2">
-        <Sprite name={COUNT_GLYPHS[metric]} scale={2} />
-        <PixelText size="large">{formatNumber(report.totals[metric])}</PixelText>
-      </View>
-      <Text variant="caption" className="font-semibold text-foreground">
-        {t(`teams.report.${metric}`)}
-      </Text>
-      <Text variant="caption">
-        {t('teams.report.weekBefore', { value: formatNumber(report.previousTotals[metric]) })}
-      </Text>
-    </Card>
+    <GlyphCount
+      glyph={glyph}
+      count={report.totals[metric]}
+      label={t(`teams.report.${metric}`, { count: report.totals[metric] })}
+      detail={t('teams.report.weekBefore', { value: formatNumber(report.previousTotals[metric]) })}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type { TeamReport } from '@/packages/api/types';
 
 export interface WeeklyChange {
-  direction: 'up' | 'down' | 'level';
+  direction: 'up' | 'down' | 'unchanged';
   /** Rounded, and never negative. */
   percent: number;
 }
@@ -13,6 +13,6 @@ export function calculateWeeklyChange({
 }: Pick<TeamReport, 'totals' | 'previousTotals'>): WeeklyChange | null {
   if (previousTotals.minutes === 0) return null;
   const percent = Math.round((totals.minutes / previousTotals.minutes - 1) * 100);
-  if (percent === 0) return { direction: 'level', percent: 0 };
+  if (percent === 0) return { direction: 'unchanged', percent: 0 };
   return { direction: percent > 0 ? 'up' : 'down', percent: Math.abs(percent) };
 }

@@ -3,13 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useToday } from '@/packages/api/queries/activity';
 import { useTeamReport } from '@/packages/api/queries/teams';
+import type { TeamReport } from '@/packages/api/types';
 import { LinkCard } from '@/packages/components/link-card';
 import { ListContent } from '@/packages/components/list-content';
 import { PeriodStepper } from '@/packages/components/period-stepper';
 import { QueryView } from '@/packages/components/query-view';
 import { RowSkeletons } from '@/packages/components/row-skeletons';
 import { Skeleton } from '@/packages/components/ui/skeleton';
+import { addDays, DAYS_PER_WEEK, getWeekStart } from '@/packages/lib/calendar-dates';
+import { formatDateRange } from '@/packages/lib/format-date-range';
 import { Sprite } from '@/packages/sprites/sprite';
 
 import { MemberShareRow } from './member-share-row';
@@ -17,11 +21,21 @@ import { ReportSummary } from './report-summary';
 
 const RECENT_WEEK_KEYS = ['teams.report.thisWeek', 'teams.report.lastWeek'] as const;
 
+/** A report cached in an earlier week is named by its dates. */
+function useWeekTitle(weeksAgo: number, report: TeamReport | undefined): string {
+  const { t } = useTranslation();
+  const expectedStart = addDays(getWeekStart(useToday()), -weeksAgo * DAYS_PER_WEEK);
+
+  if (report && report.days[0].date < expectedStart) return formatDateRange(report.days);
+  return t(RECENT_WEEK_KEYS.at(weeksAgo) ?? 'teams.report.weeksAgo', { value: weeksAgo });
+}
+
 export function WeeklyReport({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
   const [weeksAgo, setWeeksAgo] = useState(0);
   const reportQuery = useTeamReport(teamId, weeksAgo);
   const report = reportQuery.data;
+  const title = useWeekTitle(weeksAgo, report);
 
   return (
     <ListContent
@@ -33,11 +47,9 @@ export function WeeklyReport({ teamId }: { teamId: string }): ReactNode {
       }
       ListHeaderComponent={
         <View className="gap-3 pb-2">
-          <View className="rounded-full bg-surface">
+          <View className="rounded-2xl bg-surface">
             <PeriodStepper
-              title={t(RECENT_WEEK_KEYS.at(weeksAgo) ?? 'teams.report.weeksAgo', {
-                value: weeksAgo,
-              })}
+              title={title}
               previousLabel={t('teams.report.previous')}
               nextLabel={t('teams.report.next')}
               hasPrevious={report?.hasEarlierWeek === true && !report.isEarlierWeekLocked}
@@ -46,7 +58,9 @@ export function WeeklyReport({ teamId }: { teamId: string }): ReactNode {
             />
           </View>
           {report?.isEarlierWeekLocked && <LockedWeeksCard />}
-          {report && <ReportSummary report={report} isCurrentWeek={weeksAgo === 0} />}
+          {report && (
+            <ReportSummary teamId={teamId} report={report} isPartialWeek={weeksAgo === 0} />
+          )}
         </View>
       }
       ListEmptyComponent={
