@@ -4,6 +4,8 @@ import ko from 'i18n-iso-countries/langs/ko.json';
 
 import type { Locale } from '@/packages/api/types';
 
+import commonNames from './common-country-names.json';
+
 type NamesByCode = Partial<Record<string, string | string[]>>;
 
 const ISO_NAMES: Record<Locale, NamesByCode> = {
@@ -12,32 +14,8 @@ const ISO_NAMES: Record<Locale, NamesByCode> = {
   ja: ja.countries,
 };
 
-/** Displayed where the ISO name is not the one in common use. The ISO name stays searchable. */
-const COMMON_NAMES: Record<Locale, NamesByCode> = {
-  en: {
-    CN: 'China',
-    GM: 'Gambia',
-    IR: 'Iran',
-    LA: 'Laos',
-    MD: 'Moldova',
-    MK: 'North Macedonia',
-    PS: 'Palestine',
-    RU: 'Russia',
-    SY: 'Syria',
-    TW: 'Taiwan',
-    TZ: 'Tanzania',
-    US: 'United States',
-  },
-  ko: {
-    AU: '호주',
-    CZ: '체코',
-    KR: ['대한민국', '한국'],
-    RU: '러시아',
-    TR: '튀르키예',
-    TW: '대만',
-  },
-  ja: { CN: '中国', IR: 'イラン', KP: '北朝鮮', KR: '韓国', RU: 'ロシア', US: 'アメリカ' },
-};
+/** Displayed where the package's name is formal, outdated or misspelled. Both are searchable. */
+const COMMON_NAMES: Record<Locale, NamesByCode> = commonNames;
 
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
