@@ -40,13 +40,20 @@ export function useOutgoingMessages(): OutgoingMessage[] {
   });
 }
 
-/** Returns a function that removes a settled message from `useOutgoingMessages`. */
-export function useDismissOutgoingMessage(): (messageId: string) => void {
+export function hasSameKindAndRecipient(
+  first: QueuedTeamMessage,
+  second: QueuedTeamMessage,
+): boolean {
+  return first.kind === second.kind && first.toUserId === second.toUserId;
+}
+
+/** Returns a function that removes the rejections with `message`'s kind and recipient. */
+export function useDismissRejections(): (message: QueuedTeamMessage) => void {
   const cache = useQueryClient().getMutationCache();
-  return (messageId) =>
+  return (message) =>
     cache
-      .findAll({ mutationKey: TEAM_MESSAGE_MUTATION_KEY })
-      .filter(({ state }) => (state.variables as QueuedTeamMessage).id === messageId)
+      .findAll({ mutationKey: TEAM_MESSAGE_MUTATION_KEY, status: 'error' })
+      .filter(({ state }) => hasSameKindAndRecipient(state.variables as QueuedTeamMessage, message))
       .forEach((mutation) => cache.remove(mutation));
 }
 

@@ -173,6 +173,21 @@ describe('a rejection at replay', () => {
     expect(screen.getByText('Already nudged today')).toBeVisible();
   });
 
+  it('is shown once for repeated kudos to one teammate', async () => {
+    const handlers = {
+      [KUDOS_ROUTE]: () => Promise.reject(new HttpError(409, 'kudos_limit_reached')),
+    };
+    const context = await renderTeam(createTestContext({ handlers }));
+    await setOnline(context, false);
+    await pressButton('Send kudos to Sam');
+    await pressButton('Send kudos to Sam');
+
+    await setOnline(context, true);
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getAllByText('Your kudos to Sam wasn’t sent')).toHaveLength(1);
+  });
+
   it('can be dismissed', async () => {
     await replayRejectedNudge();
 
