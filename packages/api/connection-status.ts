@@ -21,3 +21,10 @@ export function useIsServerUnreachable(): boolean {
       .some(({ state }) => state.data !== undefined && isConnectionError(state.error)),
   );
 }
+
+/** False while the offline banner shows, when a cached "coding now" may be days old. */
+export function useIsDataCurrent(): boolean {
+  const isOnline = useIsOnline();
+  const isServerUnreachable = useIsServerUnreachable();
+  return isOnline && !isServerUnreachable;
+}

@@ -26,7 +26,7 @@ export function ToolBreakdown({ minutesByTool }: { minutesByTool: CountsByName }
         {tools.map((tool) => (
           <View key={tool} accessible className="min-w-[50%] flex-row items-center gap-2 pr-1">
             <AgentAvatar tool={tool} pose="work" scale={2} />
-            <View>
+            <View className="min-w-24">
               <Text variant="caption">{TOOL_NAMES[tool]}</Text>
               <PixelText>{formatDuration(minutesByTool[tool])}</PixelText>
             </View>

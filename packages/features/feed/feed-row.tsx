@@ -24,7 +24,7 @@ export function FeedRow({ entry }: { entry: FeedEntry }): ReactNode {
         <SlimeAvatar slime={entry.slime} scale={1.5} />
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <View className="grow basis-1/2">
+        <View className="grow basis-2/5">
           <View className="flex-row items-center gap-1.5">
             <Text variant="label" numberOfLines={1} className="shrink">
               {entry.displayName}

@@ -28,7 +28,7 @@ export function SpeciesList({ trees }: { trees: ForestTree[] }): ReactNode {
             return (
               <View key={date} accessible className="min-w-[50%] flex-row items-end gap-1.5 pr-1">
                 <TreeSprite species={species} season={season} size="L" scale={2} />
-                <View className="shrink">
+                <View className="min-w-24 shrink">
                   <Text variant="label">{language ?? t('forest.legend.noLanguage')}</Text>
                   <Text variant="caption" className="capitalize">
                     {t(`forest.species.${species}`)} × {group.length}

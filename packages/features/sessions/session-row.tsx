@@ -39,8 +39,8 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
       <View className="flex-row items-center gap-2.5">
         <AgentAvatar tool={session.tool} pose={pose} scale={2} />
         <View className="flex-1">
-          <View className="flex-row items-center gap-2">
-            <Text variant="label" className="flex-1" numberOfLines={isExpanded ? undefined : 1}>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="label" className="max-w-full" numberOfLines={isExpanded ? undefined : 1}>
               {session.project || t('sessions.noProject')}
             </Text>
             <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +19,7 @@ import { ExportRow } from './export-row';
 
 export function AccountDeletion(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { slime, isPro } = useUser();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -43,6 +45,13 @@ export function AccountDeletion(): ReactNode {
       </ListGroup>
       <ListGroup>
         <ExportRow />
+        {isPro && (
+          <ListRow
+            icon="card-outline"
+            title={t('paywall.subscriber.manage')}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        )}
       </ListGroup>
       <View className="grow justify-end gap-3">
         {isPro && (

@@ -15,7 +15,7 @@ export function CountryRow(): ReactNode {
     <ListRow
       icon="earth-outline"
       title={t('settings.country.title')}
-      value={countryCode ? getCountryName(countryCode, locale) : t('settings.country.none')}
+      description={countryCode ? getCountryName(countryCode, locale) : t('settings.country.none')}
       onPress={() => navigation.navigate('Country')}
     />
   );

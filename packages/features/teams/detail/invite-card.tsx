@@ -28,7 +28,7 @@ export function InviteCard({ team }: { team: Team }): ReactNode {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="caption">{t('teams.invite.code')}</Text>
-          <Text selectable variant="heading" className="tracking-[3px]">
+          <Text selectable variant="heading" maxFontSizeMultiplier={1.3} className="tracking-[3px]">
             {team.inviteCode}
           </Text>
         </View>

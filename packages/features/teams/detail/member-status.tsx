@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOnline } from '@/packages/api/connection-status';
+import { useIsDataCurrent } from '@/packages/api/connection-status';
 import type { TeamMember } from '@/packages/api/types';
 import { LiveDot } from '@/packages/components/live-dot';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
 import { useNow } from '@/packages/lib/use-now';
 
-/** "Coding now", or when the member was last active. Offline, `isCodingNow` may be days old. */
+/** "Coding now", or when the member was last active. */
 export function MemberStatus({ member }: { member: TeamMember }): ReactNode {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const nowMs = useNow(60_000);
-  const isOnline = useIsOnline();
+  const isDataCurrent = useIsDataCurrent();
 
-  if (member.isCodingNow && isOnline) {
+  if (member.isCodingNow && isDataCurrent) {
     return (
       <View className="flex-row items-center gap-1.5">
         <LiveDot />

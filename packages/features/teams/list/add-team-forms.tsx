@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { getErrorCode, type ApiErrorCode } from '@/packages/api/api-error';
 import { useCreateTeam, useJoinTeam } from '@/packages/api/queries/teams';
@@ -19,6 +19,9 @@ import { extractInviteCode } from '../invite-link';
 
 import { InvitationScene } from './invitation-scene';
 import { TeamLimitNotice } from './team-limit-notice';
+
+/** In a shorter window, the scene would push the button under the keyboard. */
+const MIN_SCENE_WINDOW_HEIGHT = 780;
 
 const FIELD_ERROR_CODES: ApiErrorCode[] = [
   'invalid_team_name',
@@ -65,6 +68,7 @@ function AddTeamForm({
 }: AddTeamFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasScene = useWindowDimensions().height >= MIN_SCENE_WINDOW_HEIGHT;
   const { control, handleSubmit } = useForm({ defaultValues: { text: initialText } });
   const { fieldMessage, bannerError } = splitFormError(mutation.error, FIELD_ERROR_CODES);
   const isAtLimit = getErrorCode(bannerError) === 'team_limit_reached';
@@ -80,7 +84,7 @@ function AddTeamForm({
 
   return (
     <>
-      <InvitationScene skyPhase={mode === 'create' ? 'dawn' : 'day'} />
+      {hasScene && <InvitationScene skyPhase={mode === 'create' ? 'dawn' : 'day'} />}
       <TextField
         autoFocus={initialText === ''}
         control={control}

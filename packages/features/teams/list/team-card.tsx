@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useIsOnline } from '@/packages/api/connection-status';
+import { useIsDataCurrent } from '@/packages/api/connection-status';
 import type { Season, TeamSummary } from '@/packages/api/types';
 import { LiveDot } from '@/packages/components/live-dot';
 import { PixelText } from '@/packages/components/ui/pixel-text';
@@ -18,7 +18,7 @@ export function TeamCard({ team, season }: { team: TeamSummary; season: Season }
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const isDataCurrent = useIsDataCurrent();
 
   return (
     <Pressable
@@ -43,7 +43,7 @@ export function TeamCard({ team, season }: { team: TeamSummary; season: Season }
         <View className="flex-row gap-3">
           <View className="flex-1 flex-row flex-wrap gap-x-3">
             <Text variant="caption">{t('teams.memberCount', { count: team.memberCount })}</Text>
-            {isOnline && team.codingNowCount > 0 && (
+            {isDataCurrent && team.codingNowCount > 0 && (
               <View className="flex-row items-center gap-1.5">
                 <LiveDot />
                 <Text variant="caption" className="text-success">

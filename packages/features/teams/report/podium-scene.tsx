@@ -7,6 +7,7 @@ import { SoilColumn } from '@/packages/components/soil-column';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 import { Landscape } from '@/packages/sprites/landscape';
+import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 
 import { getTeamSkyPhase } from '../sky-phase';
 import { useSeason } from '../use-season';
@@ -33,7 +34,14 @@ export function PodiumScene({ teamId, members }: PodiumSceneProps): ReactNode {
 
   return (
     <View aria-hidden>
-      <Landscape season={season} skyPhase={getTeamSkyPhase(teamId)} height={SCENE_HEIGHT} />
+      <Landscape season={season} skyPhase={getTeamSkyPhase(teamId)} height={SCENE_HEIGHT}>
+        {activeMembers.length === 0 &&
+          members
+            .slice(0, COLUMNS.length)
+            .map(({ userId, slime }) => (
+              <SlimeAvatar key={userId} slime={{ ...slime, eyes: 'eyes_sleepy' }} />
+            ))}
+      </Landscape>
       <View className="absolute inset-x-0 bottom-0 flex-row items-end justify-center">
         {COLUMNS.filter(({ rank }) => rank <= activeMembers.length).map(({ rank, height }) => (
           <View key={rank} className="w-[90px] items-center">
