@@ -5,7 +5,10 @@ import { PREVIEW_PORT, SERVER_PORT, SERVER_URL } from './e2e/support/addresses';
 
 const BUILD_TIMEOUT_MS = 600_000;
 const TOUR_TIMEOUT_MS = 300_000;
-const TOUR_OPTIONS = { actionTimeout: 30_000, contextOptions: { reducedMotion: 'reduce' } } as const;
+const TOUR_OPTIONS = {
+  actionTimeout: 30_000,
+  contextOptions: { reducedMotion: 'reduce' },
+} as const;
 
 function getDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');

@@ -153,22 +153,6 @@ export const glyphSprites: SpriteSet = {
     `,
     RAMPS.red,
   ),
-  'glyph/basket': drawGrid(
-    `
-    ...55555...
-    ..59...75..
-    .59.aa.375.
-    .5adcba2A5.
-    .5accbADCA.
-    55555555555
-    59999998875
-    .587878765.
-    .578787665.
-    ..5555555..
-    `,
-    RAMPS.red,
-    RAMPS.orange,
-  ),
   'glyph/bell': drawGrid(`
     ....Z....
     ..ZZyZZ..

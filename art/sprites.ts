@@ -4,6 +4,7 @@ import { landscapeSprites } from './landscape';
 import type { SpriteSet } from './lib';
 import { slimeSprites } from './slime';
 import { treeSprites } from './trees';
+import { wordmarkSprites } from './wordmark';
 
 export const allSprites: SpriteSet = {
   ...gardenSprites,
@@ -11,4 +12,5 @@ export const allSprites: SpriteSet = {
   ...landscapeSprites,
   ...slimeSprites,
   ...treeSprites,
+  ...wordmarkSprites,
 };

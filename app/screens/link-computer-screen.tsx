@@ -4,14 +4,19 @@ import { View } from 'react-native';
 
 import { useUser } from '@/packages/api/queries/user';
 import { Button } from '@/packages/components/ui/button';
-import { PairingFlow } from '@/packages/features/devices/pairing-flow';
 import { PairingStatus } from '@/packages/features/devices/pairing-status';
 import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
-import { AnimatedSlime } from '@/packages/sprites/animated-slime';
+import { OnboardingScene } from '@/packages/features/onboarding/onboarding-scene';
+import { LinkedDeviceCard } from '@/packages/features/devices/linked-device-card';
+import { PairingCommand } from '@/packages/features/devices/pairing-command';
+import { useNewDevice } from '@/packages/features/devices/use-new-device';
+import { AgentLineup } from '@/packages/features/garden/intro/agent-lineup';
+import { EnergyRates } from '@/packages/features/garden/intro/energy-rates';
 
 export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { slime, hasActivity } = useUser();
+  const { hasActivity } = useUser();
+  const device = useNewDevice();
 
   useEffect(() => {
     if (hasActivity) onFinish();
@@ -21,15 +26,30 @@ export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): Reac
     <OnboardingFrame
       hasBackButton
       stepNumber={3}
-      title={t('devices.linkTitle')}
-      description={t('devices.linkDescription')}
-      scene={<AnimatedSlime slime={slime} />}
+      title={t(device ? 'onboarding.readyTitle' : 'devices.linkTitle')}
+      description={device ? undefined : t('devices.linkDescription')}
+      scene={
+        <OnboardingScene>
+          <AgentLineup isAwake={device !== undefined} />
+        </OnboardingScene>
+      }
     >
-      <PairingFlow>
-        <PairingStatus awaitedStep="firstEvent" />
-      </PairingFlow>
+      {device ? (
+        <>
+          <LinkedDeviceCard device={device} />
+          <PairingStatus awaitedStep="firstEvent" />
+          <EnergyRates />
+        </>
+      ) : (
+        <PairingCommand />
+      )}
       <View className="grow justify-end">
-        <Button variant="ghost" size="compact" label={t('onboarding.skip')} onPress={onFinish} />
+        <Button
+          variant="ghost"
+          size="compact"
+          label={t(device ? 'onboarding.openGarden' : 'onboarding.skip')}
+          onPress={onFinish}
+        />
       </View>
     </OnboardingFrame>
   );

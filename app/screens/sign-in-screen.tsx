@@ -1,23 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LegalLinks } from '@/packages/components/legal-links';
 import { EmailForm } from '@/packages/features/auth/email-form';
 import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
-import { WelcomeScene } from '@/packages/features/onboarding/welcome-scene';
+import { WelcomeGarden } from '@/packages/features/garden/intro/welcome-garden';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The points that the form needs at the default text size. The scene takes the rest. */
+const FORM_HEIGHTS = { regular: 350, compact: 300 };
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const formHeight = useIsCompactHeight() ? FORM_HEIGHTS.compact : FORM_HEIGHTS.regular;
 
   return (
     <OnboardingFrame
       title={t('auth.title')}
       description={t('auth.description')}
-      scene={<WelcomeScene />}
-      sceneFraction={0.42}
+      scene={<WelcomeGarden height={safeHeight - formHeight} />}
     >
       <EmailForm onCodeSent={(email) => navigation.navigate('VerifyCode', { email })} />
       <View className="grow justify-end">

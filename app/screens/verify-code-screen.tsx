@@ -7,6 +7,8 @@ import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 
 import type { StackParamList } from '../navigation/routes';
+import { OnboardingScene } from '@/packages/features/onboarding/onboarding-scene';
+import { Sprite } from '@/packages/sprites/sprite';
 
 export function VerifyCodeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +20,12 @@ export function VerifyCodeScreen(): ReactNode {
       stepNumber={1}
       title={t('auth.codeTitle')}
       description={t('auth.codeDescription', { email })}
-      scene={<AnimatedSlime slime={{ color: 0, sproutLevel: 1 }} />}
+      scene={
+        <OnboardingScene>
+          <AnimatedSlime slime={{ color: 0, sproutLevel: 1 }} />
+          <Sprite name="decor/decor_mailbox" />
+        </OnboardingScene>
+      }
     >
       <CodeForm email={email} />
     </OnboardingFrame>

@@ -45,11 +45,11 @@ export function setPurchaseBehavior(behavior): Step {
 }
 
 /** Reopens the Garden tab at `time`, on a garden with the given fields. */
-export function showGarden({ time = '15:20', plantCount, summary, ...fields }): Step {
+export function showGarden({ time, plantCount, summary, ...fields }): Step {
   const garden = createGarden(plantCount, fields);
   return async (app) => {
     await app.openTab('teams');
-    await app.setTime(time);
+    if (time) await app.setTime(time);
     await app.replaceResponses({
       'GET /garden': garden,
       'POST /garden/tick': createTickResult(garden, [], summary),

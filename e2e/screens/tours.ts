@@ -2,7 +2,22 @@ import type { Scenario } from '@/dev/in-memory-server/in-memory-server';
 import { SIGN_IN_CODE } from '@/dev/in-memory-server/user-handlers';
 
 import {
-  fillField, goBack, goOffline, linkComputer, openTab, pressButtons, pressClose, pressTree, selectOption, setPurchaseBehavior, showGarden, unlockItems, updateUser, waitForError, waitForText, type Step,
+  fillField,
+  goBack,
+  goOffline,
+  linkComputer,
+  openTab,
+  pressButtons,
+  pressClose,
+  pressTree,
+  selectOption,
+  setPurchaseBehavior,
+  showGarden,
+  unlockItems,
+  updateUser,
+  waitForError,
+  waitForText,
+  type Step,
 } from './steps';
 
 /** One start of the app. Each state's steps continue from the state before it. */
@@ -42,13 +57,31 @@ export const TOURS: Tour[] = [
     name: 'onboarding',
     scenario: 'empty',
     states: {
-      'Sign in': [pressButtons('common.settings', 'common.signOut', 'common.signOut'), waitForText('auth.sendCode')],
+      'Sign in': [
+        pressButtons('common.settings', 'common.signOut', 'common.signOut'),
+        waitForText('auth.sendCode'),
+      ],
       'No email': [pressButtons('auth.sendCode')],
-      Code: [fillField('auth.emailLabel', 'robin@example.com'), pressButtons('auth.sendCode'), waitForText('auth.codeTitle')],
-      'Wrong code': [fillField('auth.codeLabel', '000000'), waitForText('errors.invalid_sign_in_code')],
-      Profile: [updateUser({ displayName: '' }), fillField('auth.codeLabel', SIGN_IN_CODE), waitForText('onboarding.profileTitle')],
+      Code: [
+        fillField('auth.emailLabel', 'robin@example.com'),
+        pressButtons('auth.sendCode'),
+        waitForText('auth.codeTitle'),
+      ],
+      'Wrong code': [
+        fillField('auth.codeLabel', '000000'),
+        waitForText('errors.invalid_sign_in_code'),
+      ],
+      Profile: [
+        updateUser({ displayName: '' }),
+        fillField('auth.codeLabel', SIGN_IN_CODE),
+        waitForText('onboarding.profileTitle'),
+      ],
       'No name': [selectOption('items.colors.pink'), pressButtons('common.continue')],
-      Command: [fillField('onboarding.nameLabel', 'Robin'), pressButtons('common.continue'), waitForText('devices.copy')],
+      Command: [
+        fillField('onboarding.nameLabel', 'Robin'),
+        pressButtons('common.continue'),
+        waitForText('devices.copy'),
+      ],
       Linked: [linkComputer, waitForText('devices.linked')],
     },
   },
@@ -66,7 +99,10 @@ export const TOURS: Tour[] = [
       Slime: [pressButtons('garden.slime.title')],
       Agent: [pressButtons('garden.agent.label')],
       'New items': [pressClose, unlockItems],
-      'Sprout level': [pressButtons('wardrobe.unlock.dismiss'), showGarden({ plantCount: 40, summary: AWAY_SUMMARY })],
+      'Sprout level': [
+        pressButtons('wardrobe.unlock.dismiss'),
+        showGarden({ plantCount: 40, summary: AWAY_SUMMARY }),
+      ],
       'Away summary': [pressClose],
     },
   },
@@ -74,11 +110,12 @@ export const TOURS: Tour[] = [
     name: 'seasons',
     scenario: 'full',
     states: {
-      'Spring rain at dawn': [showGarden({ plantCount: 6, weather: 'rain', time: '06:00' })],
-      'Summer night': [showGarden({ plantCount: 18, season: 'summer', time: '22:00' })],
-      'Autumn dusk': [showGarden({ plantCount: 18, season: 'autumn', weather: 'cloud', time: '18:30' })],
       'Winter snow': [showGarden({ plantCount: 18, season: 'winter', weather: 'snow' })],
-      'Large garden': [showGarden({ plantCount: 130, season: 'summer' })],
+      'Autumn dusk': [showGarden({ plantCount: 18, season: 'autumn', time: '18:30' })],
+      'Summer night': [showGarden({ plantCount: 18, season: 'summer', time: '22:00' })],
+      'Rain at dawn': [showGarden({ plantCount: 6, weather: 'rain', time: '06:00' })],
+      'Large garden': [showGarden({ plantCount: 98, weather: 'cloud', time: '12:00' })],
+      'Newest area': [pressButtons('garden.areas.goToLast')],
     },
   },
   {
@@ -114,7 +151,10 @@ export const TOURS: Tour[] = [
       'Day details': [pressTree(0)],
       'Locked days': [goBack, pressButtons('forest.previousMonth')],
       'Locked month': [pressButtons('forest.previousMonth')],
-      'Share card': [pressButtons('forest.nextMonth', 'forest.nextMonth', 'common.share'), (app) => app.page.getByRole('dialog').waitFor()],
+      'Share card': [
+        pressButtons('forest.nextMonth', 'forest.nextMonth', 'common.share'),
+        waitForText(/^Share image/),
+      ],
     },
   },
   {
@@ -131,7 +171,12 @@ export const TOURS: Tour[] = [
     states: {
       Teams: [openTab('teams')],
       Create: [pressButtons('teams.create.action')],
-      'Unknown code': [goBack, pressButtons('teams.join.action'), fillField('teams.join.label', 'ZZZZ9999'), pressButtons('teams.join.submit')],
+      'Unknown code': [
+        goBack,
+        pressButtons('teams.join.action'),
+        fillField('teams.join.label', 'ZZZZ9999'),
+        pressButtons('teams.join.submit'),
+      ],
       Inbox: [goBack, pressButtons('teams.inbox.title')],
       'Live Feed': [goBack, pressButtons('feed.title')],
       Coder: [pressButtons(/Sam/)],
@@ -169,10 +214,14 @@ export const TOURS: Tour[] = [
       'Confirm deletion': [pressButtons('settings.delete.action')],
     },
   },
-  { name: 'empty', scenario: 'empty', states: {
-    ...listDataStates(),
-    'Weekly recap': [goBack, goBack, openTab('activity'), pressButtons('recap.title')],
-  } },
+  {
+    name: 'empty',
+    scenario: 'empty',
+    states: {
+      ...listDataStates(),
+      'Weekly recap': [goBack, goBack, openTab('activity'), pressButtons('recap.title')],
+    },
+  },
   { name: 'loading', scenario: 'loading', states: listDataStates() },
   { name: 'error', scenario: 'error', states: listDataStates(waitForError) },
   { name: 'offline', scenario: 'full', states: { ...listDataStates(), Garden: [goOffline] } },

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
@@ -14,7 +14,7 @@ interface TabScreenProps {
   subtitle: string;
   /** Buttons beside the Settings button. */
   actions?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -27,11 +27,14 @@ export function TabScreen({
 }: TabScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const defaultRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? defaultRef;
+  useScrollToTop(ref);
 
   return (
     <ScreenFrame>
       <OfflineBanner className="mx-5 mt-2" />
-      <ScrollContent ref={scrollRef}>
+      <ScrollContent ref={ref}>
         <View className="pb-1 pt-2">
           <View className="flex-row items-center gap-2">
             <Text role="heading" variant="title" className="flex-1">

@@ -12,12 +12,26 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+type DateStyle = keyof typeof DATE_STYLES;
+
+/** Creating a format is slow on Hermes, and a calendar formats dozens of dates. */
+const dateFormatCache: Record<string, Intl.DateTimeFormat> = {};
+
+function getDateFormat(language: string, style: DateStyle): Intl.DateTimeFormat {
+  const key = `${language}:${style}`;
+  dateFormatCache[key] ??= new Intl.DateTimeFormat(language, {
+    ...DATE_STYLES[style],
+    timeZone: 'UTC',
+  });
+  return dateFormatCache[key];
+}
+
 export interface Formatters {
   formatNumber: (value: number) => string;
   /** "3h 26m", "45m" or "2h". */
   formatDuration: (minutes: number) => string;
   /** Formats a `yyyy-mm-dd` date or `yyyy-mm` month, whatever the phone's time zone. */
-  formatDate: (date: string, style: keyof typeof DATE_STYLES) => string;
+  formatDate: (date: string, style: DateStyle) => string;
   /** "just now", "5 min ago", "3 h ago" or "2 days ago". */
   formatTimeAgo: (timestamp: string, nowMs: number) => string;
 }
@@ -36,8 +50,7 @@ export function createFormatters(language: string): Formatters {
       return t('units.hoursMinutes', { hours, minutes });
     },
 
-    formatDate: (date, style) =>
-      new Date(date).toLocaleDateString(language, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+    formatDate: (date, style) => getDateFormat(language, style).format(new Date(date)),
 
     formatTimeAgo(timestamp, nowMs) {
       const minutes = Math.floor((nowMs - Date.parse(timestamp)) / 60_000);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -37,7 +37,7 @@ export function AnimatedSlime({
   scale = DEFAULT_SCALE,
   isPaused = false,
   hopCount = 0,
-}: AnimatedSlimeProps): ReactElement {
+}: AnimatedSlimeProps): ReactNode {
   const isAnimated = !useReducedMotion() && !isPaused;
   const idleProgress = useIdleProgress(isAnimated);
   const hopProgress = useHopProgress(hopCount, isAnimated);

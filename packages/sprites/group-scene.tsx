@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Season, Slime } from '@/packages/api/types';
@@ -7,7 +7,7 @@ import type { Season, Slime } from '@/packages/api/types';
 import { AnimatedSlime } from './animated-slime';
 import { calculateGroupLayout } from './group-layout';
 import { Landscape, type SkyPhase } from './landscape';
-import { getSpriteSize, Sprite, type SpriteName } from './sprite';
+import { Sprite, type SpriteName } from './sprite';
 import { TiledSprite } from './tiled-sprite';
 
 // In art pixels.
@@ -33,7 +33,7 @@ interface GroupSceneProps {
 }
 
 /** Up to 50 slimes standing together in a landscape. The ground grows with each row. */
-export function GroupScene({ members, season, skyPhase }: GroupSceneProps): ReactElement {
+export function GroupScene({ members, season, skyPhase }: GroupSceneProps): ReactNode {
   const isFocused = useIsFocused();
   const { scale, rowCount, positions } = calculateGroupLayout(members.length);
 

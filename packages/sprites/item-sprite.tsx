@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import type { ItemId } from '@/packages/api/types';
 
@@ -17,6 +17,6 @@ interface ItemSpriteProps {
 }
 
 /** An item on its own. A seed appears as its full-grown plant. */
-export function ItemSprite({ itemId, scale }: ItemSpriteProps): ReactElement {
+export function ItemSprite({ itemId, scale }: ItemSpriteProps): ReactNode {
   return <Sprite name={getItemSpriteName(itemId)} scale={scale} />;
 }

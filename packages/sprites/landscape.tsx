@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Season } from '@/packages/api/types';
@@ -22,13 +22,13 @@ interface LayerProps {
   scale: number;
 }
 
-function HorizonStrip({ name, scale }: { name: SpriteName; scale: number }): ReactElement {
+function HorizonStrip({ name, scale }: { name: SpriteName; scale: number }): ReactNode {
   const { height } = getSpriteSize(name, scale);
   const style: ViewStyle = { position: 'absolute', left: 0, right: 0, bottom: 0, height };
   return <TiledSprite name={name} scale={scale} style={style} />;
 }
 
-function Sky({ season, skyPhase, scale }: LayerProps): ReactElement {
+function Sky({ season, skyPhase, scale }: LayerProps): ReactNode {
   return (
     <View className="flex-1">
       <Sprite name={`landscape/zenith-${skyPhase}`} style={{ width: '100%', height: '100%' }} />
@@ -36,12 +36,12 @@ function Sky({ season, skyPhase, scale }: LayerProps): ReactElement {
       <Sprite
         name={skyPhase === 'night' ? 'landscape/moon' : 'landscape/sun'}
         scale={scale}
-        style={{ position: 'absolute', right: '20%', top: '12%' }}
+        style={{ position: 'absolute', right: '18%', top: '3%' }}
       />
       <Sprite
         name={`landscape/cloud-large-${skyPhase}`}
         scale={scale}
-        style={{ position: 'absolute', left: '12%', top: '16%' }}
+        style={{ position: 'absolute', left: '8%', top: '24%' }}
       />
       <Sprite
         name={`landscape/cloud-small-${skyPhase}`}
@@ -53,12 +53,7 @@ function Sky({ season, skyPhase, scale }: LayerProps): ReactElement {
   );
 }
 
-function Ground({
-  season,
-  skyPhase,
-  scale,
-  height,
-}: LayerProps & { height: number }): ReactElement {
+function Ground({ season, skyPhase, scale, height }: LayerProps & { height: number }): ReactNode {
   const overhang = GROVE_OVERHANG * scale;
   return (
     <View style={{ height }}>
@@ -95,7 +90,7 @@ export function Landscape({
   height,
   scale = DEFAULT_SCALE,
   children,
-}: LandscapeProps): ReactElement {
+}: LandscapeProps): ReactNode {
   const roundToArtPixel = (length: number): number => Math.round(length / scale) * scale;
   return (
     <View className="self-stretch overflow-hidden" style={{ height }}>

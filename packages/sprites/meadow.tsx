@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Season } from '@/packages/api/types';
@@ -13,7 +13,7 @@ interface MeadowProps {
 }
 
 /** A strip of hills above textured ground that grows with `children`. */
-export function Meadow({ season, scale, children }: MeadowProps): ReactElement {
+export function Meadow({ season, scale, children }: MeadowProps): ReactNode {
   const horizonName = `meadow/horizon-${season}` as const;
   return (
     <View>

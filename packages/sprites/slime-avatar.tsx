@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Slime } from '@/packages/api/types';
@@ -12,7 +12,7 @@ interface SlimeAvatarProps {
 }
 
 /** A still slime, for lists and share cards. */
-export function SlimeAvatar({ slime, scale }: SlimeAvatarProps): ReactElement {
+export function SlimeAvatar({ slime, scale }: SlimeAvatarProps): ReactNode {
   const { belowFace, face, aboveFace } = getSlimeLayers(slime);
   return (
     <View style={getSpriteSize('slime/shadow', scale)}>

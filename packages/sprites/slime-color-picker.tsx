@@ -5,7 +5,8 @@ import { Pressable, View } from 'react-native';
 import { mergeClasses } from '@/packages/lib/class-names';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 
-import { SLIME_COLORS } from './slime-colors';
+import { SLIME_COLOR_NAMES } from './slime-colors';
+import { SlimeAvatar } from './slime-avatar';
 
 interface SlimeColorPickerProps {
   value: number;
@@ -24,24 +25,24 @@ export function SlimeColorPicker({ value, onChange }: SlimeColorPickerProps): Re
     <View
       role="radiogroup"
       aria-label={t('items.slimeColor')}
-      className="flex-row flex-wrap gap-y-1"
+      className="-m-0.5 flex-row flex-wrap"
     >
-      {SLIME_COLORS.map(({ name, swatch }, color) => (
+      {SLIME_COLOR_NAMES.map((name, color) => (
         <Pressable
           key={name}
           role="radio"
           aria-label={t(`items.colors.${name}`)}
           aria-checked={color === value}
           onPress={() => selectColor(color)}
-          className="w-1/5 items-center active:opacity-70"
+          className="w-1/5 p-0.5 active:opacity-70"
         >
           <View
             className={mergeClasses(
-              'h-12 w-12 rounded-full border-[3px] p-[3px]',
-              color === value ? 'border-primary' : 'border-background',
+              'h-14 items-center justify-end rounded-2xl border-2 pb-0.5',
+              color === value ? 'border-primary bg-primary-tint' : 'border-surface bg-surface',
             )}
           >
-            <View className="flex-1 rounded-full" style={{ backgroundColor: swatch }} />
+            <SlimeAvatar slime={{ color, sproutLevel: 1 }} scale={2} />
           </View>
         </Pressable>
       ))}

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Slime } from '@/packages/api/types';
 
 import { hasItemType } from './item-ids';
-import { SLIME_COLORS } from './slime-colors';
+import { SLIME_COLOR_NAMES } from './slime-colors';
 import { Sprite, type SpriteName } from './sprite';
 
 const SPROUT_LEVELS = [1, 2, 3, 4, 5] as const;
@@ -24,7 +24,7 @@ export function getSlimeLayers({
   weapon,
   eyes,
 }: Slime): SlimeLayers {
-  const colorName = SLIME_COLORS[color].name;
+  const colorName = SLIME_COLOR_NAMES[color];
   const faceId = hasItemType(eyes, 'eyes') ? eyes : 'default';
   const headwearId = hasItemType(hat, 'hat') ? hat : 'sprout';
   const layers: SlimeLayers = {
@@ -46,12 +46,8 @@ interface LayerStackProps {
 }
 
 /** Stacks sprites at the top left corner of the parent. */
-export function LayerStack({ names, scale }: LayerStackProps): ReactElement {
-  return (
-    <>
-      {names.map((name) => (
-        <Sprite key={name} name={name} scale={scale} style={{ position: 'absolute' }} />
-      ))}
-    </>
-  );
+export function LayerStack({ names, scale }: LayerStackProps): ReactNode {
+  return names.map((name) => (
+    <Sprite key={name} name={name} scale={scale} style={{ position: 'absolute' }} />
+  ));
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Image, type ImageStyle, type StyleProp } from 'react-native';
 
 import { type SpriteName, SPRITES } from './generated';
@@ -27,7 +27,7 @@ interface SpriteProps {
 }
 
 /** A decorative image: the control or text beside it carries the accessibility label. */
-export function Sprite({ name, scale = DEFAULT_SCALE, style }: SpriteProps): ReactElement {
+export function Sprite({ name, scale = DEFAULT_SCALE, style }: SpriteProps): ReactNode {
   return (
     <Image
       source={SPRITES[name].source}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { getSpriteSize, type Size, Sprite, type SpriteName } from './sprite';
@@ -11,14 +11,22 @@ interface TiledSpriteProps {
 }
 
 /** Repeats a sprite from the top left. `resizeMode="repeat"` cannot set the size of a tile. */
-export function TiledSprite({ name, scale, style }: TiledSpriteProps): ReactElement {
+export function TiledSprite({ name, scale, style }: TiledSpriteProps): ReactNode {
   const tileSize = getSpriteSize(name, scale);
   const [areaSize, setAreaSize] = useState<Size>(tileSize);
   const columnCount = Math.ceil(areaSize.width / tileSize.width);
   const rowCount = Math.ceil(areaSize.height / tileSize.height);
 
+  const viewRef = useRef<View>(null);
+
+  // `onLayout` comes after the first frame, which would show a single tile.
+  useLayoutEffect(() => {
+    viewRef.current?.measure((_x, _y, width, height) => setAreaSize({ width, height }));
+  }, []);
+
   return (
     <View
+      ref={viewRef}
       className="overflow-hidden"
       style={style}
       onLayout={(event) => setAreaSize(event.nativeEvent.layout)}

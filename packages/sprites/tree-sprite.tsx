@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Season, TreeSize, TreeSpecies } from '@/packages/api/types';
 
@@ -12,6 +12,6 @@ interface TreeSpriteProps {
 }
 
 /** Every size has the same frame, with the trunk at its bottom center. */
-export function TreeSprite({ species, size, season, scale }: TreeSpriteProps): ReactElement {
+export function TreeSprite({ species, size, season, scale }: TreeSpriteProps): ReactNode {
   return <Sprite name={`tree/${season}-${species}-${size}`} scale={scale} />;
 }

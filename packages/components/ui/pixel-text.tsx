@@ -1,10 +1,8 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Children, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
-import { getPixelFontFamily } from '@/packages/lib/fonts';
 
 const pixelTextVariants = cva('text-foreground', {
   variants: {
@@ -18,17 +16,40 @@ const pixelTextVariants = cva('text-foreground', {
   defaultVariants: { size: 'medium' },
 });
 
+/** The bold face has no kana or kanji. The group makes `split` keep each match, at odd indexes. */
+const JAPANESE_RUN_PATTERN = /([\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef]+)/;
+
+function applyJapaneseFace(child: ReactNode): ReactNode {
+  if (typeof child !== 'string') return child;
+  return child.split(JAPANESE_RUN_PATTERN).map((run, index) =>
+    index % 2 === 0 ? (
+      run
+    ) : (
+      <Text key={index} style={{ fontFamily: 'Galmuri11' }}>
+        {run}
+      </Text>
+    ),
+  );
+}
+
 type PixelTextProps = TextProps & VariantProps<typeof pixelTextVariants>;
 
 /** Text in the pixel font, for figures and share cards. */
-export function PixelText({ size, className, style, ...props }: PixelTextProps): ReactNode {
-  const { i18n } = useTranslation();
+export function PixelText({
+  size,
+  className,
+  style,
+  children,
+  ...props
+}: PixelTextProps): ReactNode {
   return (
     <Text
       className={mergeClasses(pixelTextVariants({ size }), className)}
-      style={[{ fontFamily: getPixelFontFamily(i18n.language) }, style]}
+      style={[{ fontFamily: 'Galmuri11-Bold' }, style]}
       maxFontSizeMultiplier={1.5}
       {...props}
-    />
+    >
+      {Children.map(children, applyJapaneseFace)}
+    </Text>
   );
 }

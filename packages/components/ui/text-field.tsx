@@ -6,6 +6,7 @@ import { mergeClasses } from '@/packages/lib/class-names';
 import { useColors } from '@/packages/lib/use-colors';
 
 import { Text } from './text';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -33,6 +34,7 @@ export function TextField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name, rules: { required: requiredMessage } });
   const message = fieldState.error?.message ?? errorMessage;
+  useAnnouncement(message);
 
   function handleChangeText(text: string): void {
     onChange(text);
@@ -58,7 +60,7 @@ export function TextField<Values extends FieldValues>({
         {...inputProps}
       />
       {message !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" className="text-danger">
+        <Text role="alert" variant="caption" className="text-danger">
           {message}
         </Text>
       )}

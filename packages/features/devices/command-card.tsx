@@ -18,13 +18,19 @@ function formatCountdown(seconds: number): string {
 }
 
 interface CommandCardProps {
+  shellName: string;
   /** Ends with the pairing token. */
   command: string;
   expiresAtMs: number;
   onRenew: () => void;
 }
 
-export function CommandCard({ command, expiresAtMs, onRenew }: CommandCardProps): ReactNode {
+export function CommandCard({
+  shellName,
+  command,
+  expiresAtMs,
+  onRenew,
+}: CommandCardProps): ReactNode {
   const { t } = useTranslation();
   const { clipboard, sharing } = useServices();
   const showToast = useShowToast();
@@ -47,6 +53,18 @@ export function CommandCard({ command, expiresAtMs, onRenew }: CommandCardProps)
   return (
     <>
       <Card className="gap-2 bg-terminal">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="caption" className="font-semibold text-on-terminal">
+            {shellName}
+          </Text>
+          <Text
+            variant="caption"
+            className="text-on-terminal/70"
+            style={{ fontVariant: ['tabular-nums'] }}
+          >
+            {t('devices.expiresIn', { time: formatCountdown(remainingSeconds) })}
+          </Text>
+        </View>
         <Text
           selectable
           className="text-sm leading-[22px] text-on-terminal"
@@ -59,9 +77,6 @@ export function CommandCard({ command, expiresAtMs, onRenew }: CommandCardProps)
           >
             {command.slice(tokenIndex)}
           </Text>
-        </Text>
-        <Text variant="caption" className="text-on-terminal/70">
-          {t('devices.expiresIn', { time: formatCountdown(remainingSeconds) })}
         </Text>
       </Card>
       <View className="flex-row items-center gap-2">

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 
 import { useDevices } from '@/packages/api/queries/devices';
-import { Icon } from '@/packages/components/ui/icon';
-import { Text } from '@/packages/components/ui/text';
 import { Sprite } from '@/packages/sprites/sprite';
+import { LinkCard } from '@/packages/components/link-card';
 
 /** Invites the user to link a computer. Renders nothing once they have one. */
 export function InstallCard(): ReactNode {
@@ -16,19 +14,12 @@ export function InstallCard(): ReactNode {
 
   if (devices?.length !== 0) return null;
   return (
-    <Pressable
-      role="button"
+    <LinkCard
+      isTinted
+      leading={<Sprite name="glyph/computer" />}
+      title={t('devices.linkTitle')}
+      description={t('devices.installHint')}
       onPress={() => navigation.navigate('AddDevice')}
-      className="flex-row items-center gap-3 rounded-3xl bg-primary-tint px-4 py-3 active:opacity-70"
-    >
-      <Sprite name="glyph/computer" />
-      <View className="flex-1">
-        <Text variant="label" className="text-primary">
-          {t('devices.linkTitle')}
-        </Text>
-        <Text variant="caption">{t('devices.installHint')}</Text>
-      </View>
-      <Icon name="chevron-forward" size={18} color="primary" />
-    </Pressable>
+    />
   );
 }

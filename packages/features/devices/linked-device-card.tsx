@@ -7,17 +7,20 @@ import { Card } from '@/packages/components/ui/card';
 import { Icon } from '@/packages/components/ui/icon';
 import { Text } from '@/packages/components/ui/text';
 import { playSuccessHaptic } from '@/packages/platform/haptics';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 export function LinkedDeviceCard({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
+  const title = t('devices.linked', { name: device.name });
   useEffect(playSuccessHaptic, []);
+  useAnnouncement(title);
 
   return (
-    <Card aria-live="polite" className="flex-row items-center gap-3 bg-success-tint">
+    <Card className="flex-row items-center gap-3 bg-success-tint">
       <Icon name="checkmark-circle" size={36} color="success" />
       <View className="flex-1 gap-0.5">
         <Text variant="subheading" className="text-success">
-          {t('devices.linked', { name: device.name })}
+          {title}
         </Text>
         <Text variant="caption" className="text-foreground">
           {t('devices.linkedHint')}

@@ -12,6 +12,9 @@ import { Skeleton, SkeletonGroup } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 
 import { CommandCard } from './command-card';
+import { PairingStatus } from './pairing-status';
+
+const SHELL_NAMES = { unix: 'Terminal', windows: 'PowerShell' };
 
 /** Creates a pairing token and shows the one-line command that holds it. */
 export function PairingCommand(): ReactNode {
@@ -34,6 +37,7 @@ export function PairingCommand(): ReactNode {
       />
       {pairing && (
         <CommandCard
+          shellName={SHELL_NAMES[shell]}
           command={pairing.commands[shell]}
           expiresAtMs={submittedAt + pairing.expiresInSeconds * 1000}
           onRenew={createPairing}
@@ -53,6 +57,7 @@ export function PairingCommand(): ReactNode {
           {t('devices.privacyNote')}
         </Text>
       </View>
+      <PairingStatus awaitedStep="pairing" />
     </>
   );
 }

@@ -2,29 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/packages/components/ui/icon-button';
 import { Text } from '@/packages/components/ui/text';
-import { Landscape } from '@/packages/sprites/landscape';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
+import { Sprite } from '@/packages/sprites/sprite';
 
-const STEP_COUNT = 3;
+import { StepIndicator } from './step-indicator';
+
+/** The content's rounded top covers this many points of the scene. */
+export const SCENE_OVERLAP = 24;
 
 interface OnboardingFrameProps {
   stepNumber?: number;
   title: string;
-  description: string;
-  /** What stands in the landscape. */
+  description?: string;
   scene: ReactNode;
-  /** The landscape's share of the window's height. */
-  sceneFraction?: number;
   hasBackButton?: boolean;
   children: ReactNode;
 }
@@ -34,14 +29,13 @@ export function OnboardingFrame({
   title,
   description,
   scene,
-  sceneFraction = 0.26,
   hasBackButton = false,
   children,
 }: OnboardingFrameProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const isCompact = useIsCompactHeight();
   const scrollRef = useRef<ScrollView>(null);
 
   // Each step ends with its field and button, which the keyboard would otherwise cover.
@@ -55,31 +49,16 @@ export function OnboardingFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <StatusBar style="dark" />
+      <Sprite name="landscape/zenith-day" style={{ width: '100%', height: insets.top }} />
       <ScrollView
         ref={scrollRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <Landscape season="spring" height={Math.round(height * sceneFraction) + insets.top}>
-          {scene}
-        </Landscape>
-        <View className="grow gap-3 px-5 pt-6" style={{ paddingBottom: insets.bottom + 8 }}>
-          <View className="mb-1 gap-1">
-            {stepNumber !== undefined && (
-              <Text variant="caption" className="font-semibold">
-                {t('onboarding.step', { stepNumber, stepCount: STEP_COUNT })}
-              </Text>
-            )}
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            <Text className="text-muted">{description}</Text>
-          </View>
-          {children}
-        </View>
+        {scene}
         {hasBackButton && (
-          <View className="absolute left-4" style={{ top: insets.top + 12 }}>
+          <View className="absolute left-3 top-2">
             <IconButton
               variant="overlay"
               icon="chevron-back"
@@ -88,6 +67,19 @@ export function OnboardingFrame({
             />
           </View>
         )}
+        <View
+          className="grow gap-3 rounded-t-[24px] bg-background px-5 pt-5"
+          style={{ marginTop: -SCENE_OVERLAP, paddingBottom: insets.bottom + 8 }}
+        >
+          {stepNumber !== undefined && <StepIndicator stepNumber={stepNumber} />}
+          <View className="gap-1">
+            <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
+              {title}
+            </Text>
+            {description !== undefined && <Text className="text-muted">{description}</Text>}
+          </View>
+          {children}
+        </View>
       </ScrollView>
     </KeyboardAvoidingView>
   );

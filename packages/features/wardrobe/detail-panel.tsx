@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/packages/components/ui/icon-button';
 import { Text } from '@/packages/components/ui/text';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 interface DetailPanelProps {
   title: string;
@@ -15,8 +16,10 @@ interface DetailPanelProps {
 /** Docks below the grids. Unlike a modal sheet, it leaves the preview and the tiles usable. */
 export function DetailPanel({ title, message, onClose, children }: DetailPanelProps): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(message ?? title);
+
   return (
-    <View aria-live="polite" className="gap-2 border-t border-border bg-background px-5 pb-4 pt-3">
+    <View className="gap-2 border-t border-border bg-background px-5 pb-4 pt-3">
       <View className="-mr-2 flex-row items-center gap-2">
         <View className="flex-1">
           <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4}>

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
 import { useGarden } from '@/packages/api/queries/garden';
 import { Landscape } from '@/packages/sprites/landscape';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 
-const SHORT_WINDOW_HEIGHT = 700;
 const HEIGHT_IN_ART_PIXELS = 46;
 
-/** Points per art pixel. A short window gets a smaller preview, to leave room for the grids. */
+/** Points per art pixel. A compact layout gets a smaller preview, to leave room for the grids. */
 export function usePreviewScale(): number {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 3 : 4;
+  return useIsCompactHeight() ? 3 : 4;
 }
 
 interface PreviewCardProps {

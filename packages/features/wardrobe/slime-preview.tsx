@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 
 import type { Slime } from '@/packages/api/types';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
-import { SLIME_COLORS } from '@/packages/sprites/slime-colors';
+import { SLIME_COLOR_NAMES } from '@/packages/sprites/slime-colors';
 
 import { WEARABLE_TYPES } from './item-types';
 import { usePreviewScale } from './preview-card';
@@ -25,7 +25,7 @@ export function SlimePreview({ slime, changeCount = 0 }: SlimePreviewProps): Rea
   const wornItemIds = WEARABLE_TYPES.flatMap((type) => slime[type] ?? []);
   const label = [
     t('wardrobe.slimeLabel'),
-    t(`items.colors.${SLIME_COLORS[slime.color].name}`),
+    t(`items.colors.${SLIME_COLOR_NAMES[slime.color]}`),
     ...wornItemIds.map((itemId) => t(`items.names.${itemId}`)),
   ].join(t('wardrobe.listSeparator'));
 

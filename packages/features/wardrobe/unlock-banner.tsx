@@ -1,12 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { ItemId } from '@/packages/api/types';
 import { IconButton } from '@/packages/components/ui/icon-button';
 import { Text } from '@/packages/components/ui/text';
 import { ItemSprite } from '@/packages/sprites/item-sprite';
 import { Sprite } from '@/packages/sprites/sprite';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 const SHADOW_STYLE = { boxShadow: '0 6px 24px rgba(15, 23, 42, 0.25)' };
 
@@ -23,13 +24,11 @@ export function UnlockBanner({ itemIds, onPress, onDismiss }: UnlockBannerProps)
     .map((itemId) => t(`items.names.${itemId}`))
     .join(t('wardrobe.listSeparator'));
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View
-      className="flex-row items-center rounded-3xl border border-border bg-surface p-2"
+      className="flex-row items-center rounded-2xl border border-border bg-surface p-0.5"
       style={SHADOW_STYLE}
     >
       <Pressable
@@ -38,7 +37,7 @@ export function UnlockBanner({ itemIds, onPress, onDismiss }: UnlockBannerProps)
         onPress={onPress}
         className="flex-1 flex-row items-center gap-3 active:opacity-70"
       >
-        <View className="h-14 w-14 items-center justify-center rounded-2xl bg-warning-tint">
+        <View className="h-[52px] w-14 items-center justify-center rounded-[14px] bg-warning-tint">
           <ItemSprite itemId={itemIds[0]} scale={2} />
           <Sprite
             name="glyph/star"

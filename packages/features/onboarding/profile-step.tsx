@@ -1,33 +1,40 @@
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateUser } from '@/packages/api/queries/user';
+import { useUpdateUser, useUser } from '@/packages/api/queries/user';
 import { ErrorBanner } from '@/packages/components/error-banner';
 import { Button } from '@/packages/components/ui/button';
 import { TextField } from '@/packages/components/ui/text-field';
 import { splitFormError } from '@/packages/lib/form-error';
+import { SlimeColorPicker } from '@/packages/sprites/slime-color-picker';
 
-interface ProfileFormProps {
-  slimeColor: number;
-  onSaved: () => void;
-}
+import { GreetingScene } from './greeting-scene';
+import { OnboardingFrame } from './onboarding-frame';
 
-export function ProfileForm({ slimeColor, onSaved }: ProfileFormProps): ReactNode {
+export function ProfileStep({ onSaved }: { onSaved: () => void }): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ defaultValues: { displayName: '' } });
+  const displayName = useWatch({ control, name: 'displayName' });
+  const [slimeColor, setSlimeColor] = useState(useUser().slimeColor);
   const updateUser = useUpdateUser({ suppressErrorToast: true });
   const { fieldMessage, bannerError } = splitFormError(updateUser.error, [
     'invalid_display_name',
     'name_not_allowed',
   ]);
 
-  const submitForm = handleSubmit(({ displayName }) =>
+  const submitForm = handleSubmit(() =>
     updateUser.mutate({ displayName, slimeColor }, { onSuccess: onSaved }),
   );
 
   return (
-    <>
+    <OnboardingFrame
+      stepNumber={2}
+      title={t('onboarding.profileTitle')}
+      description={t('onboarding.profileDescription')}
+      scene={<GreetingScene displayName={displayName} slimeColor={slimeColor} />}
+    >
+      <SlimeColorPicker value={slimeColor} onChange={setSlimeColor} />
       <TextField
         control={control}
         name="displayName"
@@ -42,6 +49,6 @@ export function ProfileForm({ slimeColor, onSaved }: ProfileFormProps): ReactNod
       />
       <ErrorBanner error={bannerError} />
       <Button label={t('common.continue')} isLoading={updateUser.isPending} onPress={submitForm} />
-    </>
+    </OnboardingFrame>
   );
 }

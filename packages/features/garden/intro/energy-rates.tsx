@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useGarden } from '@/packages/api/queries/garden';
+import { Card } from '@/packages/components/ui/card';
+import { PixelText } from '@/packages/components/ui/pixel-text';
+import { Section } from '@/packages/components/ui/section';
+import { Text } from '@/packages/components/ui/text';
+import { Sprite } from '@/packages/sprites/sprite';
+
+import { ENERGY_SOURCE_SPRITES } from '../energy-source-sprites';
+
+/** What each kind of activity earns. Renders nothing until the garden has loaded. */
+export function EnergyRates(): ReactNode {
+  const { t } = useTranslation();
+  const { data: garden } = useGarden();
+  if (!garden) return null;
+
+  return (
+    <Section title={t('onboarding.rates.title')}>
+      <View className="flex-row flex-wrap gap-2">
+        {garden.energyToday.sources.map(({ kind, unitCount, unitEnergy }) => (
+          <Card key={kind} accessible className="min-w-[48%] grow flex-row items-center gap-2 p-3">
+            <View className="w-9 items-center">
+              <Sprite name={ENERGY_SOURCE_SPRITES[kind]} />
+            </View>
+            <View className="shrink">
+              <PixelText className="text-warning">+{unitEnergy}</PixelText>
+              <Text variant="caption">{t(`onboarding.rates.${kind}`, { unitCount })}</Text>
+            </View>
+          </Card>
+        ))}
+      </View>
+    </Section>
+  );
+}
