@@ -66,7 +66,7 @@ test('cached stats survive a restart while the server is unreachable', async ({ 
   await page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('bestStreak'));
   await page.route(`${SERVER_URL}/**`, (route) => route.abort());
 
-  await page.reload();
+  await page.goto('/');
   await getTab(page, 'Activity').click();
 
   await expect(page.getByRole('alert')).toContainText('Showing saved data');

@@ -46,12 +46,12 @@ test('skipping the hook opens an empty garden with the install card', async ({ p
   await expect(page.getByRole('button', { name: 'Link your computer' })).toBeVisible();
 });
 
-test('a test login stays signed in after a reload', async ({ page }) => {
+test('a test login stays signed in after a restart', async ({ page }) => {
   await page.goto('/');
   await runDevAction(page, 'casual@mossbit.test');
   await getTab(page, 'Garden').waitFor();
 
-  await page.reload();
+  await page.goto('/');
 
   await expect(getTab(page, 'Garden')).toBeVisible();
 });

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { StackScreen } from '@/packages/components/stack-screen';
 import { Button } from '@/packages/components/ui/button';
 import { Text } from '@/packages/components/ui/text';
-import { Landscape } from '@/packages/sprites/landscape';
 import { LinkedDeviceCard } from '@/packages/features/devices/linked-device-card';
 import { PairingCommand } from '@/packages/features/devices/pairing-command';
 import { useNewDevice } from '@/packages/features/devices/use-new-device';
 import { AgentLineup } from '@/packages/features/garden/intro/agent-lineup';
+import { Landscape } from '@/packages/sprites/landscape';
 
 export function AddDeviceScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { useUser } from '@/packages/api/queries/user';
 import { Button } from '@/packages/components/ui/button';
-import { PairingStatus } from '@/packages/features/devices/pairing-status';
-import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
-import { OnboardingScene } from '@/packages/features/onboarding/onboarding-scene';
 import { LinkedDeviceCard } from '@/packages/features/devices/linked-device-card';
 import { PairingCommand } from '@/packages/features/devices/pairing-command';
+import { PairingStatus } from '@/packages/features/devices/pairing-status';
 import { useNewDevice } from '@/packages/features/devices/use-new-device';
 import { AgentLineup } from '@/packages/features/garden/intro/agent-lineup';
 import { EnergyRates } from '@/packages/features/garden/intro/energy-rates';
+import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
+import { OnboardingScene } from '@/packages/features/onboarding/onboarding-scene';
 
 export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LegalLinks } from '@/packages/components/legal-links';
 import { EmailForm } from '@/packages/features/auth/email-form';
-import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
 import { WelcomeGarden } from '@/packages/features/garden/intro/welcome-garden';
+import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
 import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The points that the form needs at the default text size. The scene takes the rest. */
 const FORM_HEIGHTS = { regular: 350, compact: 300 };

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/packages/features/auth/code-form';
 import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
+import { OnboardingScene } from '@/packages/features/onboarding/onboarding-scene';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
+import { Sprite } from '@/packages/sprites/sprite';
 
 import type { StackParamList } from '../navigation/routes';
-import { OnboardingScene } from '@/packages/features/onboarding/onboarding-scene';
-import { Sprite } from '@/packages/sprites/sprite';
 
 export function VerifyCodeScreen(): ReactNode {
   const { t } = useTranslation();

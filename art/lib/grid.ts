@@ -26,8 +26,9 @@ export function parseGrid(grid: string, legend: Legend): Raster {
     [...row].forEach((key, x) => {
       if (key === TRANSPARENT_KEY) return;
       const color = legend[key];
-      if (!color)
+      if (!color) {
         throw new Error(`grid row ${y} "${row}" has key "${key}", which is not in the legend`);
+      }
       raster.setPixel(x, y, color);
     });
   });

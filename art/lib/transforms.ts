@@ -14,8 +14,9 @@ export function addOutline(source: Raster, color: Color): Raster {
   const result = new Raster(source.width, source.height).drawRaster(source);
   source.forEachPixel((x, y) => {
     for (const [offsetX, offsetY] of NEIGHBOR_OFFSETS) {
-      if (!result.getPixel(x + offsetX, y + offsetY))
+      if (!result.getPixel(x + offsetX, y + offsetY)) {
         result.setPixel(x + offsetX, y + offsetY, color);
+      }
     }
   });
   return result;

@@ -1,9 +1,17 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
 export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await findButton(name));
 }
 
 export async function fillField(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function selectOption(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
 }

@@ -50,6 +50,10 @@ export class AppDriver {
     return matches.filter({ visible: true }).last().waitFor();
   }
 
+  waitForButton(label: Label) {
+    return this.page.getByRole('button', { name: this.createPattern(label) }).waitFor();
+  }
+
   openDevMenu() {
     return this.page.getByLabel('Dev menu').dispatchEvent('click');
   }

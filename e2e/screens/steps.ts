@@ -5,6 +5,8 @@ import { createUser } from '@/dev/in-memory-server/user-handlers';
 
 import type { AppDriver } from './app-driver';
 
+const PREFETCH_DURATION_MS = 3000;
+
 export type Step = (app: AppDriver) => Promise<unknown>;
 
 export function pressButtons(...labels): Step {
@@ -62,9 +64,12 @@ export const goBack = pressButtons('common.back');
 
 export const pressClose = pressButtons('common.close');
 
-export const waitForError = waitForText('common.errorTitle');
+export function waitForError(app: AppDriver) {
+  return app.waitForButton('common.retry');
+}
 
 export async function goOffline(app: AppDriver) {
+  await app.page.clock.runFor(PREFETCH_DURATION_MS);
   await app.openDevMenu();
   await app.pressButtons(/Go offline/);
 }

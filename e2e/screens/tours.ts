@@ -46,9 +46,9 @@ function listDataStates(...lastSteps: Step[]) {
     Teams: [openTab('teams'), ...lastSteps],
     Inbox: [pressButtons('teams.inbox.title'), ...lastSteps],
     'Live Feed': [goBack, pressButtons('feed.title'), ...lastSteps],
-    Settings: [goBack, pressButtons('common.settings')],
+    Settings: [goBack, pressButtons('common.settings'), ...lastSteps],
     'Blocked users': [pressButtons('settings.blocked.title'), ...lastSteps],
-    Paywall: [goBack, pressButtons('settings.pro.title')],
+    Paywall: [goBack, pressButtons('settings.pro.title'), ...lastSteps],
   };
 }
 
@@ -125,7 +125,8 @@ export const TOURS: Tour[] = [
       Hats: [pressButtons('garden.wardrobe')],
       'Locked item': [pressButtons('items.names.hat_wizard')],
       'Pro item': [pressButtons('items.names.hat_pirate')],
-      Colors: [pressClose, selectOption('wardrobe.types.eyes'), pressButtons('items.slimeColor')],
+      Outfits: [pressClose, selectOption('wardrobe.types.outfit')],
+      Colors: [pressButtons('items.slimeColor')],
       Decor: [goBack, pressButtons('garden.decor')],
       'Owned decor': [pressButtons('items.names.decor_fountain')],
       Seed: [selectOption('wardrobe.types.seed'), pressButtons('items.plants.sunflower')],
@@ -140,7 +141,7 @@ export const TOURS: Tour[] = [
       Failed: [setPurchaseBehavior('fail'), pressButtons('paywall.subscribe')],
       Pending: [setPurchaseBehavior('defer'), pressButtons('paywall.subscribe')],
       Welcome: [updateUser({ isPro: true }), waitForText('paywall.welcome.title')],
-      Subscriber: [goBack, pressButtons('settings.pro.title')],
+      Subscriber: [pressClose, pressButtons('settings.pro.title')],
     },
   },
   {
@@ -219,7 +220,7 @@ export const TOURS: Tour[] = [
     scenario: 'empty',
     states: {
       ...listDataStates(),
-      'Weekly recap': [goBack, goBack, openTab('activity'), pressButtons('recap.title')],
+      'Weekly recap': [pressClose, goBack, openTab('activity'), pressButtons('recap.title')],
     },
   },
   { name: 'loading', scenario: 'loading', states: listDataStates() },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Slime } from '@/packages/api/types';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 
 import { Text } from './ui/text';
@@ -15,9 +16,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ slime, title, message, children }: EmptyStateProps): ReactNode {
+  const scale = useIsCompactHeight() ? 2 : 4;
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-8">
-      <SlimeAvatar slime={slime} scale={4} />
+    <View className="grow items-center justify-center gap-2 px-4 pb-6 pt-2">
+      <SlimeAvatar slime={slime} scale={scale} />
       <Text role="heading" variant="subheading" className="mt-2 text-center">
         {title}
       </Text>

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { isConnectionError } from '@/packages/api/api-error';
 import { translateError } from '@/packages/lib/i18n/translate-error';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 import { Banner } from './ui/banner';
-import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 /** Shows a failed request's cause, or nothing when `error` is null. */
 export function ErrorBanner({ error }: { error: Error | null }): ReactNode {

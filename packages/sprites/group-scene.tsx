@@ -7,7 +7,7 @@ import type { Season, Slime } from '@/packages/api/types';
 import { AnimatedSlime } from './animated-slime';
 import { calculateGroupLayout } from './group-layout';
 import { Landscape, type SkyPhase } from './landscape';
-import { Sprite, type SpriteName } from './sprite';
+import { getSpriteSize, Sprite, type SpriteName } from './sprite';
 import { TiledSprite } from './tiled-sprite';
 
 // In art pixels.

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Season } from '@/packages/api/types';
 
-import { DEFAULT_SCALE, getSpriteSize, Sprite, type SpriteName } from './sprite';
+import { HorizonStrip } from './horizon-strip';
+import { DEFAULT_SCALE, Sprite } from './sprite';
 import { TiledSprite } from './tiled-sprite';
 
 export type SkyPhase = 'dawn' | 'day' | 'dusk' | 'night';
@@ -20,12 +21,6 @@ interface LayerProps {
   season: Season;
   skyPhase: SkyPhase;
   scale: number;
-}
-
-function HorizonStrip({ name, scale }: { name: SpriteName; scale: number }): ReactNode {
-  const { height } = getSpriteSize(name, scale);
-  const style: ViewStyle = { position: 'absolute', left: 0, right: 0, bottom: 0, height };
-  return <TiledSprite name={name} scale={scale} style={style} />;
 }
 
 function Sky({ season, skyPhase, scale }: LayerProps): ReactNode {

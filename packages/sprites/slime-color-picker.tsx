@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native';
 import { mergeClasses } from '@/packages/lib/class-names';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 
-import { SLIME_COLOR_NAMES } from './slime-colors';
 import { SlimeAvatar } from './slime-avatar';
+import { SLIME_COLOR_NAMES } from './slime-colors';
 
 interface SlimeColorPickerProps {
   value: number;

@@ -37,7 +37,9 @@ export function drawCottageArea(canvas: AreaCanvas): void {
   canvas.addProp(birdbath, { x: PLAZA.x, y: PLAZA.y + 4 });
   for (const lamp of layout.lamps) canvas.addProp(lantern, lamp);
 
-  if (palette.hasSnow)
+  if (palette.hasSnow) {
     canvas.addObject(addGroundShadow(drawOutlinedGrid(snowman)), { x: 15, y: 33 });
-  else addBush(canvas, { x: 12, y: 15 });
+  } else {
+    addBush(canvas, { x: 12, y: 15 });
+  }
 }

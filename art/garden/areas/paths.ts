@@ -94,10 +94,12 @@ export function drawPaving(canvas: AreaCanvas, surface: PathSurface, shapes: Ell
   const isLawn = (x: number, y: number): boolean =>
     y >= 0 && y < AREA_HEIGHT && !mask.getPixel(x, y);
   const getColor = (x: number, y: number): Color => {
-    if (isLawn(x - 1, y) || isLawn(x, y - 1))
+    if (isLawn(x - 1, y) || isLawn(x, y - 1)) {
       return canvas.random() < 0.3 ? ground.outline : path.shadow;
-    if (isLawn(x + 1, y) || isLawn(x, y + 1))
+    }
+    if (isLawn(x + 1, y) || isLawn(x, y + 1)) {
       return canvas.random() < 0.3 ? ground.shadow : path.base;
+    }
     return tile.getPixel(x % tile.width, y % tile.height) ?? path.base;
   };
   mask.forEachPixel((x, y) => canvas.ground.setPixel(x, y, getColor(x, y)));

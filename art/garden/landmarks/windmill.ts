@@ -49,8 +49,9 @@ const QUARTER_TURN = Math.PI / 2;
 function getSailColor(distanceAlong: number, distanceAcross: number): Color | undefined {
   if (distanceAlong < 0 || distanceAlong > SAIL_LENGTH) return undefined;
   if (Math.abs(distanceAcross) < 0.9) return wood.base;
-  if (distanceAlong < SAIL_START || distanceAcross < 0 || distanceAcross > SAIL_WIDTH)
+  if (distanceAlong < SAIL_START || distanceAcross < 0 || distanceAcross > SAIL_WIDTH) {
     return undefined;
+  }
   return (distanceAlong - SAIL_START) % 4 > 3 ? cream.shadow : cream.highlight;
 }
 

@@ -3,10 +3,10 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 import { useColors } from '@/packages/lib/use-colors';
 
 import { Text } from './text';
-import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevices } from '@/packages/api/queries/devices';
-import { Sprite } from '@/packages/sprites/sprite';
 import { LinkCard } from '@/packages/components/link-card';
+import { Sprite } from '@/packages/sprites/sprite';
 
 /** Invites the user to link a computer. Renders nothing once they have one. */
 export function InstallCard(): ReactNode {

@@ -6,8 +6,8 @@ import type { Device } from '@/packages/api/types';
 import { Card } from '@/packages/components/ui/card';
 import { Icon } from '@/packages/components/ui/icon';
 import { Text } from '@/packages/components/ui/text';
-import { playSuccessHaptic } from '@/packages/platform/haptics';
 import { useAnnouncement } from '@/packages/lib/use-announcement';
+import { playSuccessHaptic } from '@/packages/platform/haptics';
 
 export function LinkedDeviceCard({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();

@@ -8,12 +8,12 @@ import { useColors } from '@/packages/lib/use-colors';
 
 const HELP_DELAY_MS = 60_000;
 
-/** Says what the app is waiting for, and adds help when that takes over a minute. */
-export function PairingStatus({
-  awaitedStep,
-}: {
+interface PairingStatusProps {
   awaitedStep: 'pairing' | 'firstEvent';
-}): ReactNode {
+}
+
+/** Says what the app is waiting for, and adds help when that takes over a minute. */
+export function PairingStatus({ awaitedStep }: PairingStatusProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const [isHelpVisible, setIsHelpVisible] = useState(false);

@@ -21,6 +21,7 @@ import { getLighting } from './scene/lighting';
 import { SceneClockProvider } from './scene/scene-clock';
 import type { Selection } from './selection';
 import { useAutomaticTick } from './use-automatic-tick';
+import { useBackButton } from './use-back-button';
 import { usePlacement } from './use-placement';
 
 export interface GardenTabProps {
@@ -65,6 +66,9 @@ export function GardenContent({
     playHighlight(result.actions);
     addNotices(result, trigger);
   });
+
+  useBackButton(selection !== undefined, () => setSelection(undefined));
+  useBackButton(isVisible && placement !== undefined, endPlacement);
 
   function handleSelect(nextSelection: Selection): void {
     playSelectionHaptic();

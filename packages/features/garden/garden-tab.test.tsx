@@ -1,14 +1,11 @@
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createAgentSession } from '@/dev/in-memory-server/agent-session-fixtures';
 import { HttpError } from '@/dev/in-memory-server/handler-types';
-import { pressButton } from '@/dev/testing/actions';
+import { findButton, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 import type { AgentSession } from '@/packages/api/types';
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 function querySprites(name: string | RegExp) {
   return within(screen.getByTestId('garden-scene')).queryAllByTestId(name, {
@@ -73,8 +70,8 @@ describe('energy', () => {
     await pressButton('378 energy today, 358 spent, 20 unspent');
 
     expect(screen.getByText('5 commits')).toBeVisible();
-    expect(screen.getByText('20 energy each')).toBeVisible();
-    expect(screen.getByText('1 energy per 10, up to 30 a day')).toBeVisible();
+    expect(screen.getByText('20 energy per commit')).toBeVisible();
+    expect(screen.getByText('1 energy per 10 edits, up to 30 a day')).toBeVisible();
   });
 
   it('dates the cached figure once its day has ended', async () => {
@@ -93,7 +90,7 @@ describe('focus', () => {
   it('saves the selected focus', async () => {
     const { server } = renderScreen('Garden');
 
-    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Harvest' }));
+    await selectOption('Harvest');
 
     await screen.findByText('Harvesting seeds now comes first');
     expect(server.getRequestBodies('PATCH /garden')).toEqual([{ focus: 'harvest' }]);
@@ -104,7 +101,7 @@ describe('focus', () => {
     await findButton('Your slime');
     await act(async () => services.connectivity.setOnline(false));
 
-    await fireEventAsync.press(screen.getByRole('radio', { name: 'Harvest' }));
+    await selectOption('Harvest');
     await act(() => jest.advanceTimersByTimeAsync(100));
 
     expect(screen.getByRole('radio', { name: 'Grow' })).toBeChecked();
@@ -169,6 +166,17 @@ describe('placing', () => {
     expect(await screen.findByText('energy today')).toBeVisible();
   });
 
+  it('ends on the Android back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderScreen('Garden', createTestContext(), { placeItemId: 'decor_fountain' });
+    await findButton('Cancel');
+    const [, pressBackButton] = addListener.mock.lastCall;
+
+    await act(async () => pressBackButton());
+
+    expect(await screen.findByText('energy today')).toBeVisible();
+  });
+
   it('moves decor to another plot', async () => {
     renderScreen('Garden');
     await pressButton('Bench, plot 6');
@@ -223,6 +231,14 @@ describe('live agents', () => {
     await renderSessions({ state: 'ended' }, { state: 'idle' });
 
     expect(screen.getAllByRole('button', { name: /gardener for/ })).toHaveLength(1);
+  });
+
+  it('labels a session that has no project', async () => {
+    await renderSessions({ project: '' });
+
+    await pressButton(/^Codex gardener/);
+
+    expect(screen.getByRole('heading', { name: 'No project' })).toBeVisible();
   });
 
   it('names the session on a tap', async () => {

@@ -1,9 +1,7 @@
 import type { Plot } from '@/packages/api/types';
 import { hasItemType } from '@/packages/sprites/item-ids';
+import { PLANT_STAGES } from '@/packages/sprites/plant-stages';
 import type { SpriteName } from '@/packages/sprites/sprite';
-
-export const PLANT_STAGES = [0, 1, 2, 3, 4] as const;
-export const MATURE_STAGE = 4;
 
 export function getPlantStage(plot: Plot): (typeof PLANT_STAGES)[number] {
   return PLANT_STAGES[plot.stage];

@@ -8,7 +8,7 @@ import { TiledSprite } from '@/packages/sprites/tiled-sprite';
 import { SCENE_OVERLAP } from './onboarding-frame';
 
 /** In art pixels. */
-const HEIGHTS = { regular: 62, compact: 46 };
+const HEIGHTS = { regular: 62, compact: 50 };
 
 interface OnboardingSceneProps {
   scale?: number;

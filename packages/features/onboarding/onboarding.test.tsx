@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createDevice } from '@/dev/in-memory-server/device-handlers';
 import { HttpError } from '@/dev/in-memory-server/handler-types';
-import { fillField, pressButton } from '@/dev/testing/actions';
+import { fillField, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderApp } from '@/dev/testing/render-app';
 
 function renderOnboarding(handlers = {}) {
@@ -16,12 +16,20 @@ async function submitProfile() {
 
 it('saves the name and the slime color', async () => {
   const { server } = renderOnboarding();
-  fireEvent.press(await screen.findByRole('radio', { name: 'Pink' }));
+  await selectOption('Pink');
 
   await submitProfile();
   await screen.findByText('Step 3 of 3');
 
   expect(server.getRequestBodies('PATCH /me')).toEqual([{ displayName: 'Robin', slimeColor: 5 }]);
+});
+
+it('greets the user by the name being typed', async () => {
+  renderOnboarding();
+
+  await fillField('Your name', 'Robin ');
+
+  expect(screen.getByText('Hi, Robin!')).toBeVisible();
 });
 
 it('shows why the server refused the name', async () => {
@@ -34,15 +42,22 @@ it('shows why the server refused the name', async () => {
   expect(await screen.findByText('Use 2 to 24 characters.')).toBeVisible();
 });
 
-it('names the computer once it is paired', async () => {
-  const { server } = renderOnboarding();
-  await submitProfile();
-  await screen.findByText(/^curl /);
-  server.handlers['GET /devices'] = () => ({ devices: [createDevice('studio', 'macos')] });
+describe('once a computer is paired', () => {
+  beforeEach(async () => {
+    const { server } = renderOnboarding();
+    await submitProfile();
+    await screen.findByText(/^curl /);
+    server.handlers['GET /devices'] = () => ({ devices: [createDevice('studio', 'macos')] });
+    act(() => server.realtime.emitServerEvent('resource:change', { resources: ['devices'] }));
+  });
 
-  act(() => server.realtime.emitServerEvent('resource:change', { resources: ['devices'] }));
+  it('names the computer', async () => {
+    expect(await screen.findByText('Linked to studio')).toBeVisible();
+  });
 
-  expect(await screen.findByText('Linked to studio')).toBeVisible();
+  it('explains what earns energy', async () => {
+    expect(await screen.findByText('per commit')).toBeVisible();
+  });
 });
 
 it('moves to the garden on the first event', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/packages/api/api-error';
 import { ErrorBanner } from '@/packages/components/error-banner';
 import { Banner } from '@/packages/components/ui/banner';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 import type { Checkout } from './use-checkout';
 
@@ -16,12 +17,17 @@ const BANNER_STYLES = {
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
 } as const;
 
+function NoticeBanner({ notice }: { notice: keyof typeof BANNER_STYLES }): ReactNode {
+  const { t } = useTranslation();
+  const message = t(`paywall.notices.${notice}`);
+  useAnnouncement(message);
+  return <Banner {...BANNER_STYLES[notice]} message={message} />;
+}
+
 /** Says why the latest purchase or restore did not grant Pro. */
 export function CheckoutNotice({ checkout }: { checkout: Checkout }): ReactNode {
-  const { t } = useTranslation();
-
   if (checkout.error instanceof ApiError) return <ErrorBanner error={checkout.error} />;
   const notice = checkout.error ? 'failed' : checkout.outcome;
   if (!notice || notice === 'active') return null;
-  return <Banner {...BANNER_STYLES[notice]} message={t(`paywall.notices.${notice}`)} />;
+  return <NoticeBanner notice={notice} />;
 }

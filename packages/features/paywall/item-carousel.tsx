@@ -18,7 +18,7 @@ const TYPES_DRAWN_ON_SLIME: ItemType[] = ['hat', 'outfit', 'eyes'];
 function interleaveTypes(items: Item[]): Item[] {
   const getIndexInType = (item: Item): number =>
     items.filter(({ type }) => type === item.type).indexOf(item);
-  return [...items].sort((a, b) => getIndexInType(a) - getIndexInType(b));
+  return [...items].sort((first, second) => getIndexInType(first) - getIndexInType(second));
 }
 
 interface CarouselTileProps {

@@ -33,16 +33,16 @@ export function PaywallFrame({ title, subtitle, footer, children }: PaywallFrame
     <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
       {isFocused && <StatusBar style="light" />}
       <Sprite name="landscape/zenith-night" style={{ width: '100%', height: insets.top }} />
+      <View className="absolute right-3 z-10" style={{ top: insets.top + 8 }}>
+        <IconButton
+          variant="overlay"
+          icon="close"
+          label={t('common.close')}
+          onPress={navigation.goBack}
+        />
+      </View>
       <ScrollView bounces={false}>
         <ShowcaseScene showcase={showcase} />
-        <View className="absolute left-3 top-2">
-          <IconButton
-            variant="overlay"
-            icon="chevron-back"
-            label={t('common.back')}
-            onPress={navigation.goBack}
-          />
-        </View>
         <View className="gap-4 py-4">
           <OfflineBanner className="mx-5" />
           <View className="px-5">

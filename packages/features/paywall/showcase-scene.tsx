@@ -1,22 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useUser } from '@/packages/api/queries/user';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 import { ItemSprite } from '@/packages/sprites/item-sprite';
 import { Landscape } from '@/packages/sprites/landscape';
 
 import type { Showcase } from './use-showcase';
 
-const COMPACT_WINDOW_HEIGHT = 700;
 /** In art pixels. */
 const SCENE_HEIGHT = 48;
 
 export function ShowcaseScene({ showcase }: { showcase: Showcase }): ReactNode {
   const { slime, isPro } = useUser();
   const isFocused = useIsFocused();
-  const scale = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 3 : 4;
+  const scale = useIsCompactHeight() ? 3 : 4;
   const { decor, seed, ...equipment } = showcase.items;
 
   return (

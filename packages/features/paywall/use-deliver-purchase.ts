@@ -17,8 +17,9 @@ export function useDeliverPurchase(): (purchase: StorePurchase) => Promise<Deliv
       await billing.finishPurchase(purchase);
       return isPro ? 'active' : 'expired';
     } catch (error) {
-      if (isTransientError(error) || getErrorCode(error) === 'store_unavailable')
+      if (isTransientError(error) || getErrorCode(error) === 'store_unavailable') {
         return 'unverified';
+      }
       throw error;
     }
   };

@@ -11,7 +11,8 @@ export function useOffers(): UseQueryResult<Offer[]> {
   return useQuery({
     queryKey: ['offers'],
     queryFn: () => billing.getOffers(),
-    select: (offers) => [...offers].sort((a, b) => getMonthlyPrice(a) - getMonthlyPrice(b)),
+    select: (offers) =>
+      [...offers].sort((first, second) => getMonthlyPrice(first) - getMonthlyPrice(second)),
     // A cached price could differ from the one that the store charges.
     gcTime: 0,
   });

@@ -8,12 +8,11 @@ import type { ItemId } from '@/packages/api/types';
 import { Chip } from '@/packages/components/ui/chip';
 import { getPlantKind, hasItemType } from '@/packages/sprites/item-ids';
 import { ItemSprite } from '@/packages/sprites/item-sprite';
+import { PLANT_STAGES } from '@/packages/sprites/plant-stages';
 import { Sprite } from '@/packages/sprites/sprite';
 
 import { PreviewCard, usePreviewScale } from './preview-card';
 import { SlimePreview } from './slime-preview';
-
-const PLANT_STAGES = [0, 1, 2, 3, 4] as const;
 
 function BalanceChips(): ReactNode {
   const { t } = useTranslation();

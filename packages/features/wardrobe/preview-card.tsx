@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { useGarden } from '@/packages/api/queries/garden';
-import { Landscape } from '@/packages/sprites/landscape';
 import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
+import { Landscape } from '@/packages/sprites/landscape';
 
 const HEIGHT_IN_ART_PIXELS = 46;
 

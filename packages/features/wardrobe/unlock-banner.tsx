@@ -5,9 +5,9 @@ import { Pressable, View } from 'react-native';
 import type { ItemId } from '@/packages/api/types';
 import { IconButton } from '@/packages/components/ui/icon-button';
 import { Text } from '@/packages/components/ui/text';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 import { ItemSprite } from '@/packages/sprites/item-sprite';
 import { Sprite } from '@/packages/sprites/sprite';
-import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 const SHADOW_STYLE = { boxShadow: '0 6px 24px rgba(15, 23, 42, 0.25)' };
 

@@ -1,17 +1,9 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { createItems } from '@/dev/in-memory-server/item-fixtures';
-import { pressButton } from '@/dev/testing/actions';
+import { findButton, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
-
-async function selectOption(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
 
 function createContextWithNewItems(newItemIds) {
   const context = createTestContext();

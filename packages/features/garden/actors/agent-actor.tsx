@@ -51,7 +51,7 @@ export function AgentActor({
         role="button"
         aria-label={t('garden.agent.label', {
           tool: TOOL_NAMES[tool],
-          project,
+          project: project || t('sessions.noProject'),
           state: describeAgentState(t, session),
         })}
         onPress={onPress}

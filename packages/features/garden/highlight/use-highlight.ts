@@ -48,8 +48,9 @@ export function useHighlight(isEnabled: boolean): HighlightPlayer {
   return {
     highlight,
     playHighlight(actions) {
-      if (actions.length > 0)
+      if (actions.length > 0) {
         setHighlight({ steps: createHighlightSteps(actions), phase: 'travel' });
+      }
     },
     skipHighlight: () => setHighlight(undefined),
   };

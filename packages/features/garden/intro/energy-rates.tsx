@@ -18,16 +18,20 @@ export function EnergyRates(): ReactNode {
   if (!garden) return null;
 
   return (
-    <Section title={t('onboarding.rates.title')}>
+    <Section title={t('garden.energy.ratesTitle')}>
       <View className="flex-row flex-wrap gap-2">
         {garden.energyToday.sources.map(({ kind, unitCount, unitEnergy }) => (
-          <Card key={kind} accessible className="min-w-[48%] grow flex-row items-center gap-2 p-3">
+          <Card
+            key={kind}
+            accessible
+            className="min-w-[48.5%] grow flex-row items-center gap-1.5 py-3 pl-2.5 pr-1"
+          >
             <View className="w-9 items-center">
               <Sprite name={ENERGY_SOURCE_SPRITES[kind]} />
             </View>
             <View className="shrink">
               <PixelText className="text-warning">+{unitEnergy}</PixelText>
-              <Text variant="caption">{t(`onboarding.rates.${kind}`, { unitCount })}</Text>
+              <Text variant="caption">{t(`garden.energy.units.${kind}`, { unitCount })}</Text>
             </View>
           </Card>
         ))}

@@ -22,13 +22,15 @@ import { Sky } from '../scene/sky';
 /** A shorter scene is drawn at this height and scaled down. */
 const MIN_HEIGHT = toPoints(134);
 const SKY_HEIGHT_RATIO = 0.42;
+const WORDMARK_ALTITUDE = toPoints(53);
 
 const AREA: Area = { index: 0, theme: 'cottage' };
 const SLIME: Slime = { color: 0, sproutLevel: 5, eyes: 'eyes_happy' };
-const SLIME_STYLE = getAnchoredStyle({ x: 0, y: 55 }, getSpriteSize('slime/shadow'));
+const SLIME_STYLE = getAnchoredStyle({ x: 0, y: 52 }, getSpriteSize('slime/shadow'));
 const CREATURES: Creature[] = [
   { kind: 'butterfly', count: 2 },
   { kind: 'bee', count: 1 },
+  { kind: 'bird', count: 1 },
 ];
 const PLANTS: (Point & { kind: PlantKind })[] = [
   { x: -48, y: 66, kind: 'sunflower' },
@@ -63,7 +65,7 @@ function Gardeners(): ReactNode {
   return (
     <>
       <Character
-        destination={{ x: -36, y: 48, pathX: 0 }}
+        destination={{ x: -40, y: 44, pathX: 0 }}
         direction={1}
         walkSprite="gardener/0-walk"
         poseSprite="gardener/0-work"
@@ -71,7 +73,7 @@ function Gardeners(): ReactNode {
         actionKind="plant"
       />
       <Character
-        destination={{ x: 41, y: 48, pathX: 0 }}
+        destination={{ x: 42, y: 45, pathX: 0 }}
         direction={-1}
         walkSprite="gardener/1-walk"
         poseSprite="gardener/1-work"
@@ -112,7 +114,7 @@ export function WelcomeGarden({ height }: { height: number }): ReactNode {
         </SceneClockProvider>
         <Sprite
           name="glyph/wordmark"
-          style={{ position: 'absolute', alignSelf: 'center', top: skyHeight - toPoints(53) }}
+          style={{ position: 'absolute', alignSelf: 'center', top: skyHeight - WORDMARK_ALTITUDE }}
         />
       </View>
     </View>

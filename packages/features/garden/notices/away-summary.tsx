@@ -20,13 +20,12 @@ const ACTION_ICONS: Record<GardenActionKind, IconName> = {
   build: 'hammer',
 };
 
-export function AwaySummary({
-  summary,
-  onClose,
-}: {
+interface AwaySummaryProps {
   summary: TickSummary;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function AwaySummary({ summary, onClose }: AwaySummaryProps): ReactNode {
   const { t } = useTranslation();
   const { energyEarned, energySpent, actionCounts } = summary;
 

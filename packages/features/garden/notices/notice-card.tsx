@@ -7,16 +7,14 @@ import type { Notice } from './use-notices';
 
 const CARD_STYLE = { boxShadow: '0 4px 16px rgba(15, 23, 42, 0.2)' };
 
-export function NoticeCard({
-  notice,
-  onDismiss,
-}: {
+interface NoticeCardProps {
   notice: Notice;
   onDismiss: () => void;
-}): ReactNode {
+}
+
+export function NoticeCard({ notice, onDismiss }: NoticeCardProps): ReactNode {
   return (
     <View
-      aria-live="polite"
       className="absolute inset-x-2.5 bottom-9 max-h-[60%] rounded-3xl bg-background"
       style={CARD_STYLE}
     >

@@ -13,13 +13,12 @@ import { SpriteAnimation } from '../scene/scene-sprite';
 
 import { DetailsHeader } from './details-header';
 
-export function AgentDetails({
-  session,
-  onClose,
-}: {
+interface AgentDetailsProps {
   session: AgentSession;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function AgentDetails({ session, onClose }: AgentDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const navigation = useNavigation();
@@ -37,7 +36,7 @@ export function AgentDetails({
   return (
     <>
       <DetailsHeader
-        title={project}
+        title={project || t('sessions.noProject')}
         subtitle={lines.map((parts) => parts.join(' · ')).join('\n')}
         onClose={onClose}
       >

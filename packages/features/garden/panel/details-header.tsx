@@ -1,9 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/packages/components/ui/icon-button';
 import { Text } from '@/packages/components/ui/text';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 interface DetailsHeaderProps {
   title: string;
@@ -21,10 +22,7 @@ export function DetailsHeader({
 }: DetailsHeaderProps): ReactNode {
   const { t } = useTranslation();
   // Screen reader focus stays in the scene, so the new content is announced.
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}\n${subtitle}`),
-    [title, subtitle],
-  );
+  useAnnouncement(`${title}\n${subtitle}`);
 
   return (
     <View className="-mr-2 flex-row items-center gap-3">

@@ -9,28 +9,21 @@ import { ProgressBar } from '@/packages/components/ui/progress-bar';
 import { Sheet } from '@/packages/components/ui/sheet';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
-import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
+import { Sprite } from '@/packages/sprites/sprite';
 
-const SOURCE_SPRITES: Record<EnergySource['kind'], SpriteName> = {
-  minutes: 'glyph/clock',
-  commits: 'glyph/commit',
-  tests: 'glyph/check',
-  edits: 'glyph/file',
-};
+import { ENERGY_SOURCE_SPRITES } from '../energy-source-sprites';
 
 function SourceRow({ source }: { source: EnergySource }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { kind, count, energy, unitCount, unitEnergy, dailyCap } = source;
-  const rate = t(unitCount === 1 ? 'garden.energy.rateEach' : 'garden.energy.ratePerCount', {
-    unitEnergy,
-    unitCount,
-  });
+  const unit = t(`garden.energy.units.${kind}`, { unitCount });
+  const rate = t('garden.energy.rate', { unitEnergy, unit });
 
   return (
     <View accessible className="flex-row items-center gap-3">
       <View className="w-9 items-center">
-        <Sprite name={SOURCE_SPRITES[kind]} />
+        <Sprite name={ENERGY_SOURCE_SPRITES[kind]} />
       </View>
       <View className="flex-1">
         <Text variant="label">{t(`garden.energy.sources.${kind}`, { count })}</Text>
@@ -45,13 +38,12 @@ function SourceRow({ source }: { source: EnergySource }): ReactNode {
   );
 }
 
-export function EnergySheet({
-  garden,
-  onClose,
-}: {
+interface EnergySheetProps {
   garden: Garden;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function EnergySheet({ garden, onClose }: EnergySheetProps): ReactNode {
   const { t } = useTranslation();
   const { energy, nextActionKind, nextActionCost, energyToday } = garden;
 

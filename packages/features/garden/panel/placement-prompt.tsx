@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Garden, Placement } from '@/packages/api/types';
 import { Button } from '@/packages/components/ui/button';
 import { Text } from '@/packages/components/ui/text';
+import { useAnnouncement } from '@/packages/lib/use-announcement';
 import { hasItemType } from '@/packages/sprites/item-ids';
 import { ItemSprite } from '@/packages/sprites/item-sprite';
 
@@ -23,14 +24,16 @@ export function PlacementPrompt({
 }: PlacementPromptProps): ReactNode {
   const { t } = useTranslation();
   const { plantingCost, seedCount } = garden;
+  const title = t('garden.placement.title', { name: t(`items.names.${itemId}`) });
+  useAnnouncement(title);
 
   return (
     <>
-      <View aria-live="polite" className="flex-row items-center gap-3 pt-1">
+      <View className="flex-row items-center gap-3 pt-1">
         <ItemSprite itemId={itemId} />
         <View className="flex-1">
           <Text role="heading" variant="subheading">
-            {t('garden.placement.title', { name: t(`items.names.${itemId}`) })}
+            {title}
           </Text>
           <Text variant="caption">
             {hasItemType(itemId, 'seed')

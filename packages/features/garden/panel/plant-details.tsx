@@ -6,20 +6,19 @@ import type { PlantKind, PlantProgress, Plot } from '@/packages/api/types';
 import { ProgressBar } from '@/packages/components/ui/progress-bar';
 import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
+import { MATURE_STAGE, PLANT_STAGES } from '@/packages/sprites/plant-stages';
 import { Sprite } from '@/packages/sprites/sprite';
 
 import { describeStage, getPlotName } from '../descriptions';
-import { MATURE_STAGE, PLANT_STAGES } from '../plot-sprites';
 
 import { DetailsHeader } from './details-header';
 
-function StageTrack({
-  plantKind,
-  currentStage,
-}: {
+interface StageTrackProps {
   plantKind: PlantKind;
   currentStage: number;
-}): ReactNode {
+}
+
+function StageTrack({ plantKind, currentStage }: StageTrackProps): ReactNode {
   return (
     <View aria-hidden className="flex-row gap-1">
       {PLANT_STAGES.map((stage) => (
@@ -42,13 +41,12 @@ function StageTrack({
   );
 }
 
-function GrowthProgress({
-  progress,
-  isMature,
-}: {
+interface GrowthProgressProps {
   progress: PlantProgress;
   isMature: boolean;
-}): ReactNode {
+}
+
+function GrowthProgress({ progress, isMature }: GrowthProgressProps): ReactNode {
   const { t } = useTranslation();
   const { wateringCount, requiredWateringCount, needsPruning } = progress;
   const growthKey = needsPruning ? 'untilPruning' : 'untilNextStage';

@@ -32,11 +32,13 @@ export function SelectionDetails({
   }
 
   const plot = garden.plots[selection.plotId];
-  if (plot.plantKind)
+  if (plot.plantKind) {
     return <PlantDetails plot={plot} plantKind={plot.plantKind} onClose={onClose} />;
-  if (plot.decorItemId)
+  }
+  if (plot.decorItemId) {
     return (
       <DecorDetails plotId={plot.id} itemId={plot.decorItemId} onMove={onMove} onClose={onClose} />
     );
+  }
   return <EmptyPlotDetails onClose={onClose} />;
 }

@@ -8,13 +8,12 @@ import { useFormatters } from '@/packages/lib/formatters';
 
 import { DetailsHeader } from './details-header';
 
-export function SlimeDetails({
-  garden,
-  onClose,
-}: {
+interface SlimeDetailsProps {
   garden: Garden;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function SlimeDetails({ garden, onClose }: SlimeDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { sproutLevel, plantCount, nextSproutPlantCount, seedCount, harvestCount } = garden;

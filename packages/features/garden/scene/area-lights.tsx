@@ -23,14 +23,13 @@ function Light({ name, point }: { name: SpriteName; point: Point }): ReactNode {
   return <SceneSprite name={name} point={{ x: point.x, y: point.y + LIGHT_MARGIN }} />;
 }
 
-/** The lit windows, lamps and glowing plots of an area after sunset. */
-export const AreaLights = memo(function AreaLights({
-  area,
-  plots,
-}: {
+interface AreaLightsProps {
   area: Area;
   plots: Plot[];
-}): ReactNode {
+}
+
+/** The lit windows, lamps and glowing plots of an area after sunset. */
+export const AreaLights = memo(function AreaLights({ area, plots }: AreaLightsProps): ReactNode {
   const layout = getSceneLayout(area);
   const lampName = area.theme === 'tea_house' ? 'light/decor_stone_lantern' : 'light/decor_lantern';
 

@@ -1,9 +1,10 @@
 import { Fragment, memo, type ReactNode } from 'react';
 
 import type { Area, ItemId, Plot, Season } from '@/packages/api/types';
+import { MATURE_STAGE } from '@/packages/sprites/plant-stages';
 import type { SpriteName } from '@/packages/sprites/sprite';
 
-import { getContentSprite, MATURE_STAGE } from '../plot-sprites';
+import { getContentSprite } from '../plot-sprites';
 
 import { getPlotPoint, getSceneLayout } from './geometry';
 import { getBedSprite, getContentPoint, getWildCover } from './plot-appearance';
@@ -26,8 +27,9 @@ interface PlotContentProps {
 const PlotContent = memo(function PlotContent({ area, plot, season }: PlotContentProps): ReactNode {
   const point = getContentPoint(getSceneLayout(area), plot);
   const decorAnimation = plot.decorItemId && DECOR_ANIMATIONS[plot.decorItemId];
-  if (decorAnimation)
+  if (decorAnimation) {
     return <SpriteAnimation name={decorAnimation} point={point} frameDuration={2} />;
+  }
   if (plot.plantKind && plot.stage === MATURE_STAGE) {
     const sparklePoint = { x: point.x + SPARKLE_OFFSET.x, y: point.y + SPARKLE_OFFSET.y };
     return (

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AgentSession, Garden, Plot } from '@/packages/api/types';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { AREA_HEIGHT, GARDEN_END_HEIGHT } from '@/packages/sprites/garden-layout';
 
 import { Actors } from '../actors/actors';
@@ -19,29 +20,17 @@ import { Layer } from './layer';
 import { isAfterSunset, type Lighting } from './lighting';
 import { Particles } from './particles';
 import { PlotButtons } from './plot-buttons';
+import { SceneStatusBar } from './scene-status-bar';
 import { SceneryLayers } from './scenery-layers';
 import { useSceneViewport } from './use-scene-viewport';
 
 /** Art pixels between the status bar and the horizon. */
 const SKY_HEIGHTS = { regular: 56, compact: 35 };
-/** In a shorter window, the regular sky would push the slime out of view. */
-const MIN_REGULAR_WINDOW_HEIGHT = 720;
 
 function useSkyHeight(): number {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const insets = useSafeAreaInsets();
   return Math.round(insets.top) + toPoints(isCompact ? SKY_HEIGHTS.compact : SKY_HEIGHTS.regular);
-}
-
-/** Keeps the status bar legible once scenery has scrolled under it. */
-function StatusBarScrim({ isNight }: { isNight: boolean }): ReactNode {
-  const colorClass = isNight ? 'bg-black/40' : 'bg-white/70';
-  return (
-    <View
-      className={`absolute inset-x-0 top-0 ${colorClass}`}
-      style={{ height: useSafeAreaInsets().top }}
-    />
-  );
 }
 
 interface GardenSceneProps {
@@ -142,7 +131,7 @@ export function GardenScene({
         </View>
       </ScrollView>
       <Particles season={season} weather={weather} />
-      {viewport.isScrolled && <StatusBarScrim isNight={lighting === 'night'} />}
+      <SceneStatusBar lighting={lighting} isScrolled={viewport.isScrolled} />
       {viewport.isScrolled && !highlight && (
         <AreaShortcut
           area={centerArea}

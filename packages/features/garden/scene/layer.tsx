@@ -18,6 +18,8 @@ interface LayerProps {
 export function Layer({ top, isInteractive = false, children }: LayerProps): ReactNode {
   return (
     <View
+      // A flattened layer would let its children's `zIndex` reach above later layers.
+      collapsable={false}
       pointerEvents={isInteractive ? 'box-none' : 'none'}
       className="absolute bottom-0 left-1/2"
       style={{ top, width: LAYER_WIDTH, marginLeft: -LAYER_WIDTH / 2 }}

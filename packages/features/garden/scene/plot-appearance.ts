@@ -59,7 +59,8 @@ export function getContentPoint(layout: AreaLayout, plot: Plot): Point {
 export function getBedSprite(theme: AreaTheme, point: Point, plantedPoints: Point[]): SpriteName {
   const hasNeighbor = (offsetX: number): boolean =>
     plantedPoints.some(({ x, y }) => y === point.y && x === point.x + offsetX);
-  if (hasNeighbor(-PLOT_WIDTH))
+  if (hasNeighbor(-PLOT_WIDTH)) {
     return `bed/${theme}-${hasNeighbor(PLOT_WIDTH) ? 'middle' : 'right'}`;
+  }
   return `bed/${theme}-${hasNeighbor(PLOT_WIDTH) ? 'left' : 'single'}`;
 }

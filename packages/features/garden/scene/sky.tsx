@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Season, Weather } from '@/packages/api/types';
 import { AREA_WIDTH } from '@/packages/sprites/garden-layout';
-import { getSpriteSize, Sprite, type SpriteName } from '@/packages/sprites/sprite';
-import { TiledSprite } from '@/packages/sprites/tiled-sprite';
+import { HorizonStrip } from '@/packages/sprites/horizon-strip';
+import { Sprite } from '@/packages/sprites/sprite';
 
 import { toPoints } from './geometry';
 import type { Lighting } from './lighting';
@@ -28,13 +28,12 @@ const SUN_LEFT = 11;
 const MOON_POINT = { x: 19, y: -27 };
 const STARS_POINT = { x: 0, y: -30 };
 
-function Cloud({
-  cloud,
-  lighting,
-}: {
+interface CloudProps {
   cloud: (typeof CLOUDS)[number];
   lighting: Lighting;
-}): ReactNode {
+}
+
+function Cloud({ cloud, lighting }: CloudProps): ReactNode {
   const { elapsedSeconds } = useSceneClock();
   const { size, startX, altitude, speed } = cloud;
   const driftStyle = useAnimatedStyle(() => {
@@ -51,13 +50,6 @@ function Cloud({
   );
 }
 
-function HorizonBand({ name }: { name: SpriteName }): ReactNode {
-  const { height } = getSpriteSize(name);
-  return (
-    <TiledSprite name={name} style={{ position: 'absolute', bottom: 0, width: '100%', height }} />
-  );
-}
-
 interface SkyProps {
   height: number;
   season: Season;
@@ -71,7 +63,7 @@ export function Sky({ height, season, weather, lighting }: SkyProps): ReactNode 
   return (
     <View className="items-center overflow-hidden" style={{ height }}>
       <Sprite name={`landscape/zenith-${lighting}`} style={{ width: '100%', height }} />
-      <HorizonBand name={`landscape/sky-${lighting}`} />
+      <HorizonStrip name={`landscape/sky-${lighting}`} />
       {isSunny && sunAltitude !== undefined && (
         <Sprite
           name="landscape/sun"
@@ -86,7 +78,7 @@ export function Sky({ height, season, weather, lighting }: SkyProps): ReactNode 
       {(isSunny ? CLOUDS.slice(0, SUNNY_CLOUD_COUNT) : CLOUDS).map((cloud) => (
         <Cloud key={cloud.startX} cloud={cloud} lighting={lighting} />
       ))}
-      <HorizonBand name={`area/mountains-${season}`} />
+      <HorizonStrip name={`area/mountains-${season}`} />
     </View>
   );
 }
