@@ -11,7 +11,7 @@ it('times out when the body stalls after the headers', async () => {
     text: () => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
   })).catch((error) => error);
 
-  await jest.advanceTimersByTimeAsync(15_000);
+  await jest.advanceTimersByTimeAsync(120_000);
 
   expect(await errorPromise).toMatchObject({ code: 'request_timeout' });
 });

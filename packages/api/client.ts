@@ -9,14 +9,18 @@ export type ApiClient = Client<paths>;
 
 export type Transport = Pick<Services, 'apiUrl' | 'fetch'>;
 
-const REQUEST_TIMEOUT_MS = 15_000;
+const HEADERS_TIMEOUT_MS = 15_000;
+/** Long enough for a data export of several megabytes on a slow network. */
+const BODY_TIMEOUT_MS = 120_000;
 
 async function fetchWithTimeout(transport: Transport, request: Request): Promise<Response> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  let timer = setTimeout(() => controller.abort(), HEADERS_TIMEOUT_MS);
   try {
     const response = await transport.fetch(request, { signal: controller.signal });
-    // `fetch` resolves at the headers. Reading the body here puts it under the timeout too.
+    // `fetch` resolves at the headers, and the connection can still stall or drop after them.
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), BODY_TIMEOUT_MS);
     return new Response((await response.text()) || null, { status: response.status });
   } catch (error) {
     const code = controller.signal.aborted ? 'request_timeout' : 'server_unreachable';
