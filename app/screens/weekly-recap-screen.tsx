@@ -10,7 +10,7 @@ import { Skeleton } from '@/packages/components/ui/skeleton';
 import { InstallCard } from '@/packages/features/devices/install-card';
 import { RecapCard } from '@/packages/features/recap/recap-card';
 import { RecapContent } from '@/packages/features/recap/recap-content';
-import { WeekSelector, type Week } from '@/packages/features/recap/week-selector';
+import { getDefaultWeek, WeekSelector, type Week } from '@/packages/features/recap/week-selector';
 
 const SKELETON = (
   <>
@@ -22,13 +22,14 @@ const SKELETON = (
 export function WeeklyRecapScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useWeeklyRecaps();
-  const [week, setWeek] = useState<Week>('thisWeek');
+  const [selectedWeek, setSelectedWeek] = useState<Week>();
+  const week = selectedWeek ?? getDefaultWeek(query.data);
   const { cardRef, shareCard, isSharing } = useCardSharing();
 
   return (
     <CardCaptureLayer cardRef={cardRef} card={query.data && <RecapCard recap={query.data[week]} />}>
       <StackScreen title={t('recap.title')}>
-        <WeekSelector recaps={query.data} value={week} onChange={setWeek} />
+        <WeekSelector recaps={query.data} value={week} onChange={setSelectedWeek} />
         <QueryView query={query} skeleton={SKELETON}>
           {(recaps) => (
             <RecapContent recap={recaps[week]} isSharing={isSharing} onShare={shareCard} />

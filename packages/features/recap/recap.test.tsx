@@ -25,6 +25,19 @@ it('switches the card to last week', async () => {
   expect(getShareCard()).toHaveTextContent(/Apr 19 – Apr 25/);
 });
 
+it('opens on last week while this week has no coding', async () => {
+  const context = createTestContext();
+  const { handlers, state } = context.server;
+  handlers['GET /recaps'] = () => ({
+    thisWeek: { ...createWeeklyRecap(state, '2027-04-28'), minutes: 0 },
+    lastWeek: createWeeklyRecap(state, '2027-04-25'),
+  });
+
+  renderScreen('WeeklyRecap', context);
+
+  expect(await screen.findByRole('radio', { name: 'Last week', checked: true })).toBeVisible();
+});
+
 it('offers no card for a week without coding', async () => {
   renderScreen('WeeklyRecap', createTestContext({ scenario: 'empty' }));
 

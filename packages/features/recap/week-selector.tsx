@@ -11,6 +11,11 @@ export type Week = keyof WeeklyRecaps;
 
 const WEEKS: Week[] = ['thisWeek', 'lastWeek'];
 
+/** Last week until this week has any coding, as on a Monday morning. */
+export function getDefaultWeek(recaps: WeeklyRecaps | undefined): Week {
+  return recaps?.thisWeek.minutes === 0 && recaps.lastWeek.minutes > 0 ? 'lastWeek' : 'thisWeek';
+}
+
 interface WeekSelectorProps {
   recaps: WeeklyRecaps | undefined;
   value: Week;

@@ -4,7 +4,7 @@ import type { IconName } from '@/packages/components/ui/icon';
 import type { Tone } from '@/packages/components/ui/tone';
 
 /** The session's state, with a finished turn told apart from a wait for permission. */
-export type SessionStatus = AgentSessionState | 'turnFinished';
+type SessionStatus = AgentSessionState | 'turnFinished';
 
 interface StatusStyle {
   tone: Tone;

@@ -1,6 +1,6 @@
 import type { TeamReport } from '@/packages/api/types';
 
-export interface WeeklyChange {
+interface WeeklyChange {
   direction: 'up' | 'down' | 'unchanged';
   /** Rounded, and never negative. */
   percent: number;
