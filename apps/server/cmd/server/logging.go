@@ -15,8 +15,10 @@ func configureLogging(level slog.Leveler) {
 	redis.SetLogger(redisLogger{})
 }
 
+// redisLogger uses the debug level, because go-redis logs every failed dial, many times a second
+// during an outage. The failed operations are logged by their callers.
 type redisLogger struct{}
 
 func (redisLogger) Printf(ctx context.Context, format string, args ...any) {
-	slog.WarnContext(ctx, fmt.Sprintf(format, args...))
+	slog.DebugContext(ctx, fmt.Sprintf(format, args...))
 }
