@@ -38,7 +38,7 @@ func run(logLevel *slog.LevelVar) error {
 	}
 	defer dependencies.Redis.Close()
 	if dependencies.DB, err = database.Open(settings.DatabaseURL, settings.DatabaseMaxConnections, slog.Default()); err != nil {
-		return err
+		return fmt.Errorf("open DATABASE_URL: %w", err)
 	}
 	defer database.Close(dependencies.DB)
 	if err := database.Migrate(ctx, dependencies.DB); err != nil {
