@@ -1,4 +1,4 @@
-import { useRoute, useScrollToTop, type RouteProp } from '@react-navigation/native';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,7 +31,6 @@ export function ActivityScreen(): ReactNode {
   const { data: sessions = [] } = useAgentSessions();
   const waitingCount = useWaitingCount();
   const { expandedId, setExpandedId, scrollRef, onListLayout } = useSessionSelection(params);
-  useScrollToTop(scrollRef);
 
   return (
     <TabScreen

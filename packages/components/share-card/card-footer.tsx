@@ -9,7 +9,6 @@ import { CARD_COLORS, CARD_FOOTER_HEIGHT } from './card-theme';
 
 /** The regular face has the kana and kanji that a name may contain in any language. */
 const REGULAR_FACE = { fontFamily: 'Galmuri11' };
-const BOLD_FACE = { fontFamily: 'Galmuri11-Bold' };
 /** The most characters that three large figures fit on one line, in any language. */
 const MAX_LARGE_CHARACTER_COUNT = 11;
 
@@ -53,9 +52,7 @@ export function CardFooter({ stats }: { stats: CardStat[] }): ReactNode {
         {!isPro && (
           <>
             <Sprite name="glyph/seed" scale={2} />
-            <CardText color="success" style={BOLD_FACE}>
-              Mossbit
-            </CardText>
+            <CardText color="success">Mossbit</CardText>
           </>
         )}
       </View>

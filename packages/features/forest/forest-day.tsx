@@ -78,7 +78,6 @@ function DayNumber({ date, isToday }: { date: string; isToday: boolean }): React
       <PixelText
         size="small"
         maxFontSizeMultiplier={1.2}
-        style={{ fontFamily: 'Galmuri11-Bold' }}
         className={isToday ? 'text-white' : 'text-terminal'}
       >
         {getDayOfMonth(date)}
