@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useUser } from '@/packages/api/queries/user';
 import type { Team, TeamMember } from '@/packages/api/types';
