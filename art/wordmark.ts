@@ -36,7 +36,7 @@ const SPROUT = drawGrid(`
 `);
 const SPROUT_LEFT = 70;
 
-const HEADROOM = 3;
+const TOP_MARGIN = 3;
 const EXTRUSION_DEPTH = 2;
 /** How far the moss hangs down from a letter's top edge. Repeats by column. */
 const MOSS_DEPTHS = [2, 2, 3, 2, 1, 1, 2, 2, 1, 2, 3];
@@ -53,22 +53,15 @@ function getLetterColor(x: number, y: number): Color {
 }
 
 function drawWordmark(): Raster {
-  const wordmark = new Raster(LETTERS.width + 2, HEADROOM + LETTERS.height + EXTRUSION_DEPTH + 1)
-    .drawRaster(
-      mapPixels(LETTERS, () => leaf.outline),
-      1,
-      HEADROOM + EXTRUSION_DEPTH,
-    )
-    .drawRaster(
-      mapPixels(LETTERS, (_color, _x, y) => (y === LETTERS.height - 1 ? wood.light : leaf.outline)),
-      1,
-      HEADROOM + 1,
-    )
-    .drawRaster(
-      mapPixels(LETTERS, (_color, x, y) => getLetterColor(x, y)),
-      1,
-      HEADROOM,
-    )
+  const shadow = mapPixels(LETTERS, () => leaf.outline);
+  const side = mapPixels(LETTERS, (_color, _x, y) =>
+    y === LETTERS.height - 1 ? wood.light : leaf.outline,
+  );
+  const face = mapPixels(LETTERS, (_color, x, y) => getLetterColor(x, y));
+  const wordmark = new Raster(LETTERS.width + 2, TOP_MARGIN + LETTERS.height + EXTRUSION_DEPTH + 1)
+    .drawRaster(shadow, 1, TOP_MARGIN + EXTRUSION_DEPTH)
+    .drawRaster(side, 1, TOP_MARGIN + 1)
+    .drawRaster(face, 1, TOP_MARGIN)
     .drawRaster(SPROUT, 1 + SPROUT_LEFT, 1);
   return addOutline(wordmark, leaf.outline);
 }

@@ -2,7 +2,7 @@
 export type Color = string;
 
 /** Red, green, blue and alpha, each 0-255. */
-export type Rgba = readonly [number, number, number, number];
+type Rgba = readonly [number, number, number, number];
 
 /** Five tones of one material, darkest first. Shadows shift toward blue, highlights toward yellow. */
 export interface Ramp {

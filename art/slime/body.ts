@@ -11,7 +11,7 @@ import { COLORS, drawGrid, RAMPS } from '../palette';
 
 import { BODY_BOTTOM, CENTER_X, createFrame, createLayer, HAND_X } from './frame';
 
-export interface BodyPalette {
+interface BodyPalette {
   ramp: Ramp;
   cheekColor: Color;
 }

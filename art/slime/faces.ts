@@ -5,7 +5,7 @@ import { BODY_TOP, createLayer } from './frame';
 
 const FACE_BOTTOM = BODY_TOP + 11;
 
-export interface Face {
+interface Face {
   open: Raster;
   blink: Raster;
 }

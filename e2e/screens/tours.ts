@@ -24,6 +24,8 @@ import {
 interface Tour {
   name: string;
   scenario: Scenario;
+  /** True when the states differ only in their pictures, which axe does not check. */
+  isVisualOnly?: boolean;
   states: Record<string, Step[]>;
 }
 
@@ -109,13 +111,13 @@ export const TOURS: Tour[] = [
   {
     name: 'seasons',
     scenario: 'full',
+    isVisualOnly: true,
     states: {
+      'Large garden': [showGarden({ plantCount: 98, weather: 'cloud' })],
       'Winter snow': [showGarden({ plantCount: 18, season: 'winter', weather: 'snow' })],
       'Autumn dusk': [showGarden({ plantCount: 18, season: 'autumn', time: '18:30' })],
       'Summer night': [showGarden({ plantCount: 18, season: 'summer', time: '22:00' })],
       'Rain at dawn': [showGarden({ plantCount: 6, weather: 'rain', time: '06:00' })],
-      'Large garden': [showGarden({ plantCount: 98, weather: 'cloud', time: '12:00' })],
-      'Newest area': [pressButtons('garden.areas.goToLast')],
     },
   },
   {

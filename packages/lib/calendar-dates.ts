@@ -7,10 +7,21 @@ function formatIsoDate(date: Date): string {
   return date.toISOString().slice(0, 10);
 }
 
-/** The current date in the phone's time zone. */
+let cachedLocalDate = { epochSecond: NaN, date: '' };
+
+/**
+ * The current date in the phone's time zone. Hermes keeps the zone at launch in `Date`'s getters,
+ * so this uses `Intl`, which is slow enough to cache.
+ */
 export function getLocalDate(): string {
-  const now = new Date();
-  return formatIsoDate(new Date(Date.UTC(now.getFullYear(), now.getMonth(), now.getDate())));
+  const epochSecond = Math.floor(Date.now() / 1000);
+  if (epochSecond !== cachedLocalDate.epochSecond) {
+    const [month, day, year] = new Date()
+      .toLocaleDateString('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' })
+      .split('/');
+    cachedLocalDate = { epochSecond, date: `${year}-${month}-${day}` };
+  }
+  return cachedLocalDate.date;
 }
 
 export function getMonth(date: string): string {

@@ -26,7 +26,7 @@ function getDateFormat(language: string, style: DateStyle): Intl.DateTimeFormat 
   return dateFormatCache[key];
 }
 
-export interface Formatters {
+interface Formatters {
   formatNumber: (value: number) => string;
   /** "3h 26m", "45m" or "2h". */
   formatDuration: (minutes: number) => string;

@@ -8,7 +8,7 @@ const HIGHEST_DENSITY = { scale: 1.5, maxColumnCount: 9 };
 const USABLE_WIDTH_PERCENT = 90;
 const MAX_COLUMN_WIDTH_PERCENT = 24;
 
-export interface GroupPosition {
+interface GroupPosition {
   /** The slime's center, from the left edge. */
   leftPercent: number;
   /** 0 is the front row. */

@@ -1,6 +1,6 @@
 import type { ItemId, ItemType, PlantKind } from '@/packages/api/types';
 
-export type ItemIdOfType<Type extends ItemType> = Extract<ItemId, `${Type}_${string}`>;
+type ItemIdOfType<Type extends ItemType> = Extract<ItemId, `${Type}_${string}`>;
 
 /** Narrows `itemId` by its prefix, so that the type checker verifies sprite names built from it. */
 export function hasItemType<Type extends ItemType>(

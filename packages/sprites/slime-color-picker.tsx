@@ -6,7 +6,7 @@ import { mergeClasses } from '@/packages/lib/class-names';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 
 import { SlimeAvatar } from './slime-avatar';
-import { SLIME_COLOR_NAMES } from './slime-colors';
+import { SLIME_COLOR_NAMES } from './slime-color-names';
 
 interface SlimeColorPickerProps {
   value: number;

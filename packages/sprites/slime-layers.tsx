@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Slime } from '@/packages/api/types';
 
 import { hasItemType } from './item-ids';
-import { SLIME_COLOR_NAMES } from './slime-colors';
+import { SLIME_COLOR_NAMES } from './slime-color-names';
 import { Sprite, type SpriteName } from './sprite';
 
 const SPROUT_LEVELS = [1, 2, 3, 4, 5] as const;

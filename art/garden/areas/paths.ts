@@ -16,7 +16,7 @@ import type { AreaCanvas } from './area-canvas';
 const PATH_RADIUS = 4.6;
 const SMOOTHING_PASS_COUNT = 3;
 
-export type PathSurface = 'dirt' | 'cobbles';
+type PathSurface = 'dirt' | 'cobbles';
 
 const SURFACE_GRIDS: Record<PathSurface, string> = {
   cobbles: `

@@ -9,7 +9,7 @@ import { addSnowCap } from '../scenery/snow';
 import type { AreaCanvas } from './area-canvas';
 
 /** The baseline of the fence or hedge at the top of an area. */
-export const BOUNDARY_Y = 14;
+const BOUNDARY_Y = 14;
 /** The outermost positions at which a tree and a bush fit inside the area's picture. */
 const EDGE_TREE_X = 66;
 const EDGE_BUSH_X = 72;

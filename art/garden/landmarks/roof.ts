@@ -1,7 +1,7 @@
 import { addOutline, type Color, type Ramp, Raster } from '../../lib';
 import { GARDEN_RAMPS } from '../ramps';
 
-export interface RoofOptions {
+interface RoofOptions {
   /** The width of each row, from the ridge to the eaves. */
   rowWidths: number[];
   ramp: Ramp;

@@ -5,12 +5,11 @@ import {
   type MutationMeta,
   type QueryClient,
   type UseMutationResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useApi } from '../auth-context';
-import { unwrapResponse, type ApiClient } from '../client';
+import { unwrapResponse } from '../client';
 import type { Focus, Garden, Placement, TickResult } from '../types';
 
 const GARDEN_KEY = ['garden'];
@@ -37,12 +36,9 @@ function useGardenMutation<Variables>(
   });
 }
 
-export function createGardenQuery(api: ApiClient): UseQueryOptions<Garden> {
-  return { queryKey: GARDEN_KEY, queryFn: () => unwrapResponse(api.GET('/garden')) };
-}
-
 export function useGarden(): UseQueryResult<Garden> {
-  return useQuery(createGardenQuery(useApi()));
+  const api = useApi();
+  return useQuery({ queryKey: GARDEN_KEY, queryFn: () => unwrapResponse(api.GET('/garden')) });
 }
 
 /** Why the app requests a tick: the garden came into view, or it changed while in view. */

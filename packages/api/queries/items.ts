@@ -3,30 +3,26 @@ import {
   useQuery,
   useQueryClient,
   type UseMutationResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useApi } from '../auth-context';
-import { unwrapResponse, type ApiClient } from '../client';
+import { unwrapResponse } from '../client';
 import type { Item, ItemId, Slime, User } from '../types';
 
 import { USER_KEY } from './user';
 
 const ITEMS_KEY = ['items'];
 
-export function createItemsQuery(api: ApiClient): UseQueryOptions<Item[]> {
-  return {
+export function useItems(): UseQueryResult<Item[]> {
+  const api = useApi();
+  return useQuery({
     queryKey: ITEMS_KEY,
     queryFn: async () => (await unwrapResponse(api.GET('/items'))).items,
-  };
+  });
 }
 
-export function useItems(): UseQueryResult<Item[]> {
-  return useQuery(createItemsQuery(useApi()));
-}
-
-export type EquipmentChange = Pick<Item, 'id' | 'type' | 'equipped'>;
+type EquipmentChange = Pick<Item, 'id' | 'type' | 'equipped'>;
 
 export function useUpdateItem(): UseMutationResult<Slime, Error, EquipmentChange> {
   const api = useApi();

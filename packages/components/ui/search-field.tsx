@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { useColors } from '@/packages/lib/use-colors';
-
 import { Icon } from './icon';
 
 interface SearchFieldProps {
@@ -12,7 +10,6 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
-  const colors = useColors();
   return (
     <View className="flex-row items-center gap-2 rounded-2xl bg-track pl-4 pr-2">
       <Icon name="search" size={18} />
@@ -20,14 +17,14 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
+
         value={value}
         onChangeText={onChange}
         autoCorrect={false}
         clearButtonMode="while-editing"
         enterKeyHint="search"
         maxFontSizeMultiplier={1.6}
-        className="min-h-12 min-w-0 flex-1 text-[17px] text-foreground outline-none"
+        className="min-h-12 min-w-0 flex-1 text-[17px] text-foreground outline-none placeholder:text-muted"
       />
     </View>
   );

@@ -12,7 +12,7 @@ interface SectionProps {
 export function Section({ title, trailing, children }: SectionProps): ReactNode {
   return (
     <View className="mt-2 gap-2">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text role="heading" variant="subheading" className="shrink">
           {title}
         </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
@@ -22,6 +22,9 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  // With large text, a long label needs more than an equal share of the width.
+  const widthClass = useWindowDimensions().fontScale > 1 ? 'shrink grow' : 'flex-1';
+
   function selectValue(nextValue: Value): void {
     playSelectionHaptic();
     onChange(nextValue);
@@ -39,7 +42,8 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
             className={mergeClasses(
-              'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-[14px] px-1 active:opacity-70',
+              'min-h-11 flex-row items-center justify-center gap-1.5 rounded-[14px] px-1 active:opacity-70',
+              widthClass,
               isSelected ? 'bg-raised' : 'bg-track',
             )}
             style={isSelected ? SELECTED_STYLE : undefined}

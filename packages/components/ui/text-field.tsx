@@ -4,7 +4,6 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
 import { useAnnouncement } from '@/packages/lib/use-announcement';
-import { useColors } from '@/packages/lib/use-colors';
 
 import { Text } from './text';
 
@@ -28,7 +27,6 @@ export function TextField<Values extends FieldValues>({
   onChangeText,
   ...inputProps
 }: TextFieldProps<Values>): ReactNode {
-  const colors = useColors();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -50,10 +48,10 @@ export function TextField<Values extends FieldValues>({
         value={value}
         onChangeText={handleChangeText}
         onBlur={onBlur}
-        placeholderTextColor={colors.muted}
+
         maxFontSizeMultiplier={1.6}
         className={mergeClasses(
-          'min-h-[52px] rounded-2xl border-2 bg-surface px-4 py-2 text-[17px] text-foreground outline-none',
+          'min-h-[52px] rounded-2xl border-2 bg-surface px-4 py-2 text-[17px] text-foreground outline-none placeholder:text-muted',
           message ? 'border-danger' : 'border-border focus:border-primary',
           className,
         )}

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { mergeClasses } from '@/packages/lib/class-names';
 
-const textVariants = cva('text-foreground', {
+const textVariants = cva('min-w-0 text-foreground', {
   variants: {
     variant: {
       title: 'text-[32px] font-bold leading-[38px] tracking-[-0.6px]',

@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { useItems } from '@/packages/api/queries/items';
-import type { Item, ItemType } from '@/packages/api/types';
+import { useUser } from '@/packages/api/queries/user';
+import type { Item } from '@/packages/api/types';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 import { ItemSprite } from '@/packages/sprites/item-sprite';
+import { isWearableType } from '@/packages/sprites/item-types';
+import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 
 import type { Showcase } from './use-showcase';
 
-const TYPES_DRAWN_ON_SLIME: ItemType[] = ['hat', 'outfit', 'eyes'];
+const TILE_SCALE = 2;
 
 /** Orders the first item of each type first, so that the visible tiles show the variety. */
 function interleaveTypes(items: Item[]): Item[] {
@@ -29,6 +32,7 @@ interface CarouselTileProps {
 
 function CarouselTile({ item, isSelected, onPress }: CarouselTileProps): ReactNode {
   const { t } = useTranslation();
+  const { slimeColor } = useUser();
 
   function handlePress(): void {
     playSelectionHaptic();
@@ -43,11 +47,18 @@ function CarouselTile({ item, isSelected, onPress }: CarouselTileProps): ReactNo
       })}
       onPress={handlePress}
       className={mergeClasses(
-        'h-[72px] w-[72px] items-center justify-center rounded-2xl border-2 active:opacity-70',
+        'h-[68px] w-[60px] items-center justify-end rounded-2xl border-2 pb-2 active:opacity-70',
         isSelected ? 'border-primary bg-primary-tint' : 'border-track bg-track',
       )}
     >
-      <ItemSprite itemId={item.id} scale={TYPES_DRAWN_ON_SLIME.includes(item.type) ? 2 : 3} />
+      {isWearableType(item.type) ? (
+        <SlimeAvatar
+          slime={{ color: slimeColor, sproutLevel: 2, [item.type]: item.id }}
+          scale={TILE_SCALE}
+        />
+      ) : (
+        <ItemSprite itemId={item.id} scale={TILE_SCALE} />
+      )}
     </Pressable>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Item, ItemId, ItemType } from '@/packages/api/types';
 
 /** The item that the scene shows for each type. */
-export type ShowcaseItems = Partial<Record<ItemType, ItemId>> & Record<'decor' | 'seed', ItemId>;
+type ShowcaseItems = Partial<Record<ItemType, ItemId>> & Record<'decor' | 'seed', ItemId>;
 
 const INITIAL_ITEMS: ShowcaseItems = {
   hat: 'hat_crown',

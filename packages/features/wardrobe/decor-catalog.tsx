@@ -5,11 +5,11 @@ import { useGarden } from '@/packages/api/queries/garden';
 import { useItems } from '@/packages/api/queries/items';
 import type { Item, ItemId, ItemType, Plot } from '@/packages/api/types';
 import { ItemSprite } from '@/packages/sprites/item-sprite';
+import { PLACEABLE_TYPES, type PlaceableType } from '@/packages/sprites/item-types';
 
 import { DecorPreview } from './decor-preview';
 import { ItemBrowser } from './item-browser';
 import { ItemTile } from './item-tile';
-import { PLACEABLE_TYPES, type PlaceableType } from './item-types';
 import { LockedItemPanel } from './locked-item-panel';
 import { PlacementPanel } from './placement-panel';
 

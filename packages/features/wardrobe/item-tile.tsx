@@ -78,10 +78,14 @@ export function ItemTile({
       <View className={mergeClasses('min-h-16 justify-end', rule ? 'opacity-60' : 'opacity-100')}>
         {children}
       </View>
-      <Text variant="caption" className="mt-1 text-center font-semibold text-foreground">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.6}
+        className="mt-1 text-center font-semibold text-foreground"
+      >
         {name}
       </Text>
-      <Text variant="footnote" className="text-center">
+      <Text variant="footnote" maxFontSizeMultiplier={1.6} className="text-center">
         {caption}
       </Text>
       {rule && (

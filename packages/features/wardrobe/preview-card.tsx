@@ -33,7 +33,7 @@ export function PreviewCard({ overlay, children }: PreviewCardProps): ReactNode 
         {children}
       </Landscape>
       <View
-        className="absolute inset-x-2 top-2 flex-row items-start justify-between"
+        className="absolute inset-x-2 top-2 flex-row flex-wrap items-start justify-between gap-1"
         style={{ pointerEvents: 'box-none' }}
       >
         {overlay}

@@ -5,9 +5,9 @@ import { Pressable } from 'react-native';
 
 import type { Slime } from '@/packages/api/types';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
-import { SLIME_COLOR_NAMES } from '@/packages/sprites/slime-colors';
+import { WEARABLE_TYPES } from '@/packages/sprites/item-types';
+import { SLIME_COLOR_NAMES } from '@/packages/sprites/slime-color-names';
 
-import { WEARABLE_TYPES } from './item-types';
 import { usePreviewScale } from './preview-card';
 
 interface SlimePreviewProps {

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useItems, useMarkItemsSeen } from '@/packages/api/queries/items';
 import type { ItemId } from '@/packages/api/types';
+import { isWearableType } from '@/packages/sprites/item-types';
 
-import { isWearableType } from './item-types';
 import { UnlockBanner } from './unlock-banner';
 
 const DISPLAY_DURATION_MS = 10_000;

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import type { Item, ItemType } from '@/packages/api/types';
 import { Chip } from '@/packages/components/ui/chip';
 import { IconButton } from '@/packages/components/ui/icon-button';
+import { isWearableType, WEARABLE_TYPES } from '@/packages/sprites/item-types';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 import { SlimeColorPicker } from '@/packages/sprites/slime-color-picker';
 
 import { DetailPanel } from './detail-panel';
 import { ItemBrowser } from './item-browser';
 import { ItemTile } from './item-tile';
-import { isWearableType, WEARABLE_TYPES } from './item-types';
 import { LockedItemPanel } from './locked-item-panel';
 import { PreviewCard, usePreviewScale } from './preview-card';
 import { SlimePreview } from './slime-preview';

@@ -26,7 +26,7 @@ export interface Destination extends Point {
   maxDurationMs?: number;
 }
 
-export interface Walk {
+interface Walk {
   position: DerivedValue<RoutePosition>;
   isWalking: DerivedValue<boolean>;
   /** Moves a view that is anchored at the scene's origin. */

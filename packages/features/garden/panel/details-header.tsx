@@ -28,10 +28,12 @@ export function DetailsHeader({
     <View className="-mr-2 flex-row items-center gap-3">
       {children}
       <View className="flex-1">
-        <Text role="heading" variant="subheading">
+        <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
-        <Text variant="caption">{subtitle}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.6}>
+          {subtitle}
+        </Text>
       </View>
       <IconButton variant="ghost" icon="close" label={t('common.close')} onPress={onClose} />
     </View>

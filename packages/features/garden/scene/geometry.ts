@@ -37,7 +37,7 @@ export function locatePlot(areas: Area[], plot: Plot): Point {
   return getPlotPoint(getSceneLayout(areas[plot.areaIndex]), plot);
 }
 
-export interface AnchoredStyle extends Size {
+interface AnchoredStyle extends Size {
   position: 'absolute';
   left: number;
   top: number;

@@ -16,7 +16,7 @@ const OVERSCAN = 240;
 const REVEAL_MARGIN = 110;
 const FOLLOW_DELAY_AFTER_DRAG_MS = 15_000;
 
-export interface SceneViewport {
+interface SceneViewport {
   width: number;
   isScrolled: boolean;
   firstAreaIndex: number;
