@@ -68,6 +68,7 @@ export function TabNavigator(): ReactNode {
         headerShown: false,
         tabBarBadgeStyle: { color: colors.terminal, fontSize: 11, fontWeight: '700' },
         tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
