@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsDataCurrent } from '@/packages/api/connection-status';
 import type { Feed } from '@/packages/api/types';
 import { LiveDot } from '@/packages/components/live-dot';
 import { ListGroup } from '@/packages/components/ui/list-row';
@@ -26,6 +27,7 @@ export function FeedHeader({ feed }: { feed: Feed | undefined }): ReactNode {
 
 function FeedSummary({ feed }: { feed: Feed }): ReactNode {
   const { t } = useTranslation();
+  const isDataCurrent = useIsDataCurrent();
   const sceneEntries = feed.entries.slice(0, SCENE_SLIME_COUNT);
 
   return (
@@ -36,9 +38,11 @@ function FeedSummary({ feed }: { feed: Feed }): ReactNode {
         members={sceneEntries.map(({ userId, slime }) => ({ id: userId, slime }))}
       />
       <View accessible className="mt-1 flex-row flex-wrap items-center gap-x-2">
-        <LiveDot />
+        {isDataCurrent && <LiveDot />}
         <PixelText size="large">{t('feed.coderCount', { value: feed.totalCount })}</PixelText>
-        <Text variant="subheading">{t('feed.codingNow')}</Text>
+        <Text variant="subheading">
+          {t(isDataCurrent ? 'feed.codingNow' : 'feed.codingEarlier')}
+        </Text>
       </View>
     </View>
   );

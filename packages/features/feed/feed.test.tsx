@@ -62,6 +62,14 @@ it('subscribes again after a reconnection', async () => {
   expect(server.realtime.sentEvents).toEqual(['feed:subscribe', 'feed:subscribe']);
 });
 
+it('does not present a cached feed as live while offline', async () => {
+  const { services } = await renderFeed();
+
+  await act(async () => services.connectivity.setOnline(false));
+
+  expect(screen.getByText('coding when you last looked')).toBeVisible();
+});
+
 it('offers the opt-in even when nobody is coding', async () => {
   const { server } = renderScreen('LiveFeed', createTestContext({ scenario: 'empty' }));
   await screen.findByText('All quiet right now');
