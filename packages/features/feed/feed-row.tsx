@@ -31,7 +31,7 @@ export function FeedRow({ entry }: { entry: FeedEntry }): ReactNode {
             </Text>
             {entry.userId === user.id && <Chip label={t('feed.you')} />}
           </View>
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption">
             {[TOOL_NAMES[entry.tool], countryName].filter(Boolean).join(' · ')}
           </Text>
         </View>

@@ -82,7 +82,7 @@ export function MessageSummary({
       </View>
       <View className="flex-1 gap-0.5 py-2.5">
         <Text variant="label">{t(titleKey, { name: message.fromDisplayName, value: count })}</Text>
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption">
           {isNew && (
             <Text variant="caption" className="font-bold text-success">
               {t('teams.inbox.new')} ·{' '}

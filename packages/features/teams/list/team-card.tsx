@@ -35,7 +35,7 @@ export function TeamCard({ team, season }: { team: TeamSummary; season: Season }
       </Landscape>
       <View className="gap-0.5 px-4 py-3">
         <View className="flex-row items-center gap-3">
-          <Text variant="subheading" numberOfLines={2} className="flex-1">
+          <Text variant="subheading" className="flex-1">
             {team.name}
           </Text>
           <PixelText>{formatDuration(team.todayMinutes)}</PixelText>
