@@ -29,7 +29,7 @@ func (s *Service) GetForest(ctx context.Context, owner user.User, month string) 
 	if err != nil {
 		return openapi.Forest{}, err
 	}
-	stats, err := listDailyStats(db, owner.ID, first, first.EndOfMonth())
+	stats, err := listDailyStats(db.Select("date", "minutes", "commits", "by_language"), owner.ID, first, first.EndOfMonth())
 	if err != nil {
 		return openapi.Forest{}, err
 	}

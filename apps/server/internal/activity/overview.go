@@ -18,12 +18,16 @@ const (
 	calendarWeekCount = 15
 )
 
+// periodColumns includes hourly, the slowest column to decode, only for the date that is its parameter.
+const periodColumns = `date, minutes, commits, tests_passed, tests_failed, edits, files,
+	by_tool, by_language, by_project, CASE WHEN date = ? THEN hourly END AS hourly`
+
 // GetActivity returns the figures of the Activity screen.
 func (s *Service) GetActivity(ctx context.Context, owner user.User) (openapi.Activity, error) {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
 	today := owner.Today(now)
 
-	stats, err := listDailyStats(db, owner.ID, today.AddDays(1-longPeriodDays), today)
+	stats, err := listDailyStats(db.Select(periodColumns, today), owner.ID, today.AddDays(1-longPeriodDays), today)
 	if err != nil {
 		return openapi.Activity{}, err
 	}
@@ -35,7 +39,7 @@ func (s *Service) GetActivity(ctx context.Context, owner user.User) (openapi.Act
 	if err != nil {
 		return openapi.Activity{}, err
 	}
-	calendarDays, err := loadCalendar(db, owner, now)
+	calendarDays, err := loadCalendar(db, owner, stats, now)
 	if err != nil {
 		return openapi.Activity{}, err
 	}
@@ -53,7 +57,8 @@ func (s *Service) GetActivity(ctx context.Context, owner user.User) (openapi.Act
 	}, nil
 }
 
-func loadCalendar(db *gorm.DB, owner user.User, now time.Time) ([]openapi.CalendarDay, error) {
+// loadCalendar reads only the days before recentStats, which covers the last longPeriodDays.
+func loadCalendar(db *gorm.DB, owner user.User, recentStats []DailyStat, now time.Time) ([]openapi.CalendarDay, error) {
 	today := owner.Today(now)
 	first := today.StartOfWeek().AddDays((1 - calendarWeekCount) * calendar.DaysPerWeek)
 
@@ -61,9 +66,12 @@ func loadCalendar(db *gorm.DB, owner user.User, now time.Time) ([]openapi.Calend
 	if err != nil {
 		return nil, err
 	}
-	minutesByDate, err := loadMinutesByDate(db, owner.ID, first, today)
+	minutesByDate, err := loadMinutesByDate(db, owner.ID, first, today.AddDays(-longPeriodDays))
 	if err != nil {
 		return nil, err
+	}
+	for _, stat := range recentStats {
+		minutesByDate[stat.Date] = stat.Minutes
 	}
 
 	dates := calendar.ListDates(first, today)

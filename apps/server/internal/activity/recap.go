@@ -13,7 +13,8 @@ func (s *Service) GetWeeklyRecaps(ctx context.Context, owner user.User) (openapi
 	db, today := s.db.WithContext(ctx), owner.Today(s.clock.Now())
 	lastSunday := today.StartOfWeek().AddDays(-1)
 
-	stats, err := listDailyStats(db, owner.ID, lastSunday.StartOfWeek().AddDays(-calendar.DaysPerWeek), today.EndOfWeek())
+	first := lastSunday.StartOfWeek().AddDays(-calendar.DaysPerWeek)
+	stats, err := listDailyStats(db.Omit("hourly", "by_project"), owner.ID, first, today.EndOfWeek())
 	if err != nil {
 		return openapi.WeeklyRecaps{}, err
 	}
