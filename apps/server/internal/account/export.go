@@ -15,6 +15,7 @@ import (
 	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/apperror"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -50,7 +51,7 @@ func (s *Service) Export(ctx context.Context, userID uuid.UUID, output io.Writer
 			}
 		}
 		return nil
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	}, database.SnapshotOptions)
 	if err != nil {
 		return fmt.Errorf("export account: %w", err)
 	}

@@ -179,3 +179,17 @@ func TestCountKudosLeavesOutNudges(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, team.KudosCounts{Sent: 2, Received: 1}, counts)
 }
+
+func TestCountKudosStopsAtTheLimit(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	for range 3 {
+		f.alice.SendKudos(f.team, f.bob).RequireSuccess()
+		f.bob.SendKudos(f.team, f.alice).RequireSuccess()
+	}
+
+	counts, err := team.CountKudos(f.DB, f.alice.ID, 2)
+
+	require.NoError(t, err)
+	assert.Equal(t, team.KudosCounts{Sent: 2, Received: 2}, counts)
+}
