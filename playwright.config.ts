@@ -20,7 +20,7 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
@@ -43,6 +43,7 @@ export default defineConfig({
   projects: [
     {
       name: 'flows',
+      workers: 1,
       testMatch: '*.spec.ts',
       webServer: {
         command: 'go run ./dev -fixtures',

@@ -7,13 +7,12 @@ import { TOURS } from './tours';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 /** Only the contrast depends on the color scheme. */
-const RULES_BY_COLOR_SCHEME = { dark: ['color-contrast'], light: WCAG_TAGS };
+const DARK_RULES = ['color-contrast'];
 
-async function listViolations(app: AppDriver, colorScheme: 'light' | 'dark') {
-  await app.page.emulateMedia({ colorScheme });
+async function listViolations(app: AppDriver, runOnly: string[]) {
   await app.waitUntilRendered();
   const { violations } = await new AxeBuilder({ page: app.page })
-    .options({ runOnly: RULES_BY_COLOR_SCHEME[colorScheme], resultTypes: ['violations'] })
+    .options({ runOnly, resultTypes: ['violations'] })
     // The default mode opens a second page for each run, which only iframes need.
     .setLegacyMode()
     .analyze();
@@ -30,8 +29,10 @@ for (const { name, scenario, states } of TOURS.filter((tour) => !tour.isVisualOn
     for (const [stateName, steps] of Object.entries(states)) {
       for (const runStep of steps) await runStep(app);
 
-      expect.soft(await listViolations(app, 'light'), `${stateName}, light`).toEqual([]);
-      expect.soft(await listViolations(app, 'dark'), `${stateName}, dark`).toEqual([]);
+      expect.soft(await listViolations(app, WCAG_TAGS), `${stateName}, light`).toEqual([]);
+      await page.emulateMedia({ colorScheme: 'dark' });
+      expect.soft(await listViolations(app, DARK_RULES), `${stateName}, dark`).toEqual([]);
+      await page.emulateMedia({ colorScheme: 'light' });
     }
   });
 }

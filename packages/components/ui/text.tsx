@@ -19,14 +19,18 @@ const textVariants = cva('min-w-0 text-foreground', {
   defaultVariants: { variant: 'body' },
 });
 
+/** A sentence that starts with an Arabic or Hebrew name would otherwise run right to left. */
+const BASE_STYLE = { writingDirection: 'ltr' } as const;
+
 type TextProps = NativeTextProps & VariantProps<typeof textVariants>;
 
-export function Text({ variant, className, ...props }: TextProps): ReactNode {
+export function Text({ variant, className, style, ...props }: TextProps): ReactNode {
   return (
     <NativeText
       className={mergeClasses(textVariants({ variant }), className)}
       maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
       lineBreakStrategyIOS="hangul-word"
+      style={[BASE_STYLE, style]}
       {...props}
     />
   );
