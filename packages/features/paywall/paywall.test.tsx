@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { pressButton } from '@/dev/testing/actions';
@@ -75,7 +75,8 @@ describe('offers', () => {
 
     await pressButton(/^Preview Pirate/);
 
-    expect(screen.getByTestId(/^slime\/hat_pirate/, { includeHiddenElements: true })).toBeTruthy();
+    const slime = within(screen.getByTestId('animated-slime'));
+    expect(slime.getByTestId(/hat_pirate/, { includeHiddenElements: true })).toBeOnTheScreen();
     expect(server.getRequestBodies('PATCH /items/{itemId}')).toEqual([]);
   });
 });
