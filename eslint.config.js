@@ -1,7 +1,7 @@
 const { readdirSync } = require('node:fs');
 
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const SHARED_PACKAGES = ['api', 'components', 'lib', 'platform', 'sprites'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**'];
