@@ -21,12 +21,16 @@ export default {
   darkMode: 'class',
   theme: {
     extend: {
-      colors: Object.fromEntries(
-        Object.keys(themeColors.light).map((token) => [
-          token,
-          `rgb(var(--color-${token}) / <alpha-value>)`,
-        ]),
-      ),
+      colors: {
+        ...Object.fromEntries(
+          Object.keys(themeColors.light).map((token) => [
+            token,
+            `rgb(var(--color-${token}) / <alpha-value>)`,
+          ]),
+        ),
+        // Tailwind's base styles give placeholders this color.
+        gray: { 400: 'rgb(var(--color-muted))' },
+      },
       borderRadius: { '3xl': '20px' },
     },
   },

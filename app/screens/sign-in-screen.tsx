@@ -12,6 +12,7 @@ import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 
 /** The points that the form needs at the default text size. The scene takes the rest. */
 const FORM_HEIGHTS = { regular: 350, compact: 300 };
+const MIN_SCENE_HEIGHT = 240;
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function SignInScreen(): ReactNode {
     <OnboardingFrame
       title={t('auth.title')}
       description={t('auth.description')}
-      scene={<WelcomeGarden height={safeHeight - formHeight} />}
+      scene={<WelcomeGarden height={Math.max(safeHeight - formHeight, MIN_SCENE_HEIGHT)} />}
     >
       <EmailForm onCodeSent={(email) => navigation.navigate('VerifyCode', { email })} />
       <View className="grow justify-end">

@@ -5,8 +5,8 @@ import { type Color, fillEllipse, mapPixels, type Ramp, Raster, type SpriteSet }
 import { COLORS } from '../palette';
 
 import { decorSprites } from './decor';
+import { extractLights } from './landmarks/building-parts';
 import { drawCottage } from './landmarks/cottage';
-import { extractLights } from './landmarks/fixtures';
 import { drawFruitStall } from './landmarks/fruit-stall';
 import { drawTeaHouse } from './landmarks/tea-house';
 import { drawWindmill } from './landmarks/windmill';

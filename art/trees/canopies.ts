@@ -9,7 +9,7 @@ import {
 } from '../lib';
 
 /** Paints foliage, without an outline, across the whole width of `canvas`. */
-export type CanopyPainter = (canvas: Raster, ramp: Ramp, random: Random) => void;
+export type CanopyRenderer = (canvas: Raster, ramp: Ramp, random: Random) => void;
 
 interface Cluster {
   x: number;
@@ -44,7 +44,7 @@ function drawLeafTufts(
 }
 
 /** Paints `clusters` in order, so later ones lie in front. Lower ones are darker. */
-export function createClusterPainter(clusters: Cluster[]): CanopyPainter {
+export function createClusterRenderer(clusters: Cluster[]): CanopyRenderer {
   return (canvas, ramp, random) => {
     const { width } = canvas;
     for (const { x, y, radius } of clusters) {
@@ -68,7 +68,7 @@ function forEachRowPixel(
   for (let x = -span; x <= span; x++) visit(centerX + x, x / (span + 1));
 }
 
-export const paintPine: CanopyPainter = (canvas, ramp) => {
+export const drawPine: CanopyRenderer = (canvas, ramp) => {
   const height = Math.round(canvas.width * 1.04);
   const tierCount = Math.min(5, Math.ceil(height / 5));
   const maxHalfWidth = Math.floor(canvas.width / 2);
@@ -89,7 +89,7 @@ export const paintPine: CanopyPainter = (canvas, ramp) => {
   }
 };
 
-export const paintCypress: CanopyPainter = (canvas, ramp, random) => {
+export const drawCypress: CanopyRenderer = (canvas, ramp, random) => {
   const height = Math.round(canvas.width * 1.06);
   for (let y = 0; y < height; y++) {
     const profile = Math.sin(((y + 0.5) / height) ** 1.15 * Math.PI * 0.84);
@@ -99,7 +99,7 @@ export const paintCypress: CanopyPainter = (canvas, ramp, random) => {
   }
 };
 
-export const paintWillow: CanopyPainter = (canvas, ramp, random) => {
+export const drawWillow: CanopyRenderer = (canvas, ramp, random) => {
   const { width } = canvas;
   const domeHeight = width * 0.55;
   forEachRowPixel(canvas, Math.floor(width / 2), (x, offset) => {

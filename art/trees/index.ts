@@ -46,7 +46,7 @@ function drawCanopy(tree: Raster, design: SpeciesDesign, season: Season, random:
   const ramp = design.foliage[season];
   const accent = design.accents?.[season];
   let canopy = new Raster(tree.width - 2, tree.height - 2);
-  design.paintCanopy(canopy, ramp, random);
+  design.drawCanopy(canopy, ramp, random);
   if (accent) canopy = addAccents(canopy, accent, random);
   if (season === 'winter') canopy = addSnow(canopy);
   const paddedCanopy = new Raster(tree.width, tree.height).drawRaster(canopy, 1, 1);

@@ -4,11 +4,11 @@ import { type Color, createRamp, type Ramp } from '../lib';
 import { RAMPS } from '../palette';
 
 import {
-  type CanopyPainter,
-  createClusterPainter,
-  paintCypress,
-  paintPine,
-  paintWillow,
+  type CanopyRenderer,
+  createClusterRenderer,
+  drawCypress,
+  drawPine,
+  drawWillow,
 } from './canopies';
 
 const LIME = createRamp('#2f5a2e', '#5c9c3e', '#8fcb4a', '#bfe868', '#effab0');
@@ -21,7 +21,7 @@ const FROST = createRamp('#35507f', '#5f8fc4', '#8fbfe6', '#bfe2f7', '#f4fbff');
 const BIRCH_BARK = createRamp('#454a66', '#b8bccf', '#ffffff', '#ffffff', '#ffffff');
 
 export interface SpeciesDesign {
-  paintCanopy: CanopyPainter;
+  drawCanopy: CanopyRenderer;
   foliage: Record<Season, Ramp>;
   /** The color of the fruit or blossom that dots the canopy. */
   accents?: Partial<Record<Season, Color>>;
@@ -31,7 +31,7 @@ export interface SpeciesDesign {
 
 export const SPECIES_DESIGNS: Record<TreeSpecies, SpeciesDesign> = {
   oak: {
-    paintCanopy: createClusterPainter([
+    drawCanopy: createClusterRenderer([
       { x: 0.5, y: 0.29, radius: 0.29 },
       { x: 0.23, y: 0.47, radius: 0.24 },
       { x: 0.77, y: 0.48, radius: 0.24 },
@@ -42,11 +42,11 @@ export const SPECIES_DESIGNS: Record<TreeSpecies, SpeciesDesign> = {
     foliage: { spring: RAMPS.leaf, summer: RAMPS.deepLeaf, autumn: RUSSET, winter: RAMPS.deepLeaf },
   },
   pine: {
-    paintCanopy: paintPine,
+    drawCanopy: drawPine,
     foliage: { spring: RAMPS.pine, summer: RAMPS.pine, autumn: RAMPS.pine, winter: RAMPS.pine },
   },
   cherry: {
-    paintCanopy: createClusterPainter([
+    drawCanopy: createClusterRenderer([
       { x: 0.66, y: 0.37, radius: 0.22 },
       { x: 0.35, y: 0.33, radius: 0.23 },
       { x: 0.5, y: 0.55, radius: 0.24 },
@@ -57,7 +57,7 @@ export const SPECIES_DESIGNS: Record<TreeSpecies, SpeciesDesign> = {
     accents: { spring: RAMPS.blossom.highlight, summer: CRIMSON.base },
   },
   maple: {
-    paintCanopy: createClusterPainter([
+    drawCanopy: createClusterRenderer([
       { x: 0.5, y: 0.19, radius: 0.18 },
       { x: 0.68, y: 0.46, radius: 0.19 },
       { x: 0.32, y: 0.46, radius: 0.19 },
@@ -69,7 +69,7 @@ export const SPECIES_DESIGNS: Record<TreeSpecies, SpeciesDesign> = {
     foliage: { spring: CRIMSON, summer: CRIMSON, autumn: RAMPS.maple, winter: CRIMSON },
   },
   birch: {
-    paintCanopy: createClusterPainter([
+    drawCanopy: createClusterRenderer([
       { x: 0.5, y: 0.2, radius: 0.21 },
       { x: 0.66, y: 0.42, radius: 0.21 },
       { x: 0.33, y: 0.5, radius: 0.22 },
@@ -79,7 +79,7 @@ export const SPECIES_DESIGNS: Record<TreeSpecies, SpeciesDesign> = {
     bark: BIRCH_BARK,
   },
   ginkgo: {
-    paintCanopy: createClusterPainter([
+    drawCanopy: createClusterRenderer([
       { x: 0.64, y: 0.68, radius: 0.2 },
       { x: 0.36, y: 0.68, radius: 0.2 },
       { x: 0.82, y: 0.42, radius: 0.19 },
@@ -90,11 +90,11 @@ export const SPECIES_DESIGNS: Record<TreeSpecies, SpeciesDesign> = {
     foliage: { spring: CHARTREUSE, summer: CHARTREUSE, autumn: RAMPS.gold, winter: RAMPS.gold },
   },
   willow: {
-    paintCanopy: paintWillow,
+    drawCanopy: drawWillow,
     foliage: { spring: JADE, summer: JADE, autumn: CHARTREUSE, winter: JADE },
   },
   cypress: {
-    paintCanopy: paintCypress,
+    drawCanopy: drawCypress,
     foliage: {
       spring: RAMPS.deepLeaf,
       summer: RAMPS.deepLeaf,

@@ -11,7 +11,10 @@ const DARK_RULES = ['color-contrast'];
 
 async function listViolations(app: AppDriver, runOnly: string[]) {
   await app.waitUntilRendered();
-  const { violations } = await new AxeBuilder({ page: app.page })
+  // By default, each run evaluates axe's source again.
+  const isInjected = await app.page.evaluate(() => 'axe' in globalThis);
+  const axeSource = isInjected ? 'void 0' : undefined;
+  const { violations } = await new AxeBuilder({ page: app.page, axeSource })
     .options({ runOnly, resultTypes: ['violations'] })
     // The default mode opens a second page for each run, which only iframes need.
     .setLegacyMode()

@@ -7,7 +7,7 @@ import { GARDEN_RAMPS } from '../ramps';
 import { BAMBOO_FENCE_TILE, drawTorii } from '../scenery/boundaries';
 import { addTrunk, drawCanopy } from '../scenery/foliage';
 import { boulder, standingStone } from '../scenery/props';
-import { finishProp } from '../scenery/snow';
+import { addPropEffects } from '../scenery/snow';
 
 import type { AreaCanvas } from './area-canvas';
 import { drawPaving, drawSteppingStones, tracePath } from './paths';
@@ -51,7 +51,7 @@ export function drawTeaHouseArea(canvas: AreaCanvas): void {
   ]);
   drawRakedGravel(canvas);
 
-  addBoundary(canvas, drawFence(canvas, BAMBOO_FENCE_TILE), finishProp(drawTorii(), palette));
+  addBoundary(canvas, drawFence(canvas, BAMBOO_FENCE_TILE), addPropEffects(drawTorii(), palette));
   canvas.addObject(drawTeaHouse(ROOF_RAMPS[variant], palette.hasSnow), landmark);
   canvas.addObject(addTrunk(drawCanopy(30, 20, palette.canopies[0], random)), { x: 30, y: 70 });
   canvas.addProp(standingStone, { x: GRAVEL_BED.x - 2, y: GRAVEL_BED.y + 2 });

@@ -8,7 +8,7 @@ import { GARDEN_RAMPS } from '../ramps';
 import { hen } from '../scenery/animals';
 import { drawFarmGate, RAIL_FENCE_TILE } from '../scenery/boundaries';
 import { hayBale } from '../scenery/props';
-import { finishProp } from '../scenery/snow';
+import { addPropEffects } from '../scenery/snow';
 
 import type { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
@@ -40,7 +40,7 @@ function drawWheatField({ palette, random }: AreaCanvas): Raster {
       field.drawRaster(WHEAT_STALK, left, top + pickInteger(random, 0, 2));
     }
   }
-  return finishProp(field, palette);
+  return addPropEffects(field, palette);
 }
 
 export function drawWindmillArea(canvas: AreaCanvas): void {
@@ -64,7 +64,7 @@ export function drawWindmillArea(canvas: AreaCanvas): void {
   addBoundary(
     canvas,
     drawFence(canvas, RAIL_FENCE_TILE),
-    finishProp(drawFarmGate(accent), palette),
+    addPropEffects(drawFarmGate(accent), palette),
   );
   canvas.addObject(drawWheatField(canvas), { x: -31, y: 53 });
   canvas.addObject(drawWindmill(accent, palette.hasSnow), landmark);

@@ -4,7 +4,7 @@ import { addGroundShadow } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';
 import { repeatTile } from '../scenery/boundaries';
 
-import { drawDoor, GLASS, PAPER, ROUND_WINDOW } from './fixtures';
+import { drawDoor, GLASS, PAPER, ROUND_WINDOW } from './building-parts';
 import { drawRoof } from './roof';
 
 const { brick, cream, patina, pink, scarlet, wood } = GARDEN_RAMPS;

@@ -1,10 +1,10 @@
 import { createRampLegend, parseGrid, type Ramp, type Raster } from '../../lib';
 import { BASE_LEGEND } from '../../palette';
 import { GARDEN_RAMPS } from '../ramps';
-import { finishProp } from '../scenery/snow';
+import { addPropEffects } from '../scenery/snow';
 import type { SeasonPalette } from '../seasons';
 
-import { PAPER } from './fixtures';
+import { PAPER } from './building-parts';
 
 const STALL_GRID = `
   ...dddwwwwddddwwwwddddwwwwddd...
@@ -41,5 +41,5 @@ export function drawFruitStall(accent: Ramp, palette: SeasonPalette): Raster {
     ...createRampLegend('ABCDE', PAPER),
     ...createRampLegend('RrfFH', GARDEN_RAMPS.scarlet),
   };
-  return finishProp(parseGrid(STALL_GRID, legend), palette);
+  return addPropEffects(parseGrid(STALL_GRID, legend), palette);
 }

@@ -3,7 +3,7 @@ import { drawGrid } from '../../palette';
 import { addGroundShadow } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';
 
-import { PAPER } from './fixtures';
+import { PAPER } from './building-parts';
 import { drawRoof } from './roof';
 
 const WIDTH = 50;

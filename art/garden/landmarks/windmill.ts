@@ -2,7 +2,7 @@ import { addOutline, type Color, fillEllipse, type Ramp, Raster, selectTone } fr
 import { addGroundShadow, joinFrames } from '../grid';
 import { GARDEN_RAMPS } from '../ramps';
 
-import { drawDoor, ROUND_WINDOW } from './fixtures';
+import { drawDoor, ROUND_WINDOW } from './building-parts';
 import { drawRoof } from './roof';
 
 const { cream, stone, wood } = GARDEN_RAMPS;

@@ -15,11 +15,11 @@ export function addSnowCap(source: Raster, depth: number): Raster {
 }
 
 /** Adds the outline, the ground shadow and, in winter, a snow cap. */
-export function finishProp(source: Raster, { hasSnow }: SeasonPalette): Raster {
+export function addPropEffects(source: Raster, { hasSnow }: SeasonPalette): Raster {
   const outlined = addRampOutline(source);
   return addGroundShadow(hasSnow ? outlined.drawRaster(addSnowCap(source, 1), 1, 1) : outlined);
 }
 
 export function drawProp({ grid, primary, secondary }: GridSource, palette: SeasonPalette): Raster {
-  return finishProp(drawGrid(grid, primary, secondary), palette);
+  return addPropEffects(drawGrid(grid, primary, secondary), palette);
 }

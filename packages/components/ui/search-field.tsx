@@ -24,7 +24,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         clearButtonMode="while-editing"
         enterKeyHint="search"
         maxFontSizeMultiplier={1.6}
-        className="min-h-12 min-w-0 flex-1 text-[17px] !text-foreground outline-none placeholder:text-muted"
+        className="min-h-12 min-w-0 flex-1 text-[17px] text-foreground outline-none placeholder:text-muted"
       />
     </View>
   );

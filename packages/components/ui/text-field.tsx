@@ -51,7 +51,7 @@ export function TextField<Values extends FieldValues>({
 
         maxFontSizeMultiplier={1.6}
         className={mergeClasses(
-          'min-h-[52px] rounded-2xl border-2 bg-surface px-4 py-2 text-[17px] !text-foreground outline-none placeholder:text-muted',
+          'min-h-[52px] rounded-2xl border-2 bg-surface px-4 py-2 text-[17px] text-foreground outline-none placeholder:text-muted',
           message ? 'border-danger' : 'border-border focus:border-primary',
           className,
         )}

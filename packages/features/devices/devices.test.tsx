@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { HttpError } from '@/dev/in-memory-server/handler-types';
-import { fillField, pressButton } from '@/dev/testing/actions';
+import { fillField, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
 const UNIX_COMMAND = 'curl -fsSL https://mossbit.example/hook.sh | sh -s K7QM-2XPD';
@@ -26,7 +26,7 @@ describe('linking a computer', () => {
   it('shows the PowerShell command for Windows', async () => {
     renderScreen('AddDevice');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Windows' }));
+    await selectOption('Windows');
 
     expect(await screen.findByText(/hook\.ps1/)).toBeVisible();
   });

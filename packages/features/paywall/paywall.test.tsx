@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { HttpError } from '@/dev/in-memory-server/handler-types';
-import { pressButton } from '@/dev/testing/actions';
+import { pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
 const SUBSCRIPTION = {
@@ -84,7 +84,7 @@ describe('offers', () => {
 describe('purchase', () => {
   it('grants Pro on the selected plan and finishes the purchase', async () => {
     const { services } = renderPaywall();
-    await fireEventAsync.press(await screen.findByRole('radio', { name: /Monthly/ }));
+    await selectOption(/Monthly/);
 
     await pressButton('Subscribe to Pro');
 

@@ -19,21 +19,19 @@ export function EnergyRates(): ReactNode {
 
   return (
     <Section title={t('garden.energy.ratesTitle')}>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="-m-1 flex-row flex-wrap">
         {garden.energyToday.sources.map(({ kind, unitCount, unitEnergy }) => (
-          <Card
-            key={kind}
-            accessible
-            className="min-w-[48.5%] grow flex-row items-center gap-1.5 py-3 pl-2.5 pr-1"
-          >
-            <View className="w-9 items-center">
-              <Sprite name={ENERGY_SOURCE_SPRITES[kind]} />
-            </View>
-            <View className="shrink">
-              <PixelText className="text-warning">+{unitEnergy}</PixelText>
-              <Text variant="caption">{t(`garden.energy.units.${kind}`, { unitCount })}</Text>
-            </View>
-          </Card>
+          <View key={kind} className="w-1/2 p-1">
+            <Card accessible className="grow flex-row items-center gap-1.5 py-3 pl-2.5 pr-1">
+              <View className="w-9 items-center">
+                <Sprite name={ENERGY_SOURCE_SPRITES[kind]} />
+              </View>
+              <View className="shrink">
+                <PixelText className="text-warning">+{unitEnergy}</PixelText>
+                <Text variant="caption">{t(`garden.energy.units.${kind}`, { unitCount })}</Text>
+              </View>
+            </Card>
+          </View>
         ))}
       </View>
     </Section>
