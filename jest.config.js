@@ -12,7 +12,9 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  // The first test of a cold run also transforms the React Native modules that load lazily.
+  testTimeout: 180_000,
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/**/*.test.tsx']),
