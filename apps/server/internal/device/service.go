@@ -29,23 +29,28 @@ func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub) *Service {
 	return &Service{db: db, clock: clock, hub: hub}
 }
 
-// Authenticate returns the device that owns token, and records that it was seen.
+// Authenticate returns the device that owns token.
 func (s *Service) Authenticate(ctx context.Context, token string) (Device, error) {
-	db, now := s.db.WithContext(ctx), s.clock.Now()
 	var device Device
-	err := db.Where("token_hash = ? AND NOT revoked", hashToken(token)).Take(&device).Error
+	err := s.db.WithContext(ctx).Where("token_hash = ? AND NOT revoked", hashToken(token)).Take(&device).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Device{}, apperror.New(openapi.ErrorCodeUnauthorized, "device token is unknown or revoked")
 	}
 	if err != nil {
 		return Device{}, fmt.Errorf("read device: %w", err)
 	}
-	if now.Sub(device.LastSeenAt).Abs() >= lastSeenPrecision {
-		if err := db.Model(&device).Update("last_seen_at", now).Error; err != nil {
-			return Device{}, fmt.Errorf("update last seen time: %w", err)
-		}
-	}
 	return device, nil
+}
+
+// MarkSeen records that a device has posted a batch.
+func MarkSeen(tx *gorm.DB, seen Device, now time.Time) error {
+	if now.Sub(seen.LastSeenAt).Abs() < lastSeenPrecision {
+		return nil
+	}
+	if err := tx.Model(&seen).Update("last_seen_at", now).Error; err != nil {
+		return fmt.Errorf("update last seen time: %w", err)
+	}
+	return nil
 }
 
 // List returns a user's devices that are not revoked, oldest first.

@@ -12,6 +12,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/activity"
 	"github.com/mossbit/mossbit/apps/server/internal/agentsession"
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/device"
 	"github.com/mossbit/mossbit/apps/server/internal/garden"
 	"github.com/mossbit/mossbit/apps/server/internal/notification"
@@ -49,9 +50,11 @@ func (s *Service) Ingest(ctx context.Context, sender device.Device, batch openap
 		return openapi.IngestResult{}, err
 	}
 	var result outcome
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		result, err = applyEvents(tx, sender, events, now)
-		return err
+	err = database.RunBatchedTransaction(ctx, s.db, func(tx *gorm.DB) (err error) {
+		if result, err = applyEvents(tx, sender, events, now); err != nil {
+			return err
+		}
+		return device.MarkSeen(tx, sender, now)
 	})
 	if err != nil {
 		return openapi.IngestResult{}, fmt.Errorf("ingest events: %w", err)
