@@ -6,6 +6,14 @@ import { getSkyPhase } from './lighting';
 
 const POLL_INTERVAL_MS = 60_000;
 
+/** Hermes keeps the time zone at launch in `getHours`, whereas `Intl` follows a change. */
+function getLocalHour(): number {
+  return parseInt(
+    new Date().toLocaleTimeString('en-GB', { hour: '2-digit', hourCycle: 'h23' }),
+    10,
+  );
+}
+
 /** Follows the phone's local time. No timer runs while `isVisible` is false. */
 export function useSkyPhase(isVisible: boolean): SkyPhase {
   const subscribeToClock = useCallback(
@@ -15,5 +23,5 @@ export function useSkyPhase(isVisible: boolean): SkyPhase {
     },
     [isVisible],
   );
-  return useSyncExternalStore(subscribeToClock, () => getSkyPhase(new Date().getHours()));
+  return useSyncExternalStore(subscribeToClock, () => getSkyPhase(getLocalHour()));
 }
