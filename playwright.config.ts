@@ -37,7 +37,6 @@ export default defineConfig({
     command: `npm run export:preview && npx expo serve dist/preview --port ${PREVIEW_PORT}`,
     env: { EXPO_PUBLIC_DEV_SERVER_PORT: SERVER_PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     port: Number(PREVIEW_PORT),
-    reuseExistingServer: true,
     timeout: BUILD_TIMEOUT_MS,
   },
   projects: [
@@ -48,9 +47,8 @@ export default defineConfig({
       webServer: {
         command: 'go run ./dev -fixtures',
         cwd: 'apps/server',
-        env: { PORT: SERVER_PORT, DATABASE_URL: getDatabaseUrl() },
+        env: { LISTEN_HOST: '127.0.0.1', PORT: SERVER_PORT, DATABASE_URL: getDatabaseUrl() },
         url: `${SERVER_URL}/health`,
-        reuseExistingServer: true,
         timeout: BUILD_TIMEOUT_MS,
       },
     },
