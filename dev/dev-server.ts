@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { DEFAULT_SERVER_PORT } from './dev-server-contract';
+import { DEFAULT_SERVER_PORT } from './dev-server-port';
 
 const PORT = process.env.EXPO_PUBLIC_DEV_SERVER_PORT ?? DEFAULT_SERVER_PORT;
 

@@ -8,9 +8,13 @@ import { Section } from '@/packages/components/ui/section';
 import type { Services } from '@/packages/platform/services';
 
 import { callDevRoute } from '../dev-server';
-import type { TestAccount } from '../dev-server-contract';
 
 import { DevError } from './dev-error';
+
+interface TestAccount {
+  email: string;
+  description: string;
+}
 
 interface SignInSectionProps {
   services: Services;

@@ -5,7 +5,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { concurrently } from 'concurrently';
 
-import { DEFAULT_SERVER_PORT, type TestAccount } from '../dev-server-contract';
+import { DEFAULT_SERVER_PORT } from '../dev-server-port';
 
 const serverPort = process.env.PORT ?? DEFAULT_SERVER_PORT;
 const metroPort = process.env.METRO_PORT ?? '8081';
@@ -23,27 +23,20 @@ async function exitIfPortIsBusy(variableName: string, port: string): Promise<voi
   await once(listener.close(), 'close');
 }
 
-async function waitForTestAccounts(): Promise<TestAccount[]> {
+async function waitForServer(): Promise<void> {
   for (;;) {
-    const response = await fetch(`http://127.0.0.1:${serverPort}/dev/accounts`).catch(() => null);
-    if (response?.ok) return response.json();
+    const response = await fetch(`http://127.0.0.1:${serverPort}/health`).catch(() => null);
+    if (response?.ok) return;
     await setTimeout(500);
   }
 }
 
-function printInstructions(accounts: TestAccount[]): void {
-  const accountLines = accounts.map(
-    ({ email, description }) => `  ${email.padEnd(22)}${description}`,
-  );
-  console.log(`
-Mossbit is running.
-  Preview  http://localhost:${metroPort}
-  Server   http://localhost:${serverPort}
+/** Follows the server's own output, which lists the test logins. */
+function printInstructions(): void {
+  console.log(`App preview:    http://localhost:${metroPort}
 
-Test logins (one tap each in the dev menu, at the right edge of the app):
-${accountLines.join('\n')}
-
-Any other email works too: the dev menu shows its code. Ctrl-C stops everything.
+The dev menu, at the right edge of the app, has each test login and the latest sign-in code.
+Ctrl-C stops everything.
 `);
 }
 
@@ -51,7 +44,7 @@ async function startProcesses(): Promise<void> {
   await exitIfPortIsBusy('PORT', serverPort);
   await exitIfPortIsBusy('METRO_PORT', metroPort);
   console.log('Building the server. The first build takes a few minutes.');
-  void waitForTestAccounts().then(printInstructions);
+  void waitForServer().then(printInstructions);
 
   await concurrently(
     [

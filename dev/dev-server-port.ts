@@ -1,0 +1,1 @@
+export const DEFAULT_SERVER_PORT = '8080';
