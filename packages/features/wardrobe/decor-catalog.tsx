@@ -46,7 +46,9 @@ export function DecorCatalog({ initialType }: { initialType?: ItemType }): React
     return (
       <ItemTile
         item={item}
-        status={plotCount > 0 ? t('wardrobe.gardenCount', { plotCount }) : undefined}
+        status={
+          plotCount > 0 && !item.isLocked ? t('wardrobe.gardenCount', { plotCount }) : undefined
+        }
         isSelected={item.id === selectedItemId}
         onPress={() => setSelectedItemId(item.id)}
       >

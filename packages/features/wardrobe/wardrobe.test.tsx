@@ -122,6 +122,13 @@ describe('Decor', () => {
     expect(screen.getByText('Code 30 days in a row to unlock it.')).toBeOnTheScreen();
     expect(screen.queryByText('Place in garden')).not.toBeOnTheScreen();
   });
+
+  it('keeps the rule on a locked item that stands in the garden', async () => {
+    renderScreen('Decor', createTestContext(), { itemType: 'seed' });
+    await screen.findByRole('button', { name: /^Tulip.*in garden/ });
+
+    expect(screen.getByRole('button', { name: /^Dandelion/ })).toHaveTextContent(/65 harvests/);
+  });
 });
 
 describe('Unlock announcement', () => {
