@@ -1,0 +1,12 @@
+import type { Scenario } from '@/dev/in-memory-server/in-memory-server';
+
+import type { Step } from '../steps';
+
+/** One start of the app. Each state's steps continue from the state before it. */
+export interface Tour {
+  name: string;
+  scenario: Scenario;
+  /** True when the states differ only in their pictures, which axe does not check. */
+  isVisualOnly?: boolean;
+  states: Record<string, Step[]>;
+}
