@@ -1,0 +1,1 @@
+export type ProBenefit = 'items' | 'history' | 'teams' | 'cards';
