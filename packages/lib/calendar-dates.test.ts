@@ -1,11 +1,4 @@
-import {
-  addDays,
-  addMonths,
-  getLocalDate,
-  getWeekStart,
-  listMonthDates,
-  listWeeks,
-} from './calendar-dates';
+import { addDays, addMonths, getWeekStart, listMonthDates, listWeeks } from './calendar-dates';
 
 it.each([
   ['2027-12-31', 1, '2028-01-01'],
@@ -29,10 +22,4 @@ it.each([
   ['2027-05', 6],
 ])('%s spans %i weeks', (month, expected) => {
   expect(listWeeks(listMonthDates(month))).toHaveLength(expected);
-});
-
-it.each(['00:00', '23:59'])('reads the local date at %s', (time) => {
-  jest.setSystemTime(new Date(`2027-04-28T${time}`));
-
-  expect(getLocalDate()).toBe('2027-04-28');
 });

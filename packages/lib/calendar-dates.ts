@@ -1,27 +1,17 @@
 // Dates are `yyyy-mm-dd` and months are `yyyy-mm`, so both compare as strings.
 // The arithmetic runs in UTC, which has no daylight saving time.
 
+import { getLocalTime } from './local-time';
+
 export const DAYS_PER_WEEK = 7;
 
 function formatIsoDate(date: Date): string {
   return date.toISOString().slice(0, 10);
 }
 
-let cachedLocalDate = { epochSecond: NaN, date: '' };
-
-/**
- * The current date in the phone's time zone. Hermes keeps the zone at launch in `Date`'s getters,
- * so this uses `Intl`, which is slow enough to cache.
- */
+/** The current date in the phone's time zone. */
 export function getLocalDate(): string {
-  const epochSecond = Math.floor(Date.now() / 1000);
-  if (epochSecond !== cachedLocalDate.epochSecond) {
-    const [month, day, year] = new Date()
-      .toLocaleDateString('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' })
-      .split('/');
-    cachedLocalDate = { epochSecond, date: `${year}-${month}-${day}` };
-  }
-  return cachedLocalDate.date;
+  return getLocalTime().date;
 }
 
 export function getMonth(date: string): string {

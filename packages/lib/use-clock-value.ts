@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 // Polling also notices a change of clock or time zone, which a timer set for a deadline would miss.
-const POLL_INTERVAL_MS = 5000;
+const POLL_INTERVAL_MS = 1000;
 
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;

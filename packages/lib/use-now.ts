@@ -1,13 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-/** Returns the time in epoch milliseconds, updated every `intervalMs`. */
+import { useClockValue } from './use-clock-value';
+
+/** The time in epoch milliseconds: exact on mount, then rounded to steps of `intervalMs`. */
 export function useNow(intervalMs: number): number {
-  const [now, setNow] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), intervalMs);
-    return () => clearInterval(timer);
-  }, [intervalMs]);
-
-  return now;
+  const [mountedAtMs] = useState(Date.now);
+  const stepCount = useClockValue(() => Math.round((Date.now() - mountedAtMs) / intervalMs));
+  return mountedAtMs + stepCount * intervalMs;
 }
