@@ -1,6 +1,6 @@
 import { SKY_PALETTES, TERRAIN_PALETTES } from './landscape/palettes';
 import { CLOUD_GRIDS, drawCloud } from './landscape/sky';
-import { fillEllipse, mapPixels, Raster, scaleRaster } from './lib';
+import { fillEllipse, type ImageSet, mapPixels, Raster, scaleRaster } from './lib';
 import { COLORS, RAMPS } from './palette';
 import { drawOnBody } from './slime/body';
 import { FACES } from './slime/faces';
@@ -38,7 +38,7 @@ function centerMascot(mascot: Raster, backdrop: Raster): Raster {
 }
 
 /** By file name. The adaptive icons keep the mascot inside Android's circular safe zone. */
-export const APP_ICONS: Record<string, { raster: Raster; scale: number }> = {
+export const appIcons: ImageSet = {
   icon: { raster: centerMascot(MASCOT, drawBackdrop()), scale: 16 },
   'adaptive-icon': { raster: centerMascot(MASCOT, new Raster(48, 48)), scale: 9 },
   'adaptive-icon-monochrome': {

@@ -1,11 +1,4 @@
-import {
-  createRamp,
-  createRampLegend,
-  type Legend,
-  parseGrid,
-  type Ramp,
-  type Raster,
-} from './lib';
+import { createRamp, createRampLegend, type Legend, parseGrid, type Ramp, Raster } from './lib';
 
 export const RAMPS = {
   leaf: createRamp('#1d4a3c', '#2e7a4b', '#4ea851', '#83cf5c', '#c6ee86'),
@@ -20,7 +13,16 @@ export const RAMPS = {
   brick: createRamp('#5d2338', '#9c3a42', '#cf574b', '#ec8062', '#f9b08a'),
   snow: createRamp('#56679c', '#aebde2', '#d9e4f7', '#f1f7ff', '#ffffff'),
   charcoal: createRamp('#1c1830', '#2f2b4a', '#454265', '#626184', '#8e90ae'),
+  scarlet: createRamp('#661a30', '#b82a3c', '#ee4848', '#ff7f68', '#ffd0b8'),
+  crimson: createRamp('#521434', '#9c1c4a', '#d92f5c', '#f7627e', '#ffb3bd'),
+  magenta: createRamp('#5e1f66', '#b23aa6', '#e066cf', '#f79fe4', '#ffe0f8'),
+  cream: createRamp('#6b4638', '#c9a582', '#e8d0a9', '#fbeed2', '#fffaf0'),
+  soil: createRamp('#3a2429', '#4f322f', '#664235', '#7f563e', '#9c7050'),
+  straw: createRamp('#6a4522', '#b98534', '#e0b04a', '#f3d372', '#fdeeaa'),
+  slate: createRamp('#232c4d', '#38507a', '#4f739e', '#729bc0', '#a9cbe0'),
+  patina: createRamp('#173c45', '#26666a', '#3a8f85', '#62b79f', '#a4dec0'),
 
+  // The slime's ten colors.
   green: createRamp('#1d5a48', '#3aa56b', '#63d381', '#9cee9e', '#effff0'),
   teal: createRamp('#17535f', '#279fa0', '#45cfc0', '#8df0d9', '#ecfffa'),
   blue: createRamp('#23457f', '#3f86d4', '#66b4f5', '#a3dcff', '#f0fbff'),

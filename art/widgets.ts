@@ -1,8 +1,6 @@
 import { themeColors } from '../theme.config';
 
-import { Raster, scaleRaster, type SpriteSet } from './lib';
-import { writeAssetCatalog } from './output/asset-catalog';
-import { isPngCurrent, writePng } from './output/png';
+import { type ImageSet, Raster, scaleRaster, type SpriteSet } from './lib';
 import { allSprites } from './sprites';
 
 const HORIZON_Y = 36;
@@ -32,33 +30,27 @@ function drawPreview(): Raster {
   }
 
   const preview = new Raster(224, 104);
-  preview.fillRect(0, 0, preview.width, preview.height, colors.background.toLowerCase());
+  preview.fillRect(0, 0, preview.width, preview.height, colors.background);
   PREVIEW_BAR_HEIGHTS.forEach((height, index) => {
     const color =
       colors[index === PREVIEW_BAR_HEIGHTS.length - 1 ? 'success-fill' : 'success-subtle'];
-    preview.fillRect(90 + index * 18, 90 - height, 14, height, color.toLowerCase());
+    preview.fillRect(90 + index * 18, 90 - height, 14, height, color);
   });
   return preview.drawRaster(scaleRaster(scene, 2));
 }
 
-function listCatalogSprites(): SpriteSet {
-  const slimeLayers = Object.entries(allSprites).filter(
-    ([name]) => name.startsWith('slime/') && !name.endsWith('-blink'),
-  );
-  return {
-    ...Object.fromEntries(slimeLayers),
-    'glyph/flame': allSprites['glyph/flame'],
-    'widget/backdrop': drawBackdrop(),
-  };
-}
+const SLIME_LAYERS = Object.entries(allSprites).filter(
+  ([name]) => name.startsWith('slime/') && !name.endsWith('-blink'),
+);
 
-export function writeWidgetAssets(): void {
-  writeAssetCatalog(listCatalogSprites(), 'targets/_shared/Generated.xcassets');
+/** The sprites of the iOS widgets and the watch. */
+export const appleWidgetSprites: SpriteSet = {
+  ...Object.fromEntries(SLIME_LAYERS),
+  'glyph/flame': allSprites['glyph/flame'],
+  'widget/backdrop': drawBackdrop(),
+};
 
-  for (const { path, raster, scale } of [
-    { path: 'assets/images/widget-backdrop.png', raster: drawBackdrop(), scale: 12 },
-    { path: 'assets/images/widget-preview.png', raster: drawPreview(), scale: 4 },
-  ]) {
-    if (!isPngCurrent(path, raster, scale)) writePng(path, raster, scale);
-  }
-}
+export const androidWidgetImages: ImageSet = {
+  'widget-backdrop': { raster: drawBackdrop(), scale: 12 },
+  'widget-preview': { raster: drawPreview(), scale: 4 },
+};

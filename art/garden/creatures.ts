@@ -1,12 +1,9 @@
 import type { CreatureKind } from '@/packages/api/types';
 
-import type { Ramp, SpriteSet } from '../lib';
-import { drawGrid } from '../palette';
+import { joinFrames, type Ramp, type SpriteSet } from '../lib';
+import { drawGrid, RAMPS } from '../palette';
 
-import { joinFrames } from './grid';
-import { GARDEN_RAMPS } from './ramps';
-
-const { blue, gold, orange, pink, scarlet, yellow } = GARDEN_RAMPS;
+const { blue, gold, orange, pink, scarlet, yellow } = RAMPS;
 
 /** Two frames that face right, in three color variants. */
 const CREATURES: Record<CreatureKind, { ramps: [Ramp, Ramp, Ramp]; grids: [string, string] }> = {

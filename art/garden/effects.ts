@@ -1,11 +1,10 @@
-import { addOutline, applyOpacity, fillEllipse, Raster, type SpriteSet } from '../lib';
-import { COLORS, drawGrid } from '../palette';
+import { addOutline, applyOpacity, fillEllipse, joinFrames, Raster, type SpriteSet } from '../lib';
+import { COLORS, drawGrid, RAMPS } from '../palette';
 
-import { drawOutlinedGrid, joinFrames } from './grid';
-import { drawSailStrip } from './landmarks/windmill';
-import { GARDEN_RAMPS } from './ramps';
+import { drawSailStrip } from './landmarks/windmill-sails';
+import { drawOutlinedGrid } from './outlined-grid';
 
-const { indigo, orange } = GARDEN_RAMPS;
+const { indigo, orange } = RAMPS;
 
 const SPARKLE_GRIDS = [
   `

@@ -13,7 +13,7 @@ import { lightSprites } from './lights';
 import { mountainSprites } from './mountains';
 import { particleSprites } from './particles';
 import { plantSprites } from './plants';
-import { skySprites } from './sky';
+import { starSprites } from './stars';
 import { weatherIconSprites } from './weather-icons';
 import { wildCoverSprites } from './wild-cover';
 
@@ -31,7 +31,7 @@ export const gardenSprites: SpriteSet = {
   ...mountainSprites,
   ...particleSprites,
   ...plantSprites,
-  ...skySprites,
+  ...starSprites,
   ...weatherIconSprites,
   ...wildCoverSprites,
 };

@@ -2,7 +2,7 @@
 import { LIGHT_MARGIN } from '@/packages/sprites/garden-layout';
 
 import { type Color, fillEllipse, mapPixels, type Ramp, Raster, type SpriteSet } from '../lib';
-import { COLORS } from '../palette';
+import { COLORS, RAMPS } from '../palette';
 
 import { decorSprites } from './decor';
 import { extractLights } from './landmarks/building-parts';
@@ -11,10 +11,9 @@ import { drawFruitStall } from './landmarks/fruit-stall';
 import { drawTeaHouse } from './landmarks/tea-house';
 import { drawWindmill } from './landmarks/windmill';
 import { plantSprites } from './plants';
-import { GARDEN_RAMPS } from './ramps';
 import { SEASON_PALETTES } from './seasons';
 
-const { gold, indigo, leaf, orange, purple, scarlet, slate, teal, water } = GARDEN_RAMPS;
+const { gold, indigo, leaf, orange, purple, scarlet, slate, teal, water } = RAMPS;
 const WARM_GLOW = '#ffc24a1a';
 const WINDOW_GLOW = '#ffc24a12';
 const COOL_GLOW = '#9fdcff14';

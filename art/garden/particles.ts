@@ -1,9 +1,7 @@
 import { PARTICLE_TILE_SIZE } from '@/packages/sprites/garden-layout';
 
 import { createRandom, pickElement, pickInteger, type Ramp, Raster, type SpriteSet } from '../lib';
-import { drawGrid } from '../palette';
-
-import { GARDEN_RAMPS } from './ramps';
+import { drawGrid, RAMPS } from '../palette';
 
 interface ParticleSource {
   count: number;
@@ -11,7 +9,7 @@ interface ParticleSource {
   grids: string[];
 }
 
-const { blossom, maple, snow, water } = GARDEN_RAMPS;
+const { blossom, maple, snow, water } = RAMPS;
 const RAIN = { ...water, base: '#58b4e6a0', light: '#c9eeff90', highlight: '#e6fbff60' };
 
 const PARTICLES: Record<string, ParticleSource> = {

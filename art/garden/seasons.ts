@@ -1,8 +1,7 @@
 import type { Season } from '@/packages/api/types';
 
 import { type Color, createRamp, type Ramp } from '../lib';
-
-import { GARDEN_RAMPS } from './ramps';
+import { RAMPS } from '../palette';
 
 export interface SeasonPalette {
   hasSnow: boolean;
@@ -14,11 +13,10 @@ export interface SeasonPalette {
   canopies: [Ramp, Ramp, Ramp];
   /** Wildflowers, and the blossoms or berries on bushes. */
   flowerColors: Color[];
-  /** From the farthest to the nearest. */
-  hillColors: [Color, Color, Color];
+  horizon: { rock: Color; hill: Color; treeLine: Color };
 }
 
-const { blossom, deepLeaf, gold, leaf, maple, water } = GARDEN_RAMPS;
+const { blossom, deepLeaf, gold, leaf, maple, water } = RAMPS;
 const SAND = createRamp('#9a744c', '#cfa66c', '#e8c98c', '#f3dca6', '#fbefc8');
 const SNOWY_FOLIAGE = createRamp('#1b3d4d', '#235e5c', '#35826d', '#d9e8f7', '#ffffff');
 const FROSTED_FOLIAGE = createRamp('#5567a3', '#93a8dc', '#bfd0f2', '#e6effd', '#ffffff');
@@ -32,7 +30,7 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
     hedge: leaf,
     canopies: [blossom, leaf, deepLeaf],
     flowerColors: ['#ffffff', '#ffbdd0', '#fff08a', '#f08fb2'],
-    hillColors: ['#8db4dc', '#98d2ae', '#69b786'],
+    horizon: { rock: '#8db4dc', hill: '#98d2ae', treeLine: '#69b786' },
   },
   summer: {
     hasSnow: false,
@@ -42,7 +40,7 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
     hedge: deepLeaf,
     canopies: [leaf, deepLeaf, deepLeaf],
     flowerColors: ['#ffffff', '#ffd84a', '#ff7f68', '#a3dcff'],
-    hillColors: ['#78a8d4', '#74bd9c', '#459c70'],
+    horizon: { rock: '#78a8d4', hill: '#74bd9c', treeLine: '#459c70' },
   },
   autumn: {
     hasSnow: false,
@@ -52,7 +50,7 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
     hedge: createRamp('#35402c', '#566b35', '#7f913c', '#b0b64c', '#e3d873'),
     canopies: [maple, gold, createRamp('#531a33', '#922a3a', '#c8443c', '#ea7446', '#fbb069')],
     flowerColors: ['#e56f2e', '#f7a23c', '#c8443c', '#ffd979'],
-    hillColors: ['#a39fcb', '#d8b184', '#bd834f'],
+    horizon: { rock: '#a39fcb', hill: '#d8b184', treeLine: '#bd834f' },
   },
   winter: {
     hasSnow: true,
@@ -62,6 +60,6 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
     hedge: SNOWY_FOLIAGE,
     canopies: [FROSTED_FOLIAGE, SNOWY_FOLIAGE, SNOWY_FOLIAGE],
     flowerColors: ['#ee4848', '#d92f5c'],
-    hillColors: ['#93aade', '#dbe6f8', '#86a5c4'],
+    horizon: { rock: '#93aade', hill: '#dbe6f8', treeLine: '#86a5c4' },
   },
 };

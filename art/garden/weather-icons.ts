@@ -1,7 +1,7 @@
 import type { SpriteSet } from '../lib';
 import { drawGrid } from '../palette';
 
-import { drawOutlinedGrid } from './grid';
+import { drawOutlinedGrid } from './outlined-grid';
 
 export const weatherIconSprites: SpriteSet = {
   'weather/sun': drawGrid(`

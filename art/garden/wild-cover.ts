@@ -1,16 +1,15 @@
 // What stands on an empty plot until it is planted. `a`-`e` are petals and `A`-`E` are grass.
 import { type Season, seasonValues } from '@/packages/api/types';
 
-import type { Ramp, Raster, SpriteSet } from '../lib';
-import { drawGrid } from '../palette';
+import { type Ramp, Raster, type SpriteSet } from '../lib';
+import { drawGrid, RAMPS } from '../palette';
 
-import { GARDEN_RAMPS } from './ramps';
 import { fox, frog, hedgehog, rabbit } from './scenery/animals';
+import { drawProp } from './scenery/prop-effects';
 import { boulder } from './scenery/props';
-import { drawProp } from './scenery/snow';
 import { SEASON_PALETTES } from './seasons';
 
-const { blossom, blue, maple, pine, purple, scarlet, straw, white, yellow } = GARDEN_RAMPS;
+const { blossom, blue, maple, pine, purple, scarlet, straw, white, yellow } = RAMPS;
 
 const SEASON_DETAILS: Record<Season, { animal: Raster; petals: [Ramp, Ramp] }> = {
   spring: { animal: rabbit, petals: [blossom, white] },
@@ -75,28 +74,25 @@ const HOLLY_GRID = `
   .cbbbCbbb.
 `;
 
-function drawCovers(season: Season): Raster[] {
+function drawCovers(season: Season): SpriteSet {
   const palette = SEASON_PALETTES[season];
   const { animal, petals } = SEASON_DETAILS[season];
   const stalks = palette.hasSnow ? straw : { ...straw, shadow: palette.ground.outline };
-  const vegetation = palette.hasSnow
+  const [flowers, shrub] = palette.hasSnow
     ? [FIR_SAPLING_GRID, HOLLY_GRID].map((grid) =>
         drawProp({ grid, primary: pine, secondary: petals[0] }, palette),
       )
     : petals.map((ramp) => drawGrid(FLOWER_PATCH_GRID, ramp, palette.ground));
-  return [
-    ...vegetation,
-    drawGrid(TALL_GRASS_GRID, stalks, palette.ground),
-    drawProp({ grid: STUMP_GRID, primary: scarlet }, palette),
-    drawProp(boulder, palette),
-    animal,
-  ];
+  return {
+    [`wild/flowers-${season}`]: flowers,
+    [`wild/shrub-${season}`]: shrub,
+    [`wild/grass-${season}`]: drawGrid(TALL_GRASS_GRID, stalks, palette.ground),
+    [`wild/stump-${season}`]: drawProp({ grid: STUMP_GRID, primary: scarlet }, palette),
+    [`wild/rock-${season}`]: drawProp(boulder, palette),
+    [`wild/animal-${season}`]: animal,
+  };
 }
 
-const COVER_NAMES = ['flowers', 'shrub', 'grass', 'stump', 'rock', 'animal'];
-
 export const wildCoverSprites: SpriteSet = Object.fromEntries(
-  seasonValues.flatMap((season) =>
-    drawCovers(season).map((cover, index) => [`wild/${COVER_NAMES[index]}-${season}`, cover]),
-  ),
+  seasonValues.flatMap((season) => Object.entries(drawCovers(season))),
 );

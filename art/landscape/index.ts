@@ -3,7 +3,7 @@ import { type Season, seasonValues, type TreeSpecies } from '@/packages/api/type
 import { applyLight, Raster, type SpriteSet } from '../lib';
 import { drawTree } from '../trees';
 
-import { SKY_PALETTES, TERRAIN_PALETTES } from './palettes';
+import { OVERCAST_SKY_PALETTE, SKY_PALETTES, TERRAIN_PALETTES } from './palettes';
 import { CLOUD_GRIDS, drawCloud, drawSky, drawSun, MOON } from './sky';
 import { drawGround, drawHills, HILLS_HEIGHT, TILE_WIDTH } from './terrain';
 
@@ -34,7 +34,8 @@ function drawGrove(season: Season, side: Side): Raster {
 
 function drawSkySprites(): SpriteSet {
   const sprites: SpriteSet = { 'landscape/sun': drawSun(), 'landscape/moon': MOON };
-  for (const [phase, palette] of Object.entries(SKY_PALETTES)) {
+  const palettes = { ...SKY_PALETTES, overcast: OVERCAST_SKY_PALETTE };
+  for (const [phase, palette] of Object.entries(palettes)) {
     sprites[`landscape/zenith-${phase}`] = new Raster(1, 1).setPixel(0, 0, palette.bands[0]);
     sprites[`landscape/sky-${phase}`] = drawSky(TILE_WIDTH, SKY_HEIGHT, palette);
     for (const [size, grid] of Object.entries(CLOUD_GRIDS)) {

@@ -3,8 +3,6 @@ import type { Season } from '@/packages/api/types';
 import type { Color } from '../lib';
 import { COLORS, RAMPS } from '../palette';
 
-export type SkyPhase = 'dawn' | 'day' | 'dusk' | 'night';
-
 export interface SkyPalette {
   /** From the zenith down to the horizon. */
   bands: Color[];
@@ -14,7 +12,7 @@ export interface SkyPalette {
   starCount: number;
 }
 
-export const SKY_PALETTES: Record<SkyPhase, SkyPalette> = {
+export const SKY_PALETTES = {
   dawn: {
     bands: ['#9db4ee', '#bcbdf0', '#e2c4e6', '#fdd0cf', '#ffe8c4'],
     cloud: { light: '#fff6ee', shadow: '#fbd5d9' },
@@ -39,6 +37,14 @@ export const SKY_PALETTES: Record<SkyPhase, SkyPalette> = {
     ambientLight: '#8296dc',
     starCount: 60,
   },
+} satisfies Record<string, SkyPalette>;
+
+/** Only the garden has weather, so there are no land sprites in this light. */
+export const OVERCAST_SKY_PALETTE: SkyPalette = {
+  bands: ['#8fa8c8', '#a0b6d2', '#b2c5db', '#c6d5e4', '#dae4ec'],
+  cloud: { light: '#eef2f7', shadow: '#c9d1de' },
+  ambientLight: COLORS.white,
+  starCount: 0,
 };
 
 export interface TerrainPalette {

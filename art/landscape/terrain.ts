@@ -9,6 +9,7 @@ import {
 } from '../lib';
 
 import type { TerrainPalette } from './palettes';
+import { drawPeaks } from './peaks';
 
 export const TILE_WIDTH = 144;
 export const HILLS_HEIGHT = 20;
@@ -18,29 +19,13 @@ const PIXELS_PER_PATCH = 520;
 const PIXELS_PER_TUFT = 190;
 const PIXELS_PER_SPECK = 260;
 const TREE_LINE_COUNT = 30;
-const MOUNTAIN_SLOPE = 0.62;
-/** Back to front. */
-const PEAKS = [
-  { x: 66, height: 14 },
-  { x: 128, height: 15 },
-  { x: 14, height: 13 },
-  { x: 42, height: 20 },
-  { x: 96, height: 18 },
+const SUMMITS = [
+  { x: 66, y: 6 },
+  { x: 128, y: 5 },
+  { x: 14, y: 7 },
+  { x: 42, y: 0 },
+  { x: 96, y: 2 },
 ];
-
-function drawMountains(hills: Raster, { mountain }: TerrainPalette): void {
-  for (const peak of PEAKS) {
-    for (let depth = 0; depth < peak.height; depth++) {
-      const halfWidth = Math.round(depth / MOUNTAIN_SLOPE) + 1;
-      const ridgeOffset = Math.sin(depth * 0.9) * 1.5 + depth * 0.25;
-      for (let offset = -halfWidth; offset <= halfWidth; offset++) {
-        const x = (peak.x + offset + TILE_WIDTH) % TILE_WIDTH;
-        const color = offset < ridgeOffset ? mountain.light : mountain.shadow;
-        hills.setPixel(x, HILLS_HEIGHT - peak.height + depth, color);
-      }
-    }
-  }
-}
 
 function getHillTop(x: number): number {
   const angle = (x / TILE_WIDTH) * 2 * Math.PI;
@@ -61,10 +46,12 @@ function drawTreeLine(hills: Raster, { treeLine }: TerrainPalette): void {
 
 export function drawHills(palette: TerrainPalette): Raster {
   const hills = new Raster(TILE_WIDTH, HILLS_HEIGHT);
-  drawMountains(hills, palette);
+  const { light, shadow } = palette.mountain;
+  drawPeaks(hills, SUMMITS, ({ isLit }) => (isLit ? light : shadow));
   drawTreeLine(hills, palette);
-  for (let x = 0; x < TILE_WIDTH; x++)
+  for (let x = 0; x < TILE_WIDTH; x++) {
     hills.fillRect(x, getHillTop(x), 1, HILLS_HEIGHT, palette.hill);
+  }
   return hills;
 }
 

@@ -15,9 +15,13 @@ export function createRampLegend(keys: string, ramp: Ramp): Legend {
   return Object.fromEntries(tones.map((tone, index) => [keys.charAt(index), tone]));
 }
 
+export function splitGridRows(grid: string): string[] {
+  return grid.trim().split(/\s+/);
+}
+
 /** Parses whitespace-separated rows, one character a pixel. A dot is transparent. */
 export function parseGrid(grid: string, legend: Legend): Raster {
-  const rows = grid.trim().split(/\s+/);
+  const rows = splitGridRows(grid);
   const raster = new Raster(rows[0]?.length ?? 0, rows.length);
   rows.forEach((row, y) => {
     if (row.length !== raster.width) {

@@ -65,3 +65,6 @@ export class Raster {
 
 /** Rasters by sprite name. A name is `<group>/<file name>`, such as `glyph/heart`. */
 export type SpriteSet = Record<string, Raster>;
+
+/** Rasters by file name, each written once, at `scale` image pixels per art pixel. */
+export type ImageSet = Record<string, { raster: Raster; scale: number }>;

@@ -1,6 +1,6 @@
 import type { Color, Ramp } from './color';
 import type { Random } from './random';
-import type { Raster } from './raster';
+import { Raster } from './raster';
 
 export interface Point {
   x: number;

@@ -1,8 +1,9 @@
 // Every function here returns a new raster and leaves `source` unchanged.
 import { type Color, multiplyColors } from './color';
 import { Raster } from './raster';
+import { drawGroundShadow } from './shapes';
 
-const NEIGHBOR_OFFSETS = [
+export const NEIGHBOR_OFFSETS = [
   [1, 0],
   [-1, 0],
   [0, 1],
@@ -47,6 +48,11 @@ export function mirrorRaster(source: Raster): Raster {
   return result;
 }
 
+/** Adds a transparent margin of one pixel on every side. */
+export function padRaster(source: Raster): Raster {
+  return new Raster(source.width + 2, source.height + 2).drawRaster(source, 1, 1);
+}
+
 /** Removes the transparent margins. */
 export function trimRaster(source: Raster): Raster {
   const columns = new Set<number>();
@@ -68,4 +74,27 @@ export function scaleRaster(source: Raster, factor: number): Raster {
     result.fillRect(x * factor, y * factor, factor, factor, color),
   );
   return result;
+}
+
+/** Returns `source` one row taller, standing on a shadow of `radiusX`. */
+export function addGroundShadow(source: Raster, radiusX = source.width / 2): Raster {
+  const result = new Raster(source.width, source.height + 1);
+  drawGroundShadow(result, { x: source.width / 2, y: source.height - 1, radiusX, radiusY: 2 });
+  return result.drawRaster(source);
+}
+
+/** Joins equally sized animation frames into one horizontal strip. */
+export function joinFrames(frames: Raster[]): Raster {
+  const width = Math.max(...frames.map((frame) => frame.width));
+  const height = Math.max(...frames.map((frame) => frame.height));
+  const strip = new Raster(width * frames.length, height);
+  frames.forEach((frame, index) => strip.drawRaster(frame, index * width, height - frame.height));
+  return strip;
+}
+
+/** Repeats `tile` horizontally and clips the last copy at `width`. */
+export function repeatTile(tile: Raster, width: number): Raster {
+  const row = new Raster(width, tile.height);
+  for (let left = 0; left < width; left += tile.width) row.drawRaster(tile, left);
+  return row;
 }

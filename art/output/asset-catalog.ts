@@ -2,7 +2,7 @@ import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join, normalize } from 'node:path';
 
 import { themeColors, type ColorToken } from '../../theme.config';
-import type { Raster, SpriteSet } from '../lib';
+import { Raster, type SpriteSet } from '../lib';
 
 import { isPngCurrent, writePng } from './png';
 

@@ -4,7 +4,7 @@ import { constants as zlibConstants } from 'node:zlib';
 
 import { type PackerOptions, PNG } from 'pngjs';
 
-import { parseColor, type Raster } from '../lib';
+import { parseColor, Raster } from '../lib';
 
 const BYTES_PER_PIXEL = 4;
 /** The "Up" filter turns the repeated rows of a scaled image into zeros. */
@@ -29,6 +29,7 @@ function createScaledImage(raster: Raster, scale: number): PNG {
 
 export function writePng(path: string, raster: Raster, scale: number): void {
   mkdirSync(dirname(path), { recursive: true });
+  // pngjs writes its defaults into the options object, so it gets a copy.
   writeFileSync(path, PNG.sync.write(createScaledImage(raster, scale), { ...PACKER_OPTIONS }));
 }
 

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Raster, SpriteSet } from '../lib';
+import { Raster, type SpriteSet } from '../lib';
 
 import { isPngCurrent, writePng } from './png';
 

@@ -4,7 +4,7 @@ import {
   drawGroundShadow,
   parseGrid,
   type Ramp,
-  type Raster,
+  Raster,
   trimRaster,
 } from '../lib';
 import { COLORS, drawGrid, RAMPS } from '../palette';

@@ -1,4 +1,4 @@
-import { createRamp, type Ramp, type Raster } from '../lib';
+import { createRamp, type Ramp, Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
 
 import { BODY_TOP, createLayer } from './frame';

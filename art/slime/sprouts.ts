@@ -1,4 +1,4 @@
-import type { Raster } from '../lib';
+import { Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
 
 import { BODY_TOP, CENTER_X, createFrame, createLayer } from './frame';

@@ -1,4 +1,4 @@
-import type { Ramp, Raster } from '../lib';
+import { type Ramp, Raster } from '../lib';
 import { drawGrid, RAMPS } from '../palette';
 
 import { BODY_BOTTOM, createLayer, HAND_X } from './frame';

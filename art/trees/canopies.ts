@@ -1,12 +1,5 @@
 // Positions and lengths here are fractions of the canvas width, so one design serves every size.
-import {
-  drawShadedBlob,
-  type Ellipse,
-  type Ramp,
-  type Random,
-  type Raster,
-  selectTone,
-} from '../lib';
+import { drawShadedBlob, type Ellipse, type Ramp, type Random, Raster, selectTone } from '../lib';
 
 /** Paints foliage, without an outline, across the whole width of `canvas`. */
 export type CanopyRenderer = (canvas: Raster, ramp: Ramp, random: Random) => void;

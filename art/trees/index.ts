@@ -12,6 +12,7 @@ import {
   createRandom,
   drawGroundShadow,
   mapPixels,
+  padRaster,
   type Ramp,
   type Random,
   Raster,
@@ -49,8 +50,7 @@ function drawCanopy(tree: Raster, design: SpeciesDesign, season: Season, random:
   design.drawCanopy(canopy, ramp, random);
   if (accent) canopy = addAccents(canopy, accent, random);
   if (season === 'winter') canopy = addSnow(canopy);
-  const paddedCanopy = new Raster(tree.width, tree.height).drawRaster(canopy, 1, 1);
-  tree.drawRaster(addOutline(paddedCanopy, ramp.outline));
+  tree.drawRaster(addOutline(padRaster(canopy), ramp.outline));
 }
 
 function drawTrunk(tree: Raster, bark: Ramp): void {

@@ -1,16 +1,15 @@
 import type { Tool } from '@/packages/api/types';
 
 import type { Ramp, SpriteSet } from '../../lib';
-import { drawGrid } from '../../palette';
-import { GARDEN_RAMPS } from '../ramps';
+import { drawGrid, RAMPS } from '../../palette';
 
 import { drawPoseStrip, type Pose } from './bodies';
 
 const TOOL_RAMPS: Record<Tool, Ramp> = {
-  claude_code: GARDEN_RAMPS.orange,
-  cursor: GARDEN_RAMPS.purple,
-  codex: GARDEN_RAMPS.teal,
-  gemini_cli: GARDEN_RAMPS.blue,
+  claude_code: RAMPS.orange,
+  cursor: RAMPS.purple,
+  codex: RAMPS.teal,
+  gemini_cli: RAMPS.blue,
 };
 
 const HEAD_GRID = `
@@ -55,7 +54,7 @@ export const agentSprites: SpriteSet = Object.fromEntries(
   Object.entries(TOOL_RAMPS).flatMap(([tool, ramp]) =>
     Object.entries(FACE_GRIDS).map(([pose, faceGrid]) => {
       const head = drawGrid(HEAD_GRID, ramp).drawRaster(drawGrid(faceGrid), FACE_LEFT, FACE_TOP);
-      const character = { head, clothes: GARDEN_RAMPS.stone, hands: ramp };
+      const character = { head, clothes: RAMPS.stone, hands: ramp };
       return [`agent/${tool}-${pose}`, drawPoseStrip(character, pose as Pose)];
     }),
   ),

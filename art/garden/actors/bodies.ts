@@ -1,6 +1,6 @@
-import { type Ramp, Raster } from '../../lib';
+import { addGroundShadow, joinFrames, type Ramp, Raster } from '../../lib';
 import { drawGrid } from '../../palette';
-import { addGroundShadow, addRampOutline, joinFrames } from '../grid';
+import { addRampOutline } from '../outlined-grid';
 
 /** A character that faces right. In the limb grids `a`-`e` are clothes and `A`-`E` are hands. */
 export interface Character {

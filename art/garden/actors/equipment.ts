@@ -1,13 +1,13 @@
 import type { GardenActionKind } from '@/packages/api/types';
 
-import type { Ramp, SpriteSet } from '../../lib';
-import { drawOutlinedGrid, joinFrames } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
+import { joinFrames, type Ramp, type SpriteSet } from '../../lib';
+import { RAMPS } from '../../palette';
+import { drawOutlinedGrid } from '../outlined-grid';
 
 /** Two frames of what an actor holds at the left edge, with its effect on the plot at the right. */
 const EQUIPMENT: Record<GardenActionKind, { primary: Ramp; grids: [string, string] }> = {
   plant: {
-    primary: GARDEN_RAMPS.cream,
+    primary: RAMPS.cream,
     grids: [
       `
       .b.b.b......
@@ -34,7 +34,7 @@ const EQUIPMENT: Record<GardenActionKind, { primary: Ramp; grids: [string, strin
     ],
   },
   water: {
-    primary: GARDEN_RAMPS.teal,
+    primary: RAMPS.teal,
     grids: [
       `
       .............
@@ -65,7 +65,7 @@ const EQUIPMENT: Record<GardenActionKind, { primary: Ramp; grids: [string, strin
     ],
   },
   prune: {
-    primary: GARDEN_RAMPS.scarlet,
+    primary: RAMPS.scarlet,
     grids: [
       `
       ............
@@ -96,7 +96,7 @@ const EQUIPMENT: Record<GardenActionKind, { primary: Ramp; grids: [string, strin
     ],
   },
   harvest: {
-    primary: GARDEN_RAMPS.scarlet,
+    primary: RAMPS.scarlet,
     grids: [
       `
       .........3..
@@ -125,7 +125,7 @@ const EQUIPMENT: Record<GardenActionKind, { primary: Ramp; grids: [string, strin
     ],
   },
   build: {
-    primary: GARDEN_RAMPS.stone,
+    primary: RAMPS.stone,
     grids: [
       `
       .eeddcb.....

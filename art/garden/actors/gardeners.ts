@@ -1,10 +1,9 @@
 import { createRamp, type SpriteSet } from '../../lib';
-import { COLORS, drawGrid } from '../../palette';
-import { GARDEN_RAMPS } from '../ramps';
+import { COLORS, drawGrid, RAMPS } from '../../palette';
 
 import { type Character, drawPoseStrip, type Pose } from './bodies';
 
-const { blue, maple, patina, scarlet, straw, wood } = GARDEN_RAMPS;
+const { blue, maple, patina, scarlet, straw, wood } = RAMPS;
 const SKIN = createRamp(wood.outline, COLORS.skinShadow, COLORS.skin, COLORS.skin, COLORS.skin);
 const POSES: Pose[] = ['idle', 'walk', 'work'];
 

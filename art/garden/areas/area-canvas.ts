@@ -10,8 +10,8 @@ import {
 } from '@/packages/sprites/garden-layout';
 
 import { createRandom, type Point, type Random, Raster } from '../../lib';
-import type { GridSource } from '../grid';
-import { drawProp } from '../scenery/snow';
+import type { GridSource } from '../outlined-grid';
+import { drawProp } from '../scenery/prop-effects';
 import type { SeasonPalette } from '../seasons';
 
 interface StandingObject extends Point {
@@ -39,19 +39,19 @@ export class AreaCanvas {
   }
 
   /** Converts area coordinates to a position on `ground`. */
-  toGround<Shape extends Point>(shape: Shape): Shape {
+  convertToGround<Shape extends Point>(shape: Shape): Shape {
     return { ...shape, x: AREA_WIDTH / 2 + mirrorX(shape.x, this.variant) };
   }
 
   /** Draws `raster` flat on the ground. */
   drawDecal(raster: Raster, point: Point): void {
-    const { x, y } = this.toGround(point);
+    const { x, y } = this.convertToGround(point);
     this.ground.drawAnchored(raster, x, y);
   }
 
   /** Adds an object that covers the ones behind it. */
   addObject(raster: Raster, point: Point): void {
-    this.objects.push({ raster, ...this.toGround(point) });
+    this.objects.push({ raster, ...this.convertToGround(point) });
   }
 
   addProp(source: GridSource, point: Point): void {

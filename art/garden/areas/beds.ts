@@ -1,13 +1,19 @@
-import type { AreaTheme } from '@/packages/api/types';
+import { type AreaTheme, areaThemeValues } from '@/packages/api/types';
 import { PLOT_WIDTH } from '@/packages/sprites/garden-layout';
 
-import { addOutline, mapPixels, type Ramp, Raster, type SpriteSet } from '../../lib';
-import { drawGrid } from '../../palette';
-import { addGroundShadow } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
-import { repeatTile } from '../scenery/boundaries';
+import {
+  addGroundShadow,
+  addOutline,
+  mapPixels,
+  padRaster,
+  type Ramp,
+  Raster,
+  repeatTile,
+  type SpriteSet,
+} from '../../lib';
+import { drawGrid, RAMPS } from '../../palette';
 
-const { brick, soil, stone, straw, wood } = GARDEN_RAMPS;
+const { brick, soil, stone, straw, wood } = RAMPS;
 
 /** `a`-`e` index the edging and `A`-`E` the soil. */
 const SOIL_GRID = `
@@ -38,8 +44,8 @@ function drawBed(theme: AreaTheme, plotCount: number): Raster {
   const edged = mapPixels(fill, (color, x, y) =>
     (x === 0 || x === fill.width - 1) && y < soilHeight ? edging.light : color,
   );
-  const bed = new Raster(fill.width + 2, fill.height + 2).drawRaster(edged, 1, 1);
-  return addGroundShadow(addOutline(bed, edging.outline), bed.width);
+  const bed = addOutline(padRaster(edged), edging.outline);
+  return addGroundShadow(bed, bed.width);
 }
 
 /** Adjacent plants share one long bed, so each theme has a single bed and three joining parts. */
@@ -52,6 +58,4 @@ function drawBedParts(theme: AreaTheme): [string, Raster][] {
   return [[`bed/${theme}-single`, drawBed(theme, 1)], ...parts];
 }
 
-export const bedSprites: SpriteSet = Object.fromEntries(
-  (Object.keys(BED_STYLES) as AreaTheme[]).flatMap(drawBedParts),
-);
+export const bedSprites: SpriteSet = Object.fromEntries(areaThemeValues.flatMap(drawBedParts));

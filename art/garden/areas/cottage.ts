@@ -1,14 +1,14 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
 
 import { lantern } from '../decor/furniture';
-import { addGroundShadow, drawOutlinedGrid } from '../grid';
 import { drawCottage } from '../landmarks/cottage';
+import { drawShadowedGrid } from '../outlined-grid';
 import { cat } from '../scenery/animals';
 import { PICKET_FENCE_TILE } from '../scenery/boundaries';
 import { addTrunk, drawCanopy } from '../scenery/foliage';
 import { birdbath, snowman, swing, woodpile } from '../scenery/props';
 
-import type { AreaCanvas } from './area-canvas';
+import { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBush, drawFence } from './planting';
 
@@ -38,7 +38,7 @@ export function drawCottageArea(canvas: AreaCanvas): void {
   for (const lamp of layout.lamps) canvas.addProp(lantern, lamp);
 
   if (palette.hasSnow) {
-    canvas.addObject(addGroundShadow(drawOutlinedGrid(snowman)), { x: 15, y: 33 });
+    canvas.addObject(drawShadowedGrid(snowman), { x: 15, y: 33 });
   } else {
     addBush(canvas, { x: 12, y: 15 });
   }

@@ -1,7 +1,7 @@
 import { type AreaTheme, areaThemeValues } from '@/packages/api/types';
 import type { AreaVariant } from '@/packages/sprites/garden-layout';
 
-import type { Raster, SpriteSet } from '../../lib';
+import { Raster, type SpriteSet } from '../../lib';
 import { SEASON_PALETTES, type SeasonPalette } from '../seasons';
 
 import { AreaCanvas } from './area-canvas';

@@ -1,9 +1,9 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
 
-import { createRampLegend, parseGrid, pickElement, pickInteger, type Raster } from '../../lib';
+import { createRampLegend, parseGrid, pickElement, pickInteger, Raster } from '../../lib';
 import { BASE_LEGEND } from '../../palette';
 
-import type { AreaCanvas } from './area-canvas';
+import { AreaCanvas } from './area-canvas';
 
 const TUFT_COUNT = 170;
 const WILDFLOWER_COUNT = 70;

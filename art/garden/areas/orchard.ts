@@ -1,20 +1,19 @@
 import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
 
-import type { Raster } from '../../lib';
-import { drawGrid } from '../../palette';
+import { Raster } from '../../lib';
+import { drawGrid, RAMPS } from '../../palette';
 import { lantern } from '../decor/furniture';
 import { drawFruitStall } from '../landmarks/fruit-stall';
-import { GARDEN_RAMPS } from '../ramps';
 import { drawFlowerArch, STONE_WALL_TILE } from '../scenery/boundaries';
 import { addTrunk, drawCanopy, scatterDetails } from '../scenery/foliage';
 import { FRUIT_BASKET_GRID, ladder } from '../scenery/props';
 
-import type { AreaCanvas } from './area-canvas';
+import { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBoundary, drawFence } from './planting';
 
-const FRUIT_RAMPS = [GARDEN_RAMPS.scarlet, GARDEN_RAMPS.orange];
-const AWNING_RAMPS = [GARDEN_RAMPS.scarlet, GARDEN_RAMPS.patina];
+const FRUIT_RAMPS = [RAMPS.scarlet, RAMPS.orange];
+const AWNING_RAMPS = [RAMPS.scarlet, RAMPS.patina];
 const TREE_POINTS = [
   { x: -44, y: 50 },
   { x: 17, y: 47 },

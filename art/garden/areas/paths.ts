@@ -11,7 +11,7 @@ import {
 } from '../../lib';
 import { drawGrid } from '../../palette';
 
-import type { AreaCanvas } from './area-canvas';
+import { AreaCanvas } from './area-canvas';
 
 const PATH_RADIUS = 4.6;
 const SMOOTHING_PASS_COUNT = 3;
@@ -89,7 +89,7 @@ export function drawPaving(canvas: AreaCanvas, surface: PathSurface, shapes: Ell
   const { path, ground } = canvas.palette;
   const tile = drawGrid(SURFACE_GRIDS[surface], path);
   const mask = new Raster(AREA_WIDTH, AREA_HEIGHT);
-  for (const shape of shapes) fillEllipse(mask, canvas.toGround(shape), path.base);
+  for (const shape of shapes) fillEllipse(mask, canvas.convertToGround(shape), path.base);
 
   const isLawn = (x: number, y: number): boolean =>
     y >= 0 && y < AREA_HEIGHT && !mask.getPixel(x, y);
@@ -107,14 +107,15 @@ export function drawPaving(canvas: AreaCanvas, surface: PathSurface, shapes: Ell
 
 const STEPPING_STONE_SPACING = 6;
 
+/** Stones are wider than they are tall, so horizontal distance counts for less. */
+function getStoneDistance(from: Point, to: Point): number {
+  return Math.hypot((to.x - from.x) * 0.7, to.y - from.y);
+}
+
 export function drawSteppingStones(canvas: AreaCanvas, waypoints: Point[]): void {
   let previous: Point | undefined;
   for (const point of sampleCurve(waypoints)) {
-    if (
-      previous &&
-      Math.hypot((point.x - previous.x) * 0.7, point.y - previous.y) < STEPPING_STONE_SPACING
-    )
-      continue;
+    if (previous && getStoneDistance(previous, point) < STEPPING_STONE_SPACING) continue;
     previous = point;
     const stone = drawGrid(pickElement(canvas.random, STEPPING_STONE_GRIDS));
     canvas.drawDecal(stone, {

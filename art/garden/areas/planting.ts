@@ -1,12 +1,18 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
 
-import { pickElement, pickInteger, type Point, type Raster } from '../../lib';
-import { addGroundShadow } from '../grid';
-import { repeatTile } from '../scenery/boundaries';
-import { addBlossoms, addTrunk, drawCanopy, drawPine } from '../scenery/foliage';
-import { addSnowCap } from '../scenery/snow';
+import {
+  addGroundShadow,
+  pickElement,
+  pickInteger,
+  type Point,
+  Raster,
+  repeatTile,
+} from '../../lib';
+import { addBlossoms, addTrunk, drawCanopy } from '../scenery/foliage';
+import { drawPineTree } from '../scenery/pine';
+import { addSnowCap } from '../scenery/prop-effects';
 
-import type { AreaCanvas } from './area-canvas';
+import { AreaCanvas } from './area-canvas';
 
 /** The baseline of the fence or hedge at the top of an area. */
 const BOUNDARY_Y = 14;
@@ -26,7 +32,7 @@ export function addWildTree(canvas: AreaCanvas, point: Point): void {
   const { palette, random } = canvas;
   const isPine = random() < (palette.hasSnow ? 0.7 : 0.25);
   const tree = isPine
-    ? drawPine(4, palette.hasSnow, random)
+    ? drawPineTree(4, palette.hasSnow, random)
     : addTrunk(drawCanopy(28, 25, pickElement(random, palette.canopies), random));
   canvas.addObject(tree, point);
 }

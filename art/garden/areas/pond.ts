@@ -1,15 +1,14 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
 
 import { addOutline, type Ellipse, fillEllipse, mapPixels, Raster } from '../../lib';
-import { drawGrid } from '../../palette';
+import { drawGrid, RAMPS } from '../../palette';
 import { lantern } from '../decor/furniture';
-import { GARDEN_RAMPS } from '../ramps';
 import { duck, duckling } from '../scenery/animals';
 import { drawFlowerArch } from '../scenery/boundaries';
 import { drawHedge } from '../scenery/foliage';
 import { boulder, reeds, rowboat } from '../scenery/props';
 
-import type { AreaCanvas } from './area-canvas';
+import { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBoundary, BOUNDARY_WIDTH } from './planting';
 
@@ -22,7 +21,7 @@ const POND_SHAPES: Ellipse[] = [
 const BANK_HEIGHT = 2;
 const BRIDGE_BOTTOM = 119;
 const BRIDGE_SECTION_COUNT = 6;
-const BOAT_RAMPS = [GARDEN_RAMPS.brick, GARDEN_RAMPS.patina];
+const BOAT_RAMPS = [RAMPS.brick, RAMPS.patina];
 const RIPPLE_POINTS = [
   { x: -26, y: 88 },
   { x: -12, y: 77 },
@@ -62,7 +61,7 @@ const ICE_GLINT_GRID = '...e..d ..e..d. .e..d.. e......';
 function drawWater(canvas: AreaCanvas): void {
   const { water, path, ground } = canvas.palette;
   const mask = new Raster(AREA_WIDTH, AREA_HEIGHT);
-  for (const shape of POND_SHAPES) fillEllipse(mask, canvas.toGround(shape), water.base);
+  for (const shape of POND_SHAPES) fillEllipse(mask, canvas.convertToGround(shape), water.base);
   const surface = mapPixels(mask, (color, x, y) => {
     if (!mask.getPixel(x, y - BANK_HEIGHT)) return path.outline;
     if (!mask.getPixel(x - 1, y - BANK_HEIGHT - 2 - ((x + y) % 2))) return water.shadow;
@@ -94,7 +93,7 @@ export function drawPondArea(canvas: AreaCanvas): void {
   for (const point of RIPPLE_POINTS) canvas.drawDecal(ripple, point);
   if (!palette.hasSnow) {
     for (const point of LILY_PAD_POINTS)
-      canvas.drawDecal(drawGrid(LILY_PAD_GRID, GARDEN_RAMPS.pink), point);
+      canvas.drawDecal(drawGrid(LILY_PAD_GRID, RAMPS.pink), point);
   }
   canvas.drawDecal(drawBridge(), { x: 0, y: BRIDGE_BOTTOM });
 

@@ -1,26 +1,26 @@
 import { AREA_HEIGHT, AREA_WIDTH } from '@/packages/sprites/garden-layout';
 
 import { addOutline, forEachEllipsePixel, Raster } from '../../lib';
+import { RAMPS } from '../../palette';
 import { stoneLantern } from '../decor/stonework';
 import { drawTeaHouse } from '../landmarks/tea-house';
-import { GARDEN_RAMPS } from '../ramps';
 import { BAMBOO_FENCE_TILE, drawTorii } from '../scenery/boundaries';
 import { addTrunk, drawCanopy } from '../scenery/foliage';
+import { addPropEffects } from '../scenery/prop-effects';
 import { boulder, standingStone } from '../scenery/props';
-import { addPropEffects } from '../scenery/snow';
 
-import type { AreaCanvas } from './area-canvas';
+import { AreaCanvas } from './area-canvas';
 import { drawPaving, drawSteppingStones, tracePath } from './paths';
 import { addBoundary, drawFence } from './planting';
 
-const ROOF_RAMPS = [GARDEN_RAMPS.patina, GARDEN_RAMPS.slate];
+const ROOF_RAMPS = [RAMPS.patina, RAMPS.slate];
 const GRAVEL_BED = { x: 33, y: 88, radiusX: 21, radiusY: 15 };
 const RAKED_RING_COUNT = 5;
 
 function drawRakedGravel(canvas: AreaCanvas): void {
-  const { cream, stone } = GARDEN_RAMPS;
+  const { cream, stone } = RAMPS;
   const gravel = new Raster(AREA_WIDTH, AREA_HEIGHT);
-  forEachEllipsePixel(canvas.toGround(GRAVEL_BED), ({ x, y }, offset) => {
+  forEachEllipsePixel(canvas.convertToGround(GRAVEL_BED), ({ x, y }, offset) => {
     const isGroove = (Math.hypot(offset.x, offset.y) * RAKED_RING_COUNT) % 1 < 0.34;
     gravel.setPixel(x, y, isGroove ? cream.base : cream.highlight);
   });

@@ -1,20 +1,19 @@
 import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
 
 import { pickInteger, Raster } from '../../lib';
-import { drawGrid } from '../../palette';
+import { drawGrid, RAMPS } from '../../palette';
 import { lantern } from '../decor/furniture';
 import { drawWindmill } from '../landmarks/windmill';
-import { GARDEN_RAMPS } from '../ramps';
 import { hen } from '../scenery/animals';
 import { drawFarmGate, RAIL_FENCE_TILE } from '../scenery/boundaries';
+import { addPropEffects } from '../scenery/prop-effects';
 import { hayBale } from '../scenery/props';
-import { addPropEffects } from '../scenery/snow';
 
-import type { AreaCanvas } from './area-canvas';
+import { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBoundary, drawFence } from './planting';
 
-const ACCENT_RAMPS = [GARDEN_RAMPS.slate, GARDEN_RAMPS.brick];
+const ACCENT_RAMPS = [RAMPS.slate, RAMPS.brick];
 const FIELD_WIDTH = 42;
 const FIELD_HEIGHT = 30;
 
@@ -30,7 +29,7 @@ const WHEAT_STALK = drawGrid(
   bcbb
   bcbb
 `,
-  GARDEN_RAMPS.straw,
+  RAMPS.straw,
 );
 
 function drawWheatField({ palette, random }: AreaCanvas): Raster {

@@ -1,5 +1,5 @@
-import type { Raster, SpriteSet } from '../../lib';
-import { addGroundShadow, drawOutlinedGrid, type GridSource, joinFrames } from '../grid';
+import { joinFrames, Raster, splitGridRows, type SpriteSet } from '../../lib';
+import { drawShadowedGrid, type GridSource } from '../outlined-grid';
 
 import { pinwheel } from './ornaments';
 import { campfire, fountain } from './stonework';
@@ -41,10 +41,10 @@ const TURNED_BLADES_GRID = `
 
 /** Two frames: `source`, then `source` with its top rows replaced by `topGrid`. */
 function drawStrip(source: GridSource, topGrid: string): Raster {
-  const topRows = topGrid.trim().split(/\s+/);
-  const bottomRows = source.grid.trim().split(/\s+/).slice(topRows.length);
+  const topRows = splitGridRows(topGrid);
+  const bottomRows = splitGridRows(source.grid).slice(topRows.length);
   const grids = [source.grid, [...topRows, ...bottomRows].join('\n')];
-  return joinFrames(grids.map((grid) => addGroundShadow(drawOutlinedGrid({ ...source, grid }))));
+  return joinFrames(grids.map((grid) => drawShadowedGrid({ ...source, grid })));
 }
 
 export const decorAnimationSprites: SpriteSet = {

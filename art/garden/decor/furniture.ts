@@ -1,8 +1,8 @@
-import type { GridSource } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
+import type { GridSource } from '../outlined-grid';
 
 export const bench: GridSource = {
-  primary: GARDEN_RAMPS.wood,
+  primary: RAMPS.wood,
   grid: `
     ...eeeeeedd...
     .eeddddddddcc.
@@ -41,8 +41,8 @@ export const lantern: GridSource = {
 };
 
 export const mailbox: GridSource = {
-  primary: GARDEN_RAMPS.blue,
-  secondary: GARDEN_RAMPS.scarlet,
+  primary: RAMPS.blue,
+  secondary: RAMPS.scarlet,
   grid: `
     ........DCC.
     ........CCB.
@@ -62,8 +62,8 @@ export const mailbox: GridSource = {
 };
 
 export const wheelbarrow: GridSource = {
-  primary: GARDEN_RAMPS.scarlet,
-  secondary: GARDEN_RAMPS.pink,
+  primary: RAMPS.scarlet,
+  secondary: RAMPS.pink,
   grid: `
     .......D...w..
     ....y.DYC.wyw.
@@ -80,7 +80,7 @@ export const wheelbarrow: GridSource = {
 };
 
 export const telescope: GridSource = {
-  primary: GARDEN_RAMPS.indigo,
+  primary: RAMPS.indigo,
   grid: `
     ...........Yy.
     .........ddyVV
@@ -101,8 +101,8 @@ export const telescope: GridSource = {
 };
 
 export const arcade: GridSource = {
-  primary: GARDEN_RAMPS.purple,
-  secondary: GARDEN_RAMPS.scarlet,
+  primary: RAMPS.purple,
+  secondary: RAMPS.scarlet,
   grid: `
     dddddddddccb
     dYyCyYyCyYcb

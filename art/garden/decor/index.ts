@@ -1,11 +1,13 @@
+import type { ItemId } from '@/packages/api/types';
+
 import type { SpriteSet } from '../../lib';
-import { addGroundShadow, drawOutlinedGrid, type GridSource } from '../grid';
+import { drawShadowedGrid, type GridSource } from '../outlined-grid';
 
 import { arcade, bench, lantern, mailbox, telescope, wheelbarrow } from './furniture';
 import { beehive, birdhouse, gnome, pinwheel, rubberDuck, scarecrow } from './ornaments';
 import { campfire, fountain, stoneLantern, well } from './stonework';
 
-const DECOR_SOURCES: Record<string, GridSource> = {
+const DECOR_SOURCES: Record<Extract<ItemId, `decor_${string}`>, GridSource> = {
   decor_arcade: arcade,
   decor_beehive: beehive,
   decor_bench: bench,
@@ -27,6 +29,6 @@ const DECOR_SOURCES: Record<string, GridSource> = {
 export const decorSprites: SpriteSet = Object.fromEntries(
   Object.entries(DECOR_SOURCES).map(([itemId, source]) => [
     `decor/${itemId}`,
-    addGroundShadow(drawOutlinedGrid(source)),
+    drawShadowedGrid(source),
   ]),
 );

@@ -1,9 +1,9 @@
-import type { GridSource } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
+import type { GridSource } from '../outlined-grid';
 
 export const birdhouse: GridSource = {
-  primary: GARDEN_RAMPS.teal,
-  secondary: GARDEN_RAMPS.cream,
+  primary: RAMPS.teal,
+  secondary: RAMPS.cream,
   grid: `
     .....dc.....
     ....ddcb....
@@ -26,8 +26,8 @@ export const birdhouse: GridSource = {
 };
 
 export const scarecrow: GridSource = {
-  primary: GARDEN_RAMPS.blue,
-  secondary: GARDEN_RAMPS.scarlet,
+  primary: RAMPS.blue,
+  secondary: RAMPS.scarlet,
   grid: `
     .....8877.....
     ....888776....
@@ -50,7 +50,7 @@ export const scarecrow: GridSource = {
 };
 
 export const beehive: GridSource = {
-  primary: GARDEN_RAMPS.yellow,
+  primary: RAMPS.yellow,
   grid: `
     ...........ww.
     .....edc..ykyk
@@ -69,8 +69,8 @@ export const beehive: GridSource = {
 };
 
 export const gnome: GridSource = {
-  primary: GARDEN_RAMPS.scarlet,
-  secondary: GARDEN_RAMPS.blue,
+  primary: RAMPS.scarlet,
+  secondary: RAMPS.blue,
   grid: `
     .....dc...
     ....dcb...
@@ -90,8 +90,8 @@ export const gnome: GridSource = {
 };
 
 export const rubberDuck: GridSource = {
-  primary: GARDEN_RAMPS.yellow,
-  secondary: GARDEN_RAMPS.orange,
+  primary: RAMPS.yellow,
+  secondary: RAMPS.orange,
   grid: `
     ....eddc......
     ...edddcc.....
@@ -109,8 +109,8 @@ export const rubberDuck: GridSource = {
 };
 
 export const pinwheel: GridSource = {
-  primary: GARDEN_RAMPS.scarlet,
-  secondary: GARDEN_RAMPS.blue,
+  primary: RAMPS.scarlet,
+  secondary: RAMPS.blue,
   grid: `
     .....d......
     ....dc......

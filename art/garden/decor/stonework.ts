@@ -1,5 +1,5 @@
-import type { GridSource } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
+import type { GridSource } from '../outlined-grid';
 
 export const fountain: GridSource = {
   grid: `
@@ -22,7 +22,7 @@ export const fountain: GridSource = {
 };
 
 export const well: GridSource = {
-  primary: GARDEN_RAMPS.brick,
+  primary: RAMPS.brick,
   grid: `
     ...dddddddc...
     ..dedcdcdccb..
@@ -65,8 +65,8 @@ export const stoneLantern: GridSource = {
 };
 
 export const campfire: GridSource = {
-  primary: GARDEN_RAMPS.orange,
-  secondary: GARDEN_RAMPS.scarlet,
+  primary: RAMPS.orange,
+  secondary: RAMPS.scarlet,
   grid: `
     ......C.......
     ......CC...d..

@@ -1,4 +1,4 @@
-import { createRamp, mapPixels, type Ramp, type Raster } from '../../lib';
+import { createRamp, mapPixels, type Ramp, Raster } from '../../lib';
 import { drawGrid } from '../../palette';
 
 /** Panes and paper lanterns have ramps of their own, by which `extractLights` finds them. */

@@ -1,13 +1,10 @@
-import { Raster } from '../../lib';
-import { drawGrid } from '../../palette';
-import { addGroundShadow } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
-import { repeatTile } from '../scenery/boundaries';
+import { addGroundShadow, Raster, repeatTile } from '../../lib';
+import { drawGrid, RAMPS } from '../../palette';
 
 import { drawDoor, GLASS, PAPER, ROUND_WINDOW } from './building-parts';
 import { drawRoof } from './roof';
 
-const { brick, cream, patina, pink, scarlet, wood } = GARDEN_RAMPS;
+const { brick, cream, patina, pink, scarlet, wood } = RAMPS;
 
 const WIDTH = 48;
 const HEIGHT = 43;

@@ -1,7 +1,6 @@
-import { createRampLegend, parseGrid, type Ramp, type Raster } from '../../lib';
-import { BASE_LEGEND } from '../../palette';
-import { GARDEN_RAMPS } from '../ramps';
-import { addPropEffects } from '../scenery/snow';
+import { createRampLegend, parseGrid, type Ramp, Raster } from '../../lib';
+import { BASE_LEGEND, RAMPS } from '../../palette';
+import { addPropEffects } from '../scenery/prop-effects';
 import type { SeasonPalette } from '../seasons';
 
 import { PAPER } from './building-parts';
@@ -39,7 +38,7 @@ export function drawFruitStall(accent: Ramp, palette: SeasonPalette): Raster {
     ...BASE_LEGEND,
     ...createRampLegend('abcde', accent),
     ...createRampLegend('ABCDE', PAPER),
-    ...createRampLegend('RrfFH', GARDEN_RAMPS.scarlet),
+    ...createRampLegend('RrfFH', RAMPS.scarlet),
   };
   return addPropEffects(parseGrid(STALL_GRID, legend), palette);
 }

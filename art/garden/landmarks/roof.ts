@@ -1,5 +1,5 @@
 import { addOutline, type Color, type Ramp, Raster } from '../../lib';
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
 
 interface RoofOptions {
   /** The width of each row, from the ridge to the eaves. */
@@ -26,7 +26,7 @@ function getRibColor(ramp: Ramp, x: number, y: number): Color {
 }
 
 export function drawRoof({ rowWidths, ramp, pattern, hasSnow }: RoofOptions): Raster {
-  const { snow } = GARDEN_RAMPS;
+  const { snow } = RAMPS;
   const roof = new Raster(Math.max(...rowWidths) + 2, rowWidths.length + 2);
   const getTileColor = pattern === 'shingles' ? getShingleColor : getRibColor;
   const getColor = (x: number, y: number): Color => {

@@ -1,7 +1,5 @@
-import { mirrorRaster, type Ramp, Raster } from '../../lib';
-import { drawGrid } from '../../palette';
-import { addGroundShadow } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
+import { addGroundShadow, mirrorRaster, type Ramp, Raster } from '../../lib';
+import { drawGrid, RAMPS } from '../../palette';
 
 import { PAPER } from './building-parts';
 import { drawRoof } from './roof';
@@ -33,7 +31,7 @@ const FACADE = drawGrid(
   ..555..........mmmmmmmmmmmm..........555..
   `,
   PAPER,
-  GARDEN_RAMPS.indigo,
+  RAMPS.indigo,
 );
 
 const LOFT = drawGrid(
@@ -57,7 +55,7 @@ const PAPER_LANTERN = drawGrid(
   ..y..
   `,
   PAPER,
-  GARDEN_RAMPS.scarlet,
+  RAMPS.scarlet,
 );
 
 const EAVE_TIP_GRID = `

@@ -1,10 +1,10 @@
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
 
 import type { PlantSource } from './plant-source';
 
 export const rose: PlantSource = {
   foliageType: 'bush',
-  primary: GARDEN_RAMPS.crimson,
+  primary: RAMPS.crimson,
   budding: `
     ....dc....
     ....cb....
@@ -38,8 +38,8 @@ export const rose: PlantSource = {
 
 export const hydrangea: PlantSource = {
   foliageType: 'bush',
-  primary: GARDEN_RAMPS.indigo,
-  secondary: GARDEN_RAMPS.pink,
+  primary: RAMPS.indigo,
+  secondary: RAMPS.pink,
   budding: `
     ..4e4.......
     .4d4d3..E4..
@@ -68,7 +68,7 @@ export const hydrangea: PlantSource = {
 
 export const lily: PlantSource = {
   foliageType: 'blade',
-  primary: GARDEN_RAMPS.orange,
+  primary: RAMPS.orange,
   budding: `
     .....d....
     ....dc....
@@ -104,7 +104,7 @@ export const lily: PlantSource = {
 
 export const cactus: PlantSource = {
   foliageType: 'succulent',
-  primary: GARDEN_RAMPS.pink,
+  primary: RAMPS.pink,
   isRigid: true,
   budding: `
     ....43....
@@ -138,7 +138,7 @@ export const cactus: PlantSource = {
 
 export const bamboo: PlantSource = {
   foliageType: 'cane',
-  primary: GARDEN_RAMPS.teal,
+  primary: RAMPS.teal,
   budding: `
     ...43.443.
     ...3223...

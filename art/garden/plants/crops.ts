@@ -1,10 +1,10 @@
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
 
 import type { PlantSource } from './plant-source';
 
 export const strawberry: PlantSource = {
   foliageType: 'bush',
-  primary: GARDEN_RAMPS.scarlet,
+  primary: RAMPS.scarlet,
   budding: `
     ...w........
     ..wyw43..w..
@@ -30,7 +30,7 @@ export const strawberry: PlantSource = {
 
 export const carrot: PlantSource = {
   foliageType: 'blade',
-  primary: GARDEN_RAMPS.orange,
+  primary: RAMPS.orange,
   budding: `
     ....4.....
     .4.433..3.
@@ -61,7 +61,7 @@ export const carrot: PlantSource = {
 
 export const pumpkin: PlantSource = {
   foliageType: 'vine',
-  primary: GARDEN_RAMPS.orange,
+  primary: RAMPS.orange,
   isRigid: true,
   budding: `
     .443....y...
@@ -88,7 +88,7 @@ export const pumpkin: PlantSource = {
 
 export const tomato: PlantSource = {
   foliageType: 'stem',
-  primary: GARDEN_RAMPS.scarlet,
+  primary: RAMPS.scarlet,
   isRigid: true,
   budding: `
     ....98....
@@ -124,7 +124,7 @@ export const tomato: PlantSource = {
 
 export const corn: PlantSource = {
   foliageType: 'blade',
-  primary: GARDEN_RAMPS.yellow,
+  primary: RAMPS.yellow,
   budding: `
     .....4......
     .....3..443.
@@ -161,7 +161,7 @@ export const corn: PlantSource = {
 
 export const watermelon: PlantSource = {
   foliageType: 'vine',
-  primary: GARDEN_RAMPS.scarlet,
+  primary: RAMPS.scarlet,
   isRigid: true,
   budding: `
     ..y....443..
@@ -188,7 +188,7 @@ export const watermelon: PlantSource = {
 
 export const grapevine: PlantSource = {
   foliageType: 'woody',
-  primary: GARDEN_RAMPS.purple,
+  primary: RAMPS.purple,
   isRigid: true,
   budding: `
     ..443..43...

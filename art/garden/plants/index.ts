@@ -1,6 +1,6 @@
-import { Raster, type SpriteSet } from '../../lib';
+import { joinFrames, Raster, type SpriteSet } from '../../lib';
 import { drawGrid } from '../../palette';
-import { addRampOutline, drawOutlinedGrid, joinFrames } from '../grid';
+import { addRampOutline, drawOutlinedGrid } from '../outlined-grid';
 
 import * as borderFlowers from './border-flowers';
 import * as crops from './crops';

@@ -1,11 +1,11 @@
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
 
 import type { PlantSource } from './plant-source';
 
 export const tulip: PlantSource = {
   foliageType: 'blade',
-  primary: GARDEN_RAMPS.scarlet,
-  secondary: GARDEN_RAMPS.yellow,
+  primary: RAMPS.scarlet,
+  secondary: RAMPS.yellow,
   budding: `
     ....d.....
     ...dcb....
@@ -38,7 +38,7 @@ export const tulip: PlantSource = {
 
 export const daisy: PlantSource = {
   foliageType: 'stem',
-  primary: GARDEN_RAMPS.white,
+  primary: RAMPS.white,
   budding: `
     ..ed......
     ..32...ed.
@@ -70,7 +70,7 @@ export const daisy: PlantSource = {
 
 export const sunflower: PlantSource = {
   foliageType: 'stem',
-  primary: GARDEN_RAMPS.yellow,
+  primary: RAMPS.yellow,
   budding: `
     ....3d3...
     ...3dcc2..
@@ -109,7 +109,7 @@ export const sunflower: PlantSource = {
 
 export const lavender: PlantSource = {
   foliageType: 'blade',
-  primary: GARDEN_RAMPS.purple,
+  primary: RAMPS.purple,
   budding: `
     .....d....
     .d...c....
@@ -142,7 +142,7 @@ export const lavender: PlantSource = {
 
 export const bluebell: PlantSource = {
   foliageType: 'blade',
-  primary: GARDEN_RAMPS.blue,
+  primary: RAMPS.blue,
   budding: `
     .....332..
     ....3...2.
@@ -175,8 +175,8 @@ export const bluebell: PlantSource = {
 
 export const dandelion: PlantSource = {
   foliageType: 'blade',
-  primary: GARDEN_RAMPS.yellow,
-  secondary: GARDEN_RAMPS.white,
+  primary: RAMPS.yellow,
+  secondary: RAMPS.white,
   budding: `
     ...d.d....
     ..ddccb...
@@ -208,7 +208,7 @@ export const dandelion: PlantSource = {
 
 export const fern: PlantSource = {
   foliageType: 'vine',
-  primary: GARDEN_RAMPS.teal,
+  primary: RAMPS.teal,
   budding: `
     ..443.....
     .3...3....
@@ -241,8 +241,8 @@ export const fern: PlantSource = {
 
 export const mushroom: PlantSource = {
   foliageType: 'fungus',
-  primary: GARDEN_RAMPS.scarlet,
-  secondary: GARDEN_RAMPS.cream,
+  primary: RAMPS.scarlet,
+  secondary: RAMPS.cream,
   isRigid: true,
   budding: `
     ..ddcc....

@@ -1,10 +1,10 @@
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
 
 import type { PlantSource } from './plant-source';
 
 export const lotus: PlantSource = {
   foliageType: 'aquatic',
-  primary: GARDEN_RAMPS.pink,
+  primary: RAMPS.pink,
   isRigid: true,
   budding: `
     .....e......
@@ -35,7 +35,7 @@ export const lotus: PlantSource = {
 
 export const bonsai: PlantSource = {
   foliageType: 'woody',
-  primary: GARDEN_RAMPS.blue,
+  primary: RAMPS.blue,
   isRigid: true,
   budding: `
     ....4433..
@@ -67,7 +67,7 @@ export const bonsai: PlantSource = {
 
 export const orchid: PlantSource = {
   foliageType: 'blade',
-  primary: GARDEN_RAMPS.magenta,
+  primary: RAMPS.magenta,
   budding: `
     ....222...
     ...2...dc.
@@ -100,7 +100,7 @@ export const orchid: PlantSource = {
 
 export const flytrap: PlantSource = {
   foliageType: 'stem',
-  primary: GARDEN_RAMPS.crimson,
+  primary: RAMPS.crimson,
   budding: `
     ...4433...
     ..433332..
@@ -132,8 +132,8 @@ export const flytrap: PlantSource = {
 
 export const moonflower: PlantSource = {
   foliageType: 'vine',
-  primary: GARDEN_RAMPS.indigo,
-  secondary: GARDEN_RAMPS.teal,
+  primary: RAMPS.indigo,
+  secondary: RAMPS.teal,
   isRigid: true,
   budding: `
     .....e....
@@ -168,8 +168,8 @@ export const moonflower: PlantSource = {
 
 export const crystalBloom: PlantSource = {
   foliageType: 'crystal',
-  primary: GARDEN_RAMPS.teal,
-  secondary: GARDEN_RAMPS.purple,
+  primary: RAMPS.teal,
+  secondary: RAMPS.purple,
   isRigid: true,
   budding: `
     ....e.....

@@ -1,14 +1,9 @@
-import type { Raster } from '../../lib';
-import { addGroundShadow, drawOutlinedGrid, type GridSource } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
+import { drawOutlinedGrid, drawShadowedGrid } from '../outlined-grid';
 
-const { cream, orange, scarlet } = GARDEN_RAMPS;
+const { cream, orange, scarlet } = RAMPS;
 
-function drawAnimal(source: GridSource): Raster {
-  return addGroundShadow(drawOutlinedGrid(source));
-}
-
-export const cat = drawAnimal({
+export const cat = drawShadowedGrid({
   primary: orange,
   grid: `
     d...c....
@@ -21,7 +16,7 @@ export const cat = drawAnimal({
   `,
 });
 
-export const hen = drawAnimal({
+export const hen = drawShadowedGrid({
   primary: cream,
   secondary: scarlet,
   grid: `
@@ -56,7 +51,7 @@ export const duckling = drawOutlinedGrid({
   `,
 });
 
-export const rabbit = drawAnimal({
+export const rabbit = drawShadowedGrid({
   primary: cream,
   grid: `
     .e.e.....
@@ -70,7 +65,7 @@ export const rabbit = drawAnimal({
   `,
 });
 
-export const frog = drawAnimal({
+export const frog = drawShadowedGrid({
   grid: `
     .443..443.
     .wk3..kw3.
@@ -82,7 +77,7 @@ export const frog = drawAnimal({
   `,
 });
 
-export const hedgehog = drawAnimal({
+export const hedgehog = drawShadowedGrid({
   primary: cream,
   grid: `
     ....8.8.7..
@@ -94,8 +89,8 @@ export const hedgehog = drawAnimal({
   `,
 });
 
-export const fox = drawAnimal({
-  primary: GARDEN_RAMPS.maple,
+export const fox = drawShadowedGrid({
+  primary: RAMPS.maple,
   grid: `
     d...c........
     dd.cc........

@@ -1,6 +1,5 @@
 import { addOutline, drawShadedBlob, type Ramp, type Random, Raster } from '../../lib';
-import { drawGrid } from '../../palette';
-import { GARDEN_RAMPS } from '../ramps';
+import { drawGrid, RAMPS } from '../../palette';
 import type { SeasonPalette } from '../seasons';
 
 import { addBlossoms } from './foliage';
@@ -19,7 +18,7 @@ export const PICKET_FENCE_TILE = drawGrid(
   7ccb77
   .666..
 `,
-  GARDEN_RAMPS.cream,
+  RAMPS.cream,
 );
 
 export const RAIL_FENCE_TILE = drawGrid(`
@@ -61,14 +60,8 @@ export const BAMBOO_FENCE_TILE = drawGrid(
   acbacb
   aaaaaa
   `,
-  GARDEN_RAMPS.straw,
+  RAMPS.straw,
 );
-
-export function repeatTile(tile: Raster, width: number): Raster {
-  const row = new Raster(width, tile.height);
-  for (let left = 0; left < width; left += tile.width) row.drawRaster(tile, left);
-  return row;
-}
 
 const ARCH_WIDTH = 30;
 const ARCH_HEIGHT = 28;
@@ -124,7 +117,7 @@ export function drawTorii(): Raster {
     ....DCCB............DCCB....
     ....CCBB............CCBB....
     `,
-    GARDEN_RAMPS.scarlet,
-    GARDEN_RAMPS.charcoal,
+    RAMPS.scarlet,
+    RAMPS.charcoal,
   );
 }

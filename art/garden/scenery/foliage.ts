@@ -1,4 +1,5 @@
 import {
+  addGroundShadow,
   addOutline,
   type BlobOptions,
   type Color,
@@ -13,8 +14,6 @@ import {
   selectTone,
 } from '../../lib';
 import { drawGrid } from '../../palette';
-import { addGroundShadow } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
 
 const CLUMP_RADIUS = 2.3;
 const CLUMP_SPACING = 3.8;
@@ -36,7 +35,7 @@ const BUSH_LOBES = [
   { x: 0.34, y: 0.66, radius: 0.34 },
 ];
 
-const TRUNK = drawGrid(`
+export const TRUNK = drawGrid(`
   .55666655.
   ..566665..
   ..576665..
@@ -104,7 +103,7 @@ export function drawCanopy(width: number, height: number, ramp: Ramp, random: Ra
   return addOutline(canopy, ramp.outline);
 }
 
-/** Draws `detail` at evenly spread positions inside the silhouette of `target`. */
+/** Draws a result of `drawDetail` at evenly spread positions inside the silhouette of `target`. */
 export function scatterDetails(
   target: Raster,
   spacing: number,
@@ -139,42 +138,6 @@ export function addTrunk(canopy: Raster): Raster {
   const tree = new Raster(canopy.width, canopy.height + TRUNK.height - 3);
   tree.drawAnchored(TRUNK, tree.width / 2, tree.height).drawRaster(canopy);
   return addGroundShadow(tree, tree.width * 0.4);
-}
-
-const PINE_TIER_HEIGHT = 11;
-const PINE_TIER_STEP = 6;
-
-function drawPineTier(halfWidth: number, hasSnow: boolean, random: Random): Raster {
-  const { pine, snow } = GARDEN_RAMPS;
-  const tier = new Raster(halfWidth * 2 + 2, PINE_TIER_HEIGHT + 2);
-  for (let column = -halfWidth; column < halfWidth; column++) {
-    const offsetX = (column + 0.5) / halfWidth;
-    const top = Math.floor(Math.abs(offsetX) * (PINE_TIER_HEIGHT - 3));
-    const bottom =
-      PINE_TIER_HEIGHT - (Math.abs(column) % 3 === 1 ? 1 : 0) - Math.round(offsetX ** 2);
-    const snowBottom = hasSnow ? bottom - pickInteger(random, 2, 3) : 0;
-    for (let y = top; y < bottom; y++) {
-      const brightness = -offsetX * 0.9 + (random() - 0.5) * 0.4;
-      const color =
-        y < snowBottom ? selectTone(snow, brightness + 0.4) : selectTone(pine, brightness);
-      tier.setPixel(column + halfWidth + 1, y + 1, color);
-    }
-  }
-  return addOutline(tier, pine.outline);
-}
-
-export function drawPine(tierCount: number, hasSnow: boolean, random: Random): Raster {
-  const getHalfWidth = (tierIndex: number): number => 5 + Math.round(tierIndex * 2.4);
-  const tree = new Raster(
-    getHalfWidth(tierCount - 1) * 2 + 2,
-    tierCount * PINE_TIER_STEP + PINE_TIER_HEIGHT,
-  );
-  tree.drawAnchored(TRUNK, tree.width / 2, tree.height);
-  for (let index = tierCount - 1; index >= 0; index--) {
-    const tier = drawPineTier(getHalfWidth(index), hasSnow, random);
-    tree.drawAnchored(tier, tree.width / 2, index * PINE_TIER_STEP + tier.height);
-  }
-  return addGroundShadow(tree, tree.width * 0.42);
 }
 
 const HEDGE_HEIGHT = 13;

@@ -1,5 +1,5 @@
-import type { GridSource } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
+import { RAMPS } from '../../palette';
+import type { GridSource } from '../outlined-grid';
 
 export const birdbath: GridSource = {
   grid: `
@@ -54,7 +54,7 @@ export const woodpile: GridSource = {
 };
 
 export const hayBale: GridSource = {
-  primary: GARDEN_RAMPS.straw,
+  primary: RAMPS.straw,
   grid: `
     .eed7eeed7dd.
     eded7dedd7ddc
@@ -94,7 +94,7 @@ export const FRUIT_BASKET_GRID = `
 `;
 
 export const rowboat: GridSource = {
-  primary: GARDEN_RAMPS.brick,
+  primary: RAMPS.brick,
   grid: `
     ....99999999999..
     ..996669666696668
@@ -151,8 +151,8 @@ export const signpost: GridSource = {
 };
 
 export const snowman: GridSource = {
-  primary: GARDEN_RAMPS.scarlet,
-  secondary: GARDEN_RAMPS.orange,
+  primary: RAMPS.scarlet,
+  secondary: RAMPS.orange,
   grid: `
     .....dcb.....
     ....dccbb....

@@ -1,14 +1,13 @@
-import { mapPixels, type Raster } from '../../lib';
-import { drawGrid } from '../../palette';
-import { addGroundShadow, addRampOutline, type GridSource } from '../grid';
-import { GARDEN_RAMPS } from '../ramps';
+import { addGroundShadow, mapPixels, Raster } from '../../lib';
+import { drawGrid, RAMPS } from '../../palette';
+import { addRampOutline, type GridSource } from '../outlined-grid';
 import type { SeasonPalette } from '../seasons';
 
 /** Covers the top `depth` pixels of every upward-facing edge with snow. */
 export function addSnowCap(source: Raster, depth: number): Raster {
   return mapPixels(source, (color, x, y) => {
     for (let distance = 1; distance <= depth; distance++) {
-      if (!source.getPixel(x, y - distance)) return GARDEN_RAMPS.snow.light;
+      if (!source.getPixel(x, y - distance)) return RAMPS.snow.light;
     }
     return color;
   });
