@@ -10,7 +10,7 @@ import {
 
 import { useApi } from '../auth-context';
 import { unwrapResponse } from '../client';
-import type { Focus, Garden, Placement, TickResult } from '../types';
+import type { Focus, Garden, Placement, Season, TickResult } from '../types';
 
 const GARDEN_KEY = ['garden'];
 
@@ -39,6 +39,11 @@ function useGardenMutation<Variables>(
 export function useGarden(): UseQueryResult<Garden> {
   const api = useApi();
   return useQuery({ queryKey: GARDEN_KEY, queryFn: () => unwrapResponse(api.GET('/garden')) });
+}
+
+/** The season of the scenery outside the garden. It is spring until the garden has loaded. */
+export function useSeason(): Season {
+  return useGarden().data?.season ?? 'spring';
 }
 
 /** Why the app requests a tick: the garden came into view, or it changed while in view. */

@@ -5,17 +5,19 @@ import { View } from 'react-native';
 import { useGarden } from '@/packages/api/queries/garden';
 import { useIsForeground } from '@/packages/api/use-is-foreground';
 import { QueryView } from '@/packages/components/query-view';
+import { getLocalTime } from '@/packages/lib/local-time';
+import { useClockValue } from '@/packages/lib/use-clock-value';
 
 import { GardenContent, type GardenTabProps } from './garden-content';
 import { GardenHeader } from './garden-header';
 import { GardenSkeleton } from './garden-skeleton';
-import { useSkyPhase } from './scene/use-sky-phase';
+import { getSkyPhase } from './scene/lighting';
 
 export function GardenTab(props: GardenTabProps): ReactNode {
   const query = useGarden();
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
-  const skyPhase = useSkyPhase(isVisible);
+  const skyPhase = useClockValue(() => getSkyPhase(getLocalTime().hour));
 
   return (
     <View className="flex-1 bg-background">

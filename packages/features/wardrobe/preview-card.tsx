@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { useGarden } from '@/packages/api/queries/garden';
+import { useSeason } from '@/packages/api/queries/garden';
 import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { Landscape } from '@/packages/sprites/landscape';
 
@@ -20,7 +20,7 @@ interface PreviewCardProps {
 
 export function PreviewCard({ overlay, children }: PreviewCardProps): ReactNode {
   const scale = usePreviewScale();
-  const season = useGarden().data?.season ?? 'spring';
+  const season = useSeason();
   const skyPhase = useColorScheme() === 'dark' ? 'night' : 'day';
   return (
     <View className="mx-5 overflow-hidden rounded-3xl">
