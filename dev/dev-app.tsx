@@ -25,8 +25,8 @@ async function prepareLaunch(scenario: Scenario | undefined): Promise<Launch> {
   const server = scenario && new InMemoryServer(scenario, { locale: localization.getLocale() });
   const services = createDevServices(server);
   if (server) await writeAuthSession(services.secureStorage, server.getAuthSession());
-  // The screen tours and the browser's console change responses through this global.
-  Object.assign(globalThis, { inMemoryServer: server });
+  // The screen tours and the browser's console control the fakes through these globals.
+  Object.assign(globalThis, { inMemoryServer: server, devServices: services });
   return { id: Date.now(), scenario, services };
 }
 

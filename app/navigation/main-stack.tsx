@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Paywall } from '@/packages/features/paywall/paywall';
 import { UnlockAnnouncement } from '@/packages/features/wardrobe/unlock-announcement';
 
 import { AddDeviceScreen } from '../screens/add-device-screen';
@@ -13,6 +12,7 @@ import { DeleteAccountScreen } from '../screens/delete-account-screen';
 import { InboxScreen } from '../screens/inbox-screen';
 import { JoinTeamScreen } from '../screens/join-team-screen';
 import { LiveFeedScreen } from '../screens/live-feed-screen';
+import { PaywallScreen } from '../screens/paywall-screen';
 import { PrivacyScreen } from '../screens/privacy-screen';
 import { SettingsScreen } from '../screens/settings-screen';
 import { TeamDetailScreen } from '../screens/team-detail-screen';
@@ -45,7 +45,7 @@ export function MainStack(): ReactNode {
         <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="Paywall" component={Paywall} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
       <UnlockAnnouncement />
       <AppEffects />

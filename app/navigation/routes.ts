@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { ItemId, ItemType } from '@/packages/api/types';
+import type { ProBenefit } from '@/packages/features/paywall/pro-benefit';
 
 export type TabParamList = {
   Garden: { placeItemId?: ItemId } | undefined;
@@ -31,7 +32,7 @@ export type StackParamList = {
   BlockedUsers: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
-  Paywall: undefined;
+  Paywall: { benefit: ProBenefit; itemId?: ItemId } | undefined;
 };
 
 declare global {

@@ -1,5 +1,5 @@
 import type { AuthSession } from '@/packages/api/auth-session-store';
-import type { User } from '@/packages/api/types';
+import type { ErrorCode, User } from '@/packages/api/types';
 
 import { FakeRealtimeService } from '../fakes/fake-realtime-service';
 
@@ -16,6 +16,8 @@ import { createUser, createUserHandlers, SESSION_TOKEN } from './user-handlers';
 export const SCENARIOS = ['full', 'empty', 'loading', 'error'] as const;
 
 export type Scenario = (typeof SCENARIOS)[number];
+
+type Route = keyof Handlers;
 
 /** These answer in every scenario, so that the signed-in screens can mount. */
 const SIGN_IN_ROUTES = ['GET /me', 'PATCH /me', 'POST /auth/refresh'];
@@ -34,12 +36,13 @@ export class InMemoryServer {
   /** A test replaces an entry to change that operation's answer. */
   readonly handlers: Handlers;
 
-  private readonly scenario: Scenario;
-  private readonly requests: { route: keyof Handlers; body: unknown }[] = [];
+  private readonly errors = new Map<Route, HttpError>();
+  /** For each stalled route, the functions that resume its requests. */
+  private readonly stalledRequests = new Map<Route, (() => void)[]>();
+  private readonly requests: { route: Route; body: unknown }[] = [];
 
   constructor(scenario: Scenario, userOverrides: Partial<User> = {}) {
     const isEmpty = scenario === 'empty';
-    this.scenario = scenario;
     this.state = { isEmpty, user: { ...createUser(isEmpty), ...userOverrides } };
     this.handlers = {
       ...createUserHandlers(this.state),
@@ -50,6 +53,9 @@ export class InMemoryServer {
       ...createSocialHandlers(this.state),
       ...createBillingHandlers(this.state),
     };
+    const dataRoutes = this.listRoutes().filter((route) => !SIGN_IN_ROUTES.includes(route));
+    if (scenario === 'loading') dataRoutes.forEach((route) => this.stallRoute(route));
+    if (scenario === 'error') dataRoutes.forEach((route) => this.failRoute(route));
   }
 
   fetch = async (request: Request, { signal }: { signal: AbortSignal }): Promise<Response> => {
@@ -72,24 +78,42 @@ export class InMemoryServer {
   }
 
   /** The body of each request that `route` has received, oldest first. */
-  getRequestBodies(route: keyof Handlers): unknown[] {
+  getRequestBodies(route: Route): unknown[] {
     return this.requests.filter((request) => request.route === route).map(({ body }) => body);
+  }
+
+  /** Makes `route` answer with an error until `restoreRoute` is called. */
+  failRoute(route: Route, status = 500, code: ErrorCode = 'internal_error'): void {
+    this.errors.set(route, new HttpError(status, code));
+  }
+
+  /** Delays each answer of `route` until `restoreRoute` is called. */
+  stallRoute(route: Route): void {
+    this.stalledRequests.set(route, []);
+  }
+
+  restoreRoute(route: Route): void {
+    this.errors.delete(route);
+    this.stalledRequests.get(route)?.forEach((resumeRequest) => resumeRequest());
+    this.stalledRequests.delete(route);
+  }
+
+  private listRoutes(): Route[] {
+    return Object.keys(this.handlers) as Route[];
   }
 
   private async handleRequest(request: Request): Promise<unknown> {
     const url = new URL(request.url);
-    const routes = Object.keys(this.handlers) as (keyof Handlers)[];
-    const match = matchRoute(routes, `${request.method} ${url.pathname}`);
+    const match = matchRoute(this.listRoutes(), `${request.method} ${url.pathname}`);
     if (!match) throw new HttpError(404, 'not_found');
 
     const { route, params } = match;
     const body = JSON.parse((await request.text()) || 'null');
     this.requests.push({ route, body });
 
-    if (!SIGN_IN_ROUTES.includes(route)) {
-      if (this.scenario === 'loading') return new Promise(() => {});
-      if (this.scenario === 'error') throw new HttpError(500, 'internal_error');
-    }
+    const stalledRequests = this.stalledRequests.get(route);
+    if (stalledRequests) await new Promise<void>((resolve) => stalledRequests.push(resolve));
+    if (this.errors.has(route)) throw this.errors.get(route);
     return this.handlers[route]?.({ params, query: url.searchParams, body } as never);
   }
 }

@@ -67,6 +67,22 @@ export class AppDriver {
     }, Object.entries(bodiesByRoute));
   }
 
+  failRoute(route: string, status?: number, code?: string) {
+    return this.page.evaluate(
+      (args) => globalThis.inMemoryServer.failRoute(...args),
+      [route, status, code],
+    );
+  }
+
+  /** Lets failing or stalled `routes` answer again, and refetches every query. */
+  restoreRoutes(routes: string[]) {
+    return this.page.evaluate((names) => {
+      const server = globalThis.inMemoryServer;
+      for (const route of names) server.restoreRoute(route);
+      server.realtime.emitServerEvent('connect');
+    }, routes);
+  }
+
   updateUser(changes: object) {
     return this.page.evaluate((fields) => {
       const server = globalThis.inMemoryServer;

@@ -29,6 +29,14 @@ export function waitForText(label): Step {
   return (app) => app.waitForText(label);
 }
 
+export function failRoute(route, status?, code?): Step {
+  return (app) => app.failRoute(route, status, code);
+}
+
+export function restoreRoutes(...routes): Step {
+  return (app) => app.restoreRoutes(routes);
+}
+
 export function updateUser(changes): Step {
   return (app) => app.updateUser(changes);
 }

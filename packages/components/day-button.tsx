@@ -22,13 +22,16 @@ export function DayButton({ day, description, className, children }: DayButtonPr
   const { date, minutes, isLocked } = day;
   const value = isLocked ? t('activity.locked.label') : formatDuration(minutes);
 
+  function openDay(): void {
+    if (isLocked) navigation.navigate('Paywall', { benefit: 'history' });
+    else navigation.navigate('DayDetail', { date });
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={[formatDate(date, 'full'), value, description].filter(Boolean).join(', ')}
-      onPress={() =>
-        isLocked ? navigation.navigate('Paywall') : navigation.navigate('DayDetail', { date })
-      }
+      onPress={openDay}
       className={`active:opacity-60 ${className}`}
     >
       {children}

@@ -18,7 +18,7 @@ export function LockedHistoryCard({ dayCount }: { dayCount: number }): ReactNode
       leading={<Sprite name="glyph/lock" />}
       title={t('activity.locked.unlockDays', { count: dayCount })}
       description={t('activity.locked.description')}
-      onPress={() => navigation.navigate('Paywall')}
+      onPress={() => navigation.navigate('Paywall', { benefit: 'history' })}
     />
   );
 }

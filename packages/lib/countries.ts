@@ -19,7 +19,7 @@ const COMMON_NAMES: Record<Locale, NamesByCode> = commonNames;
 
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
-export interface Country {
+interface Country {
   /** ISO 3166-1 alpha-2. */
   code: string;
   name: string;
