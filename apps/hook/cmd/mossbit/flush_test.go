@@ -96,6 +96,17 @@ func TestHookCallsSendNoRequestsDuringTheBackoff(t *testing.T) {
 	assert.Less(t, len(c.server.listIngestRequests()), 10)
 }
 
+func TestManualFlushIgnoresRetryAfter(t *testing.T) {
+	c := createPairedComputer(t)
+	c.server.setOverride(rejectAsRateLimited)
+	c.spoolEvents(1, time.Now())
+	c.runMossbit("flush")
+
+	c.server.setOverride(nil)
+
+	assert.Len(t, c.flushEvents(), 1)
+}
+
 func TestEventFromAFastClockArrivesAtTheServerTime(t *testing.T) {
 	c := createPairedComputer(t)
 	c.server.setClockOffset(-20 * time.Minute)
@@ -123,7 +134,7 @@ func TestSpoolIsKeptUnlessTheServerAcceptsOrNamesTheEvents(t *testing.T) {
 		"redirect":          http.RedirectHandler("/portal", http.StatusTemporaryRedirect).ServeHTTP,
 		"unauthorized":      createFixedHandler(http.StatusUnauthorized, `{"code":"unauthorized"}`),
 		"422 without index": createFixedHandler(http.StatusUnprocessableEntity, `{"invalidEvents":[{"index":3}]}`),
-		"rate limited":      createFixedHandler(http.StatusTooManyRequests, ""),
+		"rate limited":      rejectAsRateLimited,
 		"bad gateway":       createFixedHandler(http.StatusBadGateway, "<html>"),
 	} {
 		c.server.setOverride(handler)

@@ -43,6 +43,16 @@ func TestStatusShowsTheSpoolSizeAndTheLastError(t *testing.T) {
 	assert.Regexp(t, `Last error .*did not come from a Mossbit server\n.*sign-in page`, output)
 }
 
+func TestStatusShowsTheMessageAndTheEndOfARateLimit(t *testing.T) {
+	c := createPairedComputer(t)
+	c.server.setOverride(rejectAsRateLimited)
+	c.spoolEvents(1, time.Now())
+	c.runMossbit("flush")
+	c.server.setOverride(nil)
+
+	assert.Regexp(t, `Last error .*HTTP 429: too many live sessions\n +Wait until 2\d{3}-`, c.runMossbit("status").stdout)
+}
+
 func TestSuccessfulFlushClearsTheLastError(t *testing.T) {
 	c := createPairedComputer(t)
 	c.server.setOverride(dropConnection)

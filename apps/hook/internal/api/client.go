@@ -55,7 +55,7 @@ func (c *Client) GetCurrentDevice(ctx context.Context) (Device, error) {
 	return device, err
 }
 
-// RevokeCurrentDevice revokes the device token. A token that is already revoked is no error.
+// RevokeCurrentDevice revokes the device token. A token that is already revoked is not an error.
 func (c *Client) RevokeCurrentDevice(ctx context.Context) error {
 	if _, err := c.sendRequest(ctx, http.MethodDelete, "/device", nil, http.StatusNoContent); !IsUnauthorized(err) {
 		return err
@@ -63,8 +63,8 @@ func (c *Client) RevokeCurrentDevice(ctx context.Context) error {
 	return nil
 }
 
-// fetchJSON decodes a 200 response into result. requiredMember tells the server's response from
-// that of a captive portal or proxy.
+// fetchJSON decodes a 200 response into result. requiredMember distinguishes the server's response
+// from that of a captive portal or proxy.
 func (c *Client) fetchJSON(ctx context.Context, method, path string, body any, requiredMember string, result any) error {
 	content, err := c.sendRequest(ctx, method, path, body, http.StatusOK)
 	if err != nil {
@@ -93,7 +93,7 @@ func (c *Client) sendRequest(ctx context.Context, method, path string, body any,
 		return nil, err
 	}
 	if response.StatusCode != expectedStatus {
-		return nil, parseErrorResponse(response.StatusCode, content)
+		return nil, parseErrorResponse(response, content)
 	}
 	return content, nil
 }

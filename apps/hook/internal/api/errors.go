@@ -1,12 +1,12 @@
 package api
 
 import (
-	"crypto/tls"
 	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
-	"net/url"
+	"strconv"
+	"time"
 )
 
 // ErrUnexpectedResponse means that something other than a Mossbit server answered.
@@ -17,6 +17,8 @@ type ResponseError struct {
 	StatusCode int
 	// Body is empty if the response was not an ErrorBody.
 	Body ErrorBody
+	// RetryAt is the end of the Retry-After delay, or zero if the response has none.
+	RetryAt time.Time
 }
 
 func (e *ResponseError) Error() string {
@@ -26,47 +28,27 @@ func (e *ResponseError) Error() string {
 	return fmt.Sprintf("HTTP %d: %s", e.StatusCode, e.Body.Message)
 }
 
+// GetResponseError returns the ResponseError in err, or the zero value if there is none.
+func GetResponseError(err error) ResponseError {
+	if responseErr, isResponse := errors.AsType[*ResponseError](err); isResponse {
+		return *responseErr
+	}
+	return ResponseError{}
+}
+
 // IsUnauthorized reports whether the server refused the device token.
 func IsUnauthorized(err error) bool {
-	responseErr, isResponse := errors.AsType[*ResponseError](err)
-	return isResponse && responseErr.StatusCode == http.StatusUnauthorized
+	return GetResponseError(err).StatusCode == http.StatusUnauthorized
 }
 
-// GetErrorBody returns the server's error body in err, or the zero ErrorBody.
-func GetErrorBody(err error) ErrorBody {
-	if responseErr, isResponse := errors.AsType[*ResponseError](err); isResponse {
-		return responseErr.Body
+func parseErrorResponse(response *http.Response, content []byte) error {
+	if response.StatusCode < http.StatusBadRequest {
+		return fmt.Errorf("HTTP %d: %w", response.StatusCode, ErrUnexpectedResponse)
 	}
-	return ErrorBody{}
-}
-
-// SuggestRemedy returns what the user can do about a failed request, or "" for any other error.
-func SuggestRemedy(err error) string {
-	switch {
-	case GetErrorBody(err).Code == ErrorCodeInvalidPairingToken:
-		return "A code works once, for 15 minutes. Get a new command in the Mossbit app, under Settings."
-	case GetErrorBody(err).Code == ErrorCodeDeviceLimitReached:
-		return "Remove a computer that you no longer use in the Mossbit app, under Settings, and try again."
-	case IsUnauthorized(err):
-		return "This computer was unlinked. To link it again, get a new command in the Mossbit app, under Settings."
-	case errors.As(err, new(*tls.CertificateVerificationError)):
-		return "If you use a proxy, add its CA certificate to this system's trust store. Also check this computer's clock."
-	case errors.Is(err, ErrUnexpectedResponse):
-		return "If this network has a sign-in page, sign in there. Otherwise check the server address."
-	case errors.As(err, new(*url.Error)):
-		return "Check your connection and proxy settings."
-	case errors.As(err, new(*ResponseError)):
-		return "Try again in a few minutes."
-	default:
-		return ""
-	}
-}
-
-func parseErrorResponse(statusCode int, content []byte) error {
-	if statusCode < http.StatusBadRequest {
-		return fmt.Errorf("HTTP %d: %w", statusCode, ErrUnexpectedResponse)
-	}
-	responseErr := &ResponseError{StatusCode: statusCode}
+	responseErr := &ResponseError{StatusCode: response.StatusCode}
 	_ = json.Unmarshal(content, &responseErr.Body) // A proxy's error page leaves Body empty.
+	if delaySeconds, err := strconv.Atoi(response.Header.Get("Retry-After")); err == nil {
+		responseErr.RetryAt = time.Now().Add(time.Duration(delaySeconds) * time.Second)
+	}
 	return responseErr
 }

@@ -84,7 +84,7 @@ func ensurePaired(ctx context.Context, paths config.Paths, options pairOptions) 
 	}
 
 	credentials, device, err := requestCredentials(ctx, current, options, getOperatingSystem())
-	if api.GetErrorBody(err).Code == api.ErrorCodeInvalidPairingToken && loadErr == nil {
+	if api.GetResponseError(err).Body.Code == api.ErrorCodeInvalidPairingToken && loadErr == nil {
 		// Running the same one-line command again is how the hook is upgraded.
 		if device, err := newClient(current).GetCurrentDevice(ctx); err == nil {
 			fmt.Printf("Mossbit is up to date. That code is not valid any more, so this computer stays linked as %q.\n", device.Name)

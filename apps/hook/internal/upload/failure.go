@@ -20,7 +20,9 @@ type Failure struct {
 	Message        string    `json:"message"`
 	Remedy         string    `json:"remedy"`
 	IsUnauthorized bool      `json:"isUnauthorized"`
-	// CredentialsDigest ties the failure to the credentials that met it, so that new ones start afresh.
+	// RetryAt is the end of the response's Retry-After delay, if it had one.
+	RetryAt time.Time `json:"retryAt,omitzero"`
+	// CredentialsDigest identifies the credentials of the failed request. The failure does not apply to others.
 	CredentialsDigest string `json:"credentialsDigest"`
 }
 
@@ -40,6 +42,7 @@ func saveFailure(paths config.Paths, credentials config.Credentials, cause error
 		Message:           cause.Error(),
 		Remedy:            api.SuggestRemedy(cause),
 		IsUnauthorized:    api.IsUnauthorized(cause),
+		RetryAt:           api.GetResponseError(cause).RetryAt,
 		CredentialsDigest: calculateDigest(credentials),
 	})
 	if err != nil {

@@ -13,7 +13,7 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/spool"
 )
 
-// flushLockTimeout outlasts another process's request to a server that never answers.
+// flushLockTimeout exceeds the time for which another process's hanging request holds the lock.
 const flushLockTimeout = 3 * api.RequestTimeout
 
 // Result counts the events that left the spool.
@@ -75,7 +75,7 @@ func sendEvents(ctx context.Context, client *api.Client, events []api.ActivityEv
 		if err == nil {
 			return len(events), nil
 		}
-		validEvents := omitInvalidEvents(events, api.GetErrorBody(err).InvalidEvents)
+		validEvents := omitInvalidEvents(events, api.GetResponseError(err).Body.InvalidEvents)
 		if len(validEvents) == len(events) {
 			return 0, err
 		}

@@ -17,9 +17,11 @@ const (
 	uploaderLockFileName = "uploader.lock"
 	// idleTimeout spans the pause between an agent's tool calls, which thus share one process and connection.
 	idleTimeout       = 10 * time.Second
-	spoolPollInterval = 50 * time.Millisecond
+	pollInterval      = 50 * time.Millisecond
 	initialRetryDelay = time.Second
 	maxRetryDelay     = time.Minute
+	// maxRetryAfterDelay bounds the delay that a Retry-After header can set.
+	maxRetryAfterDelay = 2 * time.Hour
 	// maxRetryCount ends the uploader after about 10 minutes. The next hook call starts a new one.
 	maxRetryCount = 15
 )
@@ -44,8 +46,8 @@ func StartUploader(paths config.Paths, credentials config.Credentials, arguments
 	return command.Process.Release()
 }
 
-// RunUploader uploads events as they are spooled, until none has come for idleTimeout or the
-// retries run out. It returns at once if another uploader is running.
+// RunUploader uploads events as they are spooled, until the spool has been empty for idleTimeout
+// or maxRetryCount is reached. It returns at once if another uploader is running.
 func RunUploader(ctx context.Context, paths config.Paths) error {
 	// The spool is checked after each release, for an event whose hook call still saw the lock held.
 	for !spool.New(paths).IsEmpty() {
@@ -88,8 +90,11 @@ func flushUntilIdle(ctx context.Context, paths config.Paths) error {
 }
 
 func flushWithRetries(ctx context.Context, paths config.Paths) error {
+	var retryDelay time.Duration
 	for retryCount := 0; ; retryCount++ {
-		// The user may have paired again during the backoff.
+		// The first attempt waits too, because another process may have received a Retry-After.
+		waitForRetry(paths, retryDelay)
+		// The user may have paired again during the wait.
 		credentials, err := config.LoadCredentials(paths)
 		if err != nil {
 			return err
@@ -98,12 +103,19 @@ func flushWithRetries(ctx context.Context, paths config.Paths) error {
 		if err == nil || api.IsUnauthorized(err) || retryCount == maxRetryCount {
 			return err
 		}
-		// A successful manual flush, pairing again and uninstalling each delete the failure.
-		waitUntil(func() bool {
-			_, hasFailed := FindFailure(paths, credentials)
-			return !hasFailed
-		}, calculateRetryDelay(retryCount))
+		retryDelay = calculateRetryDelay(retryCount)
 	}
+}
+
+// waitForRetry waits for retryDelay and for the last failure's RetryAt. It returns early if a
+// successful manual flush, pairing again or uninstalling deletes that failure.
+func waitForRetry(paths config.Paths, retryDelay time.Duration) {
+	credentials, _ := config.LoadCredentials(paths) // No failure matches empty credentials.
+	startTime := time.Now()
+	waitUntil(func() bool {
+		failure, hasFailed := FindFailure(paths, credentials)
+		return !hasFailed || time.Since(startTime) >= retryDelay && !time.Now().Before(failure.RetryAt)
+	}, maxRetryAfterDelay)
 }
 
 func calculateRetryDelay(retryCount int) time.Duration {
@@ -112,6 +124,6 @@ func calculateRetryDelay(retryCount int) time.Duration {
 
 func waitUntil(condition func() bool, timeout time.Duration) {
 	for deadline := time.Now().Add(timeout); !condition() && time.Now().Before(deadline); {
-		time.Sleep(spoolPollInterval)
+		time.Sleep(pollInterval)
 	}
 }
