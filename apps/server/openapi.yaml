@@ -1683,6 +1683,7 @@ components:
         - name
         - ownerId
         - inviteCode
+        - inviteUrl
         - createdAt
         - season
         - todayMinutes
@@ -1694,6 +1695,9 @@ components:
         name: { type: string }
         ownerId: { type: string, format: uuid }
         inviteCode: { type: string }
+        inviteUrl:
+          type: string
+          description: The web page that shows `inviteCode` and opens the app with it.
         createdAt: { type: string, format: date-time }
         season: { $ref: '#/components/schemas/Season' }
         todayMinutes: { type: integer }

@@ -125,6 +125,7 @@ export function createTeam({ teammates, ...record }: TeamRecord, ownMember: Team
   return {
     ...record,
     members,
+    inviteUrl: `https://mossbit.example/join#${record.inviteCode}`,
     createdAt: ownMember.joinedAt,
     season: 'spring',
     todayMinutes: createTotals(members, [today]).minutes,

@@ -10,7 +10,8 @@ import (
 )
 
 type TeamHandler struct {
-	Teams *team.Service
+	Teams     *team.Service
+	PublicURL string
 }
 
 func (h TeamHandler) ListTeams(ctx context.Context, _ openapi.ListTeamsRequestObject) (openapi.ListTeamsResponseObject, error) {
@@ -20,17 +21,17 @@ func (h TeamHandler) ListTeams(ctx context.Context, _ openapi.ListTeamsRequestOb
 
 func (h TeamHandler) CreateTeam(ctx context.Context, request openapi.CreateTeamRequestObject) (openapi.CreateTeamResponseObject, error) {
 	result, err := h.Teams.Create(ctx, getUser(ctx), request.Body.Name)
-	return openapi.CreateTeam200JSONResponse(result), err
+	return openapi.CreateTeam200JSONResponse(h.addInviteURL(result)), err
 }
 
 func (h TeamHandler) JoinTeam(ctx context.Context, request openapi.JoinTeamRequestObject) (openapi.JoinTeamResponseObject, error) {
 	result, err := h.Teams.Join(ctx, getUser(ctx), request.Body.Code)
-	return openapi.JoinTeam200JSONResponse(result), err
+	return openapi.JoinTeam200JSONResponse(h.addInviteURL(result)), err
 }
 
 func (h TeamHandler) GetTeam(ctx context.Context, request openapi.GetTeamRequestObject) (openapi.GetTeamResponseObject, error) {
 	result, err := h.Teams.Get(ctx, getUser(ctx), request.ID)
-	return openapi.GetTeam200JSONResponse(result), err
+	return openapi.GetTeam200JSONResponse(h.addInviteURL(result)), err
 }
 
 func (h TeamHandler) GetTeamReport(ctx context.Context, request openapi.GetTeamReportRequestObject) (openapi.GetTeamReportResponseObject, error) {
@@ -44,7 +45,7 @@ func (h TeamHandler) GetTeamReport(ctx context.Context, request openapi.GetTeamR
 
 func (h TeamHandler) RotateInviteCode(ctx context.Context, request openapi.RotateInviteCodeRequestObject) (openapi.RotateInviteCodeResponseObject, error) {
 	result, err := h.Teams.RotateInviteCode(ctx, getUser(ctx), request.ID)
-	return openapi.RotateInviteCode200JSONResponse(result), err
+	return openapi.RotateInviteCode200JSONResponse(h.addInviteURL(result)), err
 }
 
 func (h TeamHandler) RemoveTeamMember(ctx context.Context, request openapi.RemoveTeamMemberRequestObject) (openapi.RemoveTeamMemberResponseObject, error) {
@@ -66,6 +67,13 @@ func (h TeamHandler) GetInbox(ctx context.Context, _ openapi.GetInboxRequestObje
 
 func (h TeamHandler) MarkInboxRead(ctx context.Context, _ openapi.MarkInboxReadRequestObject) (openapi.MarkInboxReadResponseObject, error) {
 	return openapi.MarkInboxRead204Response{}, h.Teams.MarkInboxRead(ctx, getUser(ctx).ID)
+}
+
+// addInviteURL puts the code in the URL's fragment, which browsers do not send, so that no server
+// or proxy can log it.
+func (h TeamHandler) addInviteURL(result openapi.Team) openapi.Team {
+	result.InviteURL = h.PublicURL + "/join#" + result.InviteCode
+	return result
 }
 
 func (h TeamHandler) sendTeamMessage(ctx context.Context, kind openapi.TeamMessageKind, teamID uuid.UUID, body openapi.TeamMessageRequest) error {

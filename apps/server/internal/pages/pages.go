@@ -1,43 +1,43 @@
-// Package pages serves the public web pages that the app stores require.
+// Package pages serves the public web pages: a team's invite, and those that the app stores require.
 package pages
 
 import (
 	"embed"
-	"encoding/base64"
 	"html/template"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
 	"github.com/gin-gonic/gin/render"
 	"golang.org/x/text/language"
+
+	"github.com/mossbit/mossbit/apps/server/internal/team"
 )
 
-const contentSecurityPolicy = "default-src 'none'; img-src data:; style-src 'unsafe-inline'"
+const contentSecurityPolicy = "default-src 'none'; img-src 'self'; script-src 'self'; style-src 'self'"
 
 var (
-	//go:embed templates
-	templateFiles embed.FS
-	//go:embed logo.png
-	logo []byte
+	//go:embed static templates
+	files embed.FS
 
-	pageNames = []string{"terms", "privacy", "delete-account"}
+	pageNames   = []string{"join", "terms", "privacy", "delete-account"}
+	staticPaths = []string{"/static/join.js", "/static/logo.png", "/static/pages.css"}
 	// languages starts with the default.
 	languages       = []language.Tag{language.English, language.Korean, language.Japanese}
 	languageMatcher = language.NewMatcher(languages)
 )
 
 type Handler struct {
-	supportEmail string
-}
-
-func NewHandler(supportEmail string) Handler {
-	return Handler{supportEmail: supportEmail}
+	PublicURL    string
+	SupportEmail string
 }
 
 // RegisterRoutes adds a route per page. The lang parameter, or else Accept-Language, selects the language.
 func (h Handler) RegisterRoutes(router gin.IRouter) {
 	for _, name := range pageNames {
 		router.Match([]string{http.MethodGet, http.MethodHead}, "/"+name, h.servePage(parseTranslations(name)))
+	}
+	for _, path := range staticPaths {
+		router.StaticFileFS(path, path, http.FS(files))
 	}
 }
 
@@ -48,9 +48,10 @@ func (h Handler) servePage(translations []*template.Template) gin.HandlerFunc {
 		c.Header("Content-Security-Policy", contentSecurityPolicy)
 		c.Writer.Header().Add("Vary", "Accept-Language")
 		c.Render(http.StatusOK, render.HTML{Template: translations[index], Data: gin.H{
-			"Language":     languages[index].String(),
-			"SupportEmail": h.supportEmail,
-			"LogoBase64":   base64.StdEncoding.EncodeToString(logo),
+			"Language":          languages[index].String(),
+			"PublicURL":         h.PublicURL,
+			"SupportEmail":      h.SupportEmail,
+			"InviteCodePattern": team.InviteCodePattern,
 		}})
 	}
 }
@@ -60,7 +61,7 @@ func parseTranslations(pageName string) []*template.Template {
 	translations := make([]*template.Template, len(languages))
 	for index, tag := range languages {
 		directory := "templates/" + tag.String() + "/"
-		translations[index] = template.Must(template.ParseFS(templateFiles,
+		translations[index] = template.Must(template.ParseFS(files,
 			"templates/layout.gohtml", directory+"titles.gohtml", directory+pageName+".gohtml"))
 	}
 	return translations

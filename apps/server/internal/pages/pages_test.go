@@ -3,6 +3,7 @@ package pages
 import (
 	"net/http"
 	"net/http/httptest"
+	"regexp"
 	"testing"
 
 	"github.com/gin-gonic/gin"
@@ -14,7 +15,7 @@ func getPage(t *testing.T, target, acceptLanguage string) *httptest.ResponseReco
 	t.Helper()
 	gin.SetMode(gin.TestMode)
 	router := gin.New()
-	NewHandler("help&care@example.com").RegisterRoutes(router)
+	Handler{PublicURL: "https://mossbit.test", SupportEmail: "help&care@example.com"}.RegisterRoutes(router)
 	request := httptest.NewRequest(http.MethodGet, target, nil)
 	request.Header.Set("Accept-Language", acceptLanguage)
 	response := httptest.NewRecorder()
@@ -23,7 +24,7 @@ func getPage(t *testing.T, target, acceptLanguage string) *httptest.ResponseReco
 	return response
 }
 
-func TestEveryPageHasItsTitleAndTheEscapedSupportEmail(t *testing.T) {
+func TestEveryLegalPageHasItsTitleAndTheEscapedSupportEmail(t *testing.T) {
 	for target, expectedTitle := range map[string]string{
 		"/terms?lang=en": "Terms of use", "/privacy?lang=en": "Privacy policy", "/delete-account?lang=en": "Delete your account",
 		"/terms?lang=ko": "이용약관", "/privacy?lang=ko": "개인정보 처리방침", "/delete-account?lang=ko": "계정 삭제",
@@ -33,6 +34,21 @@ func TestEveryPageHasItsTitleAndTheEscapedSupportEmail(t *testing.T) {
 
 		assert.Contains(t, html, "<h1>"+expectedTitle+"</h1>")
 		assert.Contains(t, html, ">help&amp;care@example.com</a>", target)
+	}
+}
+
+func TestInvitePageOffersTheAppInEachLanguage(t *testing.T) {
+	for locale, expectedLabel := range map[string]string{"en": "Open in Mossbit", "ko": "Mossbit에서 열기", "ja": "Mossbitで開く"} {
+		assert.Contains(t, getPage(t, "/join", locale).Body.String(), `<a id="app-link">`+expectedLabel+"</a>")
+	}
+}
+
+func TestEveryFileThatTheInvitePageReferencesIsServed(t *testing.T) {
+	paths := regexp.MustCompile(`static/[\w.-]+`).FindAllString(getPage(t, "/join", "").Body.String(), -1)
+
+	require.NotEmpty(t, paths)
+	for _, path := range paths {
+		assert.NotZero(t, getPage(t, "/"+path, "").Body.Len(), path)
 	}
 }
 

@@ -54,7 +54,7 @@ func (s *Server) buildRouter(dependencies Dependencies, authenticator *auth.Auth
 		return nil, err
 	}
 	api.HookDownloadHandler{PublicURL: settings.PublicURL, Binaries: dependencies.HookBinaries}.RegisterRoutes(router)
-	pages.NewHandler(settings.SupportEmail).RegisterRoutes(router)
+	pages.Handler{PublicURL: settings.PublicURL, SupportEmail: settings.SupportEmail}.RegisterRoutes(router)
 	return router, nil
 }
 
@@ -68,7 +68,7 @@ func (s *Server) buildHandlers(publicURL string, rateLimits *api.RateLimits) api
 		GardenHandler:       api.GardenHandler{Gardens: s.Gardens, Unlocks: s.Unlocks},
 		ItemHandler:         api.ItemHandler{Items: s.Items, Unlocks: s.Unlocks, Profiles: s.Profiles},
 		NotificationHandler: api.NotificationHandler{Notifications: s.Notifications},
-		TeamHandler:         api.TeamHandler{Teams: s.Teams},
+		TeamHandler:         api.TeamHandler{Teams: s.Teams, PublicURL: publicURL},
 		FeedHandler:         api.FeedHandler{Feed: s.Feed},
 		ModerationHandler:   api.ModerationHandler{Moderation: s.Moderation},
 		BillingHandler:      api.BillingHandler{Billing: s.Billing},

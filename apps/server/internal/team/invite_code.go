@@ -1,7 +1,8 @@
 package team
 
 import (
-	"strings"
+	"fmt"
+	"regexp"
 
 	"gorm.io/gorm"
 
@@ -11,6 +12,9 @@ import (
 )
 
 const inviteCodeLength = 8
+
+// InviteCodePattern matches a well-formed, normalized invite code.
+var InviteCodePattern = regexp.MustCompile(fmt.Sprintf("^[%s]{%d}$", text.UnambiguousAlphabet, inviteCodeLength))
 
 var errInvalidInviteCode = apperror.New(openapi.ErrorCodeInvalidInviteCode, "no team has this invite code")
 
@@ -30,7 +34,7 @@ func generateInviteCode(db *gorm.DB) (string, error) {
 
 func lockRosterByInviteCode(tx *gorm.DB, input string) (roster, error) {
 	code := text.NormalizeCode(input)
-	if strings.Trim(code, text.UnambiguousAlphabet) != "" {
+	if !InviteCodePattern.MatchString(code) {
 		return roster{}, errInvalidInviteCode
 	}
 	team, err := takeTeam(tx.Clauses(forUpdate).Where("invite_code = ?", code), errInvalidInviteCode)

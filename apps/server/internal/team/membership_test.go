@@ -33,6 +33,13 @@ func TestTeamNameNeeds1To30Characters(t *testing.T) {
 	}
 }
 
+func TestInviteURLHoldsTheCodeOnlyInItsFragment(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	assert.Equal(t, f.URL+"/join#"+f.team.InviteCode, f.team.InviteURL)
+}
+
 func TestLowercaseInviteCodeJoinsTheTeam(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

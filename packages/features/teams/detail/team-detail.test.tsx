@@ -25,13 +25,13 @@ describe('Team Detail', () => {
     expect(screen.queryByText('Coding now')).toBeNull();
   });
 
-  it('shares the invite as text with a deep link', async () => {
+  it('shares the invite as text with a web link', async () => {
     const { services } = renderScreen('TeamDetail', undefined, OWNED_TEAM);
 
     await pressButton('Invite teammates');
 
     expect(services.sharing.sharedContents).toMatchObject([
-      { kind: 'text', content: expect.stringContaining('mossbit://join/H4TK9WQE') },
+      { kind: 'text', content: expect.stringContaining('https://mossbit.example/join#H4TK9WQE') },
     ]);
   });
 

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Team } from '@/packages/api/types';
 import { useServices } from '@/packages/platform/services';
 
-import { createInviteLink } from '../invite-link';
-
 /** Returns a function that opens the share sheet with a team's invite. A failure shows a toast. */
 export function useShareInvite(): (team: Team) => void {
   const { t } = useTranslation();
   const { sharing } = useServices();
   return useMutation({
-    mutationFn: ({ name, inviteCode: code }: Team) =>
-      sharing.shareText(t('teams.invite.text', { name, code, link: createInviteLink(code) })),
+    mutationFn: ({ name, inviteCode: code, inviteUrl: link }: Team) =>
+      sharing.shareText(t('teams.invite.text', { name, code, link })),
   }).mutate;
 }

@@ -15,9 +15,8 @@ import { TextField } from '@/packages/components/ui/text-field';
 import { splitFormError } from '@/packages/lib/form-error';
 import { playSuccessHaptic } from '@/packages/platform/haptics';
 
-import { extractInviteCode } from '../invite-link';
-
 import { InvitationScene } from './invitation-scene';
+import { extractInviteCode } from './invite-code';
 import { TeamLimitNotice } from './team-limit-notice';
 
 /** In a shorter window, the scene would push the button under the keyboard. */

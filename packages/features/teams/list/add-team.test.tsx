@@ -30,7 +30,10 @@ it('lists a created team after going back', async () => {
 
 it.each([
   ['a lowercase code', 'm5gw6tyf'],
-  ['a pasted invite', 'Join my team “Early Birds” on Mossbit! mossbit://join/M5GW6TYF Or enter'],
+  [
+    'a pasted invite',
+    'Join my team “Early Birds” on Mossbit! https://mossbit.example/join#M5GW6TYF Or enter',
+  ],
 ])('lists the user in the team that they join with %s', async (_input, text) => {
   renderScreen('JoinTeam');
 
