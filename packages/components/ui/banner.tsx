@@ -20,7 +20,6 @@ export function Banner({ message, icon, tone = 'neutral', className }: BannerPro
     <View
       accessible
       role="alert"
-
       className={mergeClasses(
         'flex-row items-center gap-2.5 rounded-2xl px-4 py-2.5',
         backgroundClass,

@@ -17,7 +17,6 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         role="searchbox"
         aria-label={label}
         placeholder={label}
-
         value={value}
         onChangeText={onChange}
         autoCorrect={false}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -13,7 +13,7 @@ interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   label: string;
   /** Shown when the form is submitted with the field empty. The server checks everything else. */
   requiredMessage: string;
-  /** The server's reason for refusing the value. */
+  /** The server's reason for refusing the submitted value. Editing the value hides it. */
   errorMessage?: string;
 }
 
@@ -30,11 +30,15 @@ export function TextField<Values extends FieldValues>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
+    formState: { submitCount },
   } = useController({ control, name, rules: { required: requiredMessage } });
-  const message = fieldState.error?.message ?? errorMessage;
+  const [submitCountAtEdit, setSubmitCountAtEdit] = useState<number>();
+  const isEditedSinceSubmit = submitCountAtEdit === submitCount;
+  const message = fieldState.error?.message ?? (isEditedSinceSubmit ? undefined : errorMessage);
   useAnnouncement(message);
 
   function handleChangeText(text: string): void {
+    setSubmitCountAtEdit(submitCount);
     onChange(text);
     onChangeText?.(text);
   }
@@ -48,7 +52,6 @@ export function TextField<Values extends FieldValues>({
         value={value}
         onChangeText={handleChangeText}
         onBlur={onBlur}
-
         maxFontSizeMultiplier={1.6}
         className={mergeClasses(
           'min-h-[52px] rounded-2xl border-2 bg-surface px-4 py-2 text-[17px] text-foreground outline-none placeholder:text-muted',
