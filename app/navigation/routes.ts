@@ -17,7 +17,7 @@ export type StackParamList = {
   LinkComputer: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Wardrobe: { itemType?: ItemType } | undefined;
-  Decor: { itemType?: ItemType } | undefined;
+  Decor: { itemType?: ItemType; plotId?: number } | undefined;
   DayDetail: { date: string };
   WeeklyRecap: undefined;
   CreateTeam: undefined;

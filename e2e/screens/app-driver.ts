@@ -103,7 +103,8 @@ export class AppDriver {
             .getAnimations()
             .filter((animation) => animation.effect.getTiming().iterations !== Infinity)
             .map((animation) => animation.finished),
-          new Promise(requestAnimationFrame),
+          // Resolves on the next frame, also while a tour has paused the page's clock.
+          document.body.animate([], 1).finished,
         ]);
         const html = document.body.innerHTML;
         if (html !== previousHtml) frameCount = 0;

@@ -4,7 +4,10 @@ import {
   openTab,
   pressButtons,
   pressClose,
+  pressTree,
+  restoreRoutes,
   waitForError,
+  waitForText,
   type Step,
 } from '../steps';
 import type { Tour } from './tour';
@@ -26,16 +29,61 @@ function listDataStates(...lastSteps: Step[]) {
   };
 }
 
+/** The screens that open from another screen's data. Continues from `listDataStates`. */
+function listNestedDataStates(...lastSteps: Step[]) {
+  return {
+    'Link a computer': [
+      pressClose,
+      restoreRoutes('GET /devices', 'GET /teams', 'GET /forest/{month}', 'GET /activity'),
+      pressButtons('devices.add'),
+      ...lastSteps,
+    ],
+    'Team Detail': [goBack, goBack, pressButtons(/Night Owls/), ...lastSteps],
+    'Team report': [
+      restoreRoutes('GET /teams/{id}'),
+      pressButtons('teams.report.title'),
+      ...lastSteps,
+    ],
+    'Day Detail': [goBack, goBack, openTab('forest'), pressTree(0), ...lastSteps],
+    'Weekly Recap': [goBack, openTab('activity'), pressButtons('recap.title'), ...lastSteps],
+  };
+}
+
+/** A response without its required fields makes rendering throw. */
+const crashApp: Step = (app) => app.replaceResponses({ 'GET /activity': {} });
+
 export const DATA_STATE_TOURS: Tour[] = [
   {
     name: 'empty',
     scenario: 'empty',
     states: {
       ...listDataStates(),
-      'Weekly recap': [pressClose, goBack, openTab('activity'), pressButtons('recap.title')],
+      'Weekly Recap': [pressClose, goBack, openTab('activity'), pressButtons('recap.title')],
     },
   },
-  { name: 'loading', scenario: 'loading', states: listDataStates() },
-  { name: 'error', scenario: 'error', states: listDataStates(waitForError) },
-  { name: 'offline', scenario: 'full', states: { ...listDataStates(), Garden: [goOffline] } },
+  {
+    name: 'loading',
+    scenario: 'loading',
+    states: { ...listDataStates(), ...listNestedDataStates() },
+  },
+  {
+    name: 'error',
+    scenario: 'error',
+    states: {
+      ...listDataStates(waitForError),
+      ...listNestedDataStates(waitForError),
+      Crash: [crashApp, waitForText('common.crashTitle')],
+    },
+  },
+  {
+    name: 'offline',
+    scenario: 'full',
+    states: { ...listDataStates(), Garden: [goOffline], ...listNestedDataStates() },
+  },
+  {
+    name: 'offline-uncached',
+    scenario: 'loading',
+    isVisualOnly: true,
+    states: { ...listDataStates(), Garden: [goOffline, waitForText('common.notCachedTitle')] },
+  },
 ];

@@ -6,7 +6,7 @@ import type { Step } from '../steps';
 export interface Tour {
   name: string;
   scenario: Scenario;
-  /** True when the states differ only in their pictures, which axe does not check. */
+  /** True when other tours already show axe every control and text style of these states. */
   isVisualOnly?: boolean;
   states: Record<string, Step[]>;
 }
