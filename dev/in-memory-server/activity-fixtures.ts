@@ -18,24 +18,20 @@ import {
   listWeekDates,
 } from '@/packages/lib/calendar-dates';
 
-import { createDailyStat, getDayFixture, getSeason } from './daily-stat-fixtures';
+import { getCodingProfile } from './coding-profiles';
+import { createDailyStat, getSeason } from './daily-stat-fixtures';
 import type { ServerState } from './handler-types';
 
-const HISTORY_DAY_COUNT = 130;
 const UNLOCKED_DAY_COUNT = 31;
-const STREAK = 12;
 
 function getDateDaysAgo(dayCount: number): string {
   return addDays(getLocalDate(), -dayCount);
 }
 
-export function getDailyStat({ isEmpty }: ServerState, date: string): DailyStat {
-  const isInHistory = date > getDateDaysAgo(HISTORY_DAY_COUNT) && date <= getLocalDate();
-  const lastRestDate = getDateDaysAgo(STREAK);
-  if (isEmpty || !isInHistory || date === lastRestDate) return createDailyStat(date, null);
-  if (date === getLocalDate()) return createDailyStat(date, [206, 'L']);
-  if (date > lastRestDate) return createDailyStat(date, getDayFixture(date) ?? [38, 'S']);
-  return createDailyStat(date, getDayFixture(date));
+export function getDailyStat(state: ServerState, date: string): DailyStat {
+  const { dayCount, createStat } = getCodingProfile(state);
+  const isInHistory = date > getDateDaysAgo(dayCount) && date <= getLocalDate();
+  return isInHistory ? createStat(date) : createDailyStat(date, null);
 }
 
 export function isDateLocked(state: ServerState, date: string): boolean {
@@ -82,12 +78,13 @@ function calculateTotals(state: ServerState, dates: string[]): PeriodTotals & { 
 export function createActivity(state: ServerState): Activity {
   const today = getLocalDate();
   const calendarDates = listDates(getWeekStart(getDateDaysAgo(14 * 7)), today);
+  const { streak, bestStreak } = getCodingProfile(state);
   return {
     today: getDailyStat(state, today),
-    streak: state.isEmpty ? 0 : STREAK,
-    bestStreak: state.isEmpty ? 0 : 21,
+    streak,
+    bestStreak,
     streakGoalMinutes: 15,
-    isStreakGoalMet: !state.isEmpty,
+    isStreakGoalMet: streak > 0,
     last7Days: calculateTotals(state, calendarDates.slice(-7)),
     last30Days: calculateTotals(state, calendarDates.slice(-30)),
     calendar: listUnlockedStats(state, calendarDates).map(({ date, minutes, tree }) => ({
@@ -111,7 +108,7 @@ export function createForest(state: ServerState, month: string): Forest {
     minutes,
     commits,
     bestDayMinutes: Math.max(0, ...trees.map((tree) => tree.minutes)),
-    hasEarlierMonth: !state.isEmpty && month > getMonth(getDateDaysAgo(HISTORY_DAY_COUNT)),
+    hasEarlierMonth: month > getMonth(getDateDaysAgo(getCodingProfile(state).dayCount - 1)),
   };
 }
 
@@ -130,8 +127,8 @@ export function createWeeklyRecap(state: ServerState, date: string): WeeklyRecap
     testsPassed,
     files,
     energy,
-    streak: state.isEmpty ? 0 : listDates(getDateDaysAgo(STREAK - 1), date).length,
-    ...(!state.isEmpty && { topTool: 'claude_code', topLanguage: 'TypeScript' }),
+    streak: listDates(getDateDaysAgo(getCodingProfile(state).streak - 1), date).length,
+    ...(minutes > 0 && { topTool: 'claude_code', topLanguage: 'TypeScript' }),
   };
 }
 
@@ -140,7 +137,7 @@ export function createSummary(state: ServerState): Summary {
     slime: state.user.slime,
     entries: listDates(getLocalDate(), getDateDaysAgo(-14)).map((date, index) => ({
       date,
-      streak: state.isEmpty || index > 1 ? 0 : STREAK,
+      streak: index > 1 ? 0 : getCodingProfile(state).streak,
       days: listDayMinutes(state, listDates(addDays(date, -6), date)),
     })),
   };

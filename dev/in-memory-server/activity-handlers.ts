@@ -8,7 +8,7 @@ import {
   getDailyStat,
   isDateLocked,
 } from './activity-fixtures';
-import { createAgentSessions } from './agent-session-fixtures';
+import { getCodingProfile } from './coding-profiles';
 import { HttpError, type Handlers, type ServerState } from './handler-types';
 
 export function createActivityHandlers(state: ServerState): Handlers {
@@ -24,7 +24,7 @@ export function createActivityHandlers(state: ServerState): Handlers {
       lastWeek: createWeeklyRecap(state, addDays(getWeekStart(getLocalDate()), -1)),
     }),
     'GET /summary': () => createSummary(state),
-    'GET /sessions': () => ({ sessions: state.isEmpty ? [] : createAgentSessions() }),
+    'GET /sessions': () => ({ sessions: getCodingProfile(state).createSessions() }),
     'POST /push-tokens': () => {},
     'DELETE /push-tokens': () => {},
   };

@@ -1,4 +1,4 @@
-import type { AgentSession } from '@/packages/api/types';
+import { toolValues, type AgentSession } from '@/packages/api/types';
 
 import { getTimestampMinutesAgo } from './timestamps';
 
@@ -43,4 +43,26 @@ export function createAgentSessions(): AgentSession[] {
       stateChangesInSeconds: undefined,
     }),
   ];
+}
+
+/** One session per project, cycling through every tool and every state. */
+export function createParallelSessions(projects: string[]): AgentSession[] {
+  const states: Partial<AgentSession>[] = [
+    { state: 'waiting', reason: 'permission' },
+    { state: 'waiting', reason: 'turn_finished' },
+    ...Array(5).fill({ state: 'active' }),
+    { state: 'idle' },
+    { state: 'ended' },
+    { state: 'ended' },
+  ];
+  return projects.map((project, index) =>
+    createAgentSession({
+      ...states[index % states.length],
+      id: project,
+      project,
+      tool: toolValues[index % toolValues.length],
+      deviceName: 'build-server-eu-west-1.internal.example',
+      activeMinutes: Math.ceil(612 / (index + 1)),
+    }),
+  );
 }

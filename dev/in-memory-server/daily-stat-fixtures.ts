@@ -32,7 +32,7 @@ const LANGUAGES: [language: string, species: TreeSpecies][] = [
 // prettier-ignore
 const HOUR_CAPACITIES = [
   [10, 33], [11, 54], [15, 47], [14, 21], [9, 9], [12, 28], [13, 6], [16, 51], [17, 44], [21, 38],
-  [18, 19], [22, 49], [20, 14], [23, 20],
+  [18, 19], [22, 49], [20, 14], [23, 20], [8, 60], [19, 60], [7, 52], [0, 60], [1, 41],
 ];
 
 const SEASONS: Season[] = ['winter', 'spring', 'summer', 'autumn'];
