@@ -18,12 +18,13 @@ export function DayDetailScreen(): ReactNode {
   const { params } = useRoute<RouteProp<StackParamList, 'DayDetail'>>();
   const [date, setDate] = useState(params.date);
   const today = useToday();
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
 
   return (
     <StackScreen title={t('activity.day.title')}>
       <Card className="rounded-2xl px-1 py-0.5">
         <PeriodStepper
-          title={formatDate(date, 'full')}
+          title={formatDate(date, isCurrentYear ? 'full' : 'yearMonthDay')}
           previousLabel={t('activity.day.previous')}
           nextLabel={t('activity.day.next')}
           hasPrevious

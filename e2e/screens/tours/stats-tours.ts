@@ -1,5 +1,16 @@
-import { goBack, openTab, pressButtons, pressTree, waitForText } from '../steps';
+import {
+  goBack,
+  openTab,
+  pressButtons,
+  pressClose,
+  pressTree,
+  selectOption,
+  waitForText,
+} from '../steps';
+import { finishTurns, scrollToGroup, setCodingProfile } from './stats-steps';
 import type { Tour } from './tour';
+
+const SHARE_FOREST_STEPS = [pressButtons('common.share'), waitForText(/^Share image/)];
 
 export const STATS_TOURS: Tour[] = [
   {
@@ -9,11 +20,9 @@ export const STATS_TOURS: Tour[] = [
       Forest: [openTab('forest')],
       'Day details': [pressTree(0)],
       'Locked days': [goBack, pressButtons('forest.previousMonth')],
-      'Locked month': [pressButtons('forest.previousMonth')],
-      'Share card': [
-        pressButtons('forest.nextMonth', 'forest.nextMonth', 'common.share'),
-        waitForText(/^Share image/),
-      ],
+      'Locked day': [pressTree(22), pressButtons('activity.day.previous')],
+      'Locked month': [goBack, pressButtons('forest.previousMonth')],
+      'Share card': [pressButtons('forest.nextMonth', 'forest.nextMonth'), ...SHARE_FOREST_STEPS],
     },
   },
   {
@@ -21,7 +30,42 @@ export const STATS_TOURS: Tour[] = [
     scenario: 'full',
     states: {
       Activity: [openTab('activity')],
+      'Waiting session': [pressButtons('activity.showMore', 'sessions.headline.waiting')],
+      'Your turn': [finishTurns, pressButtons('sessions.headline.turnFinished')],
       'Weekly recap': [pressButtons('recap.title')],
+    },
+  },
+  {
+    name: 'first-day',
+    scenario: 'full',
+    isVisualOnly: true,
+    states: {
+      Activity: [
+        setCodingProfile('firstDay'),
+        openTab('activity'),
+        waitForText('activity.streak.start'),
+      ],
+      'Weekly recap': [pressButtons('recap.title')],
+      Forest: [goBack, openTab('forest')],
+      'Day details': [pressTree(-1)],
+      'Day of rest': [pressButtons('activity.day.previous')],
+      'Share card': [goBack, ...SHARE_FOREST_STEPS],
+    },
+  },
+  {
+    name: 'heavy-user',
+    scenario: 'full',
+    isVisualOnly: true,
+    states: {
+      Activity: [setCodingProfile('heavy'), openTab('activity'), waitForText(/412/)],
+      '30 days': [selectOption('activity.summary.last30Days'), scrollToGroup('radiogroup', 0)],
+      Languages: [scrollToGroup('group', -3)],
+      'Earlier weeks': [pressButtons('activity.calendar.previous')],
+      'Waiting session': [pressButtons('sessions.headline.waiting')],
+      'Weekly recap': [pressButtons('recap.title'), selectOption('recap.lastWeek')],
+      'Recap card': [pressButtons('recap.share'), waitForText(/^Share image/)],
+      Forest: [pressClose, goBack, openTab('forest')],
+      'Share card': SHARE_FOREST_STEPS,
     },
   },
 ];

@@ -1,28 +1,25 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import type { Season } from '@/packages/api/types';
+import { HorizonStrip } from '@/packages/sprites/horizon-strip';
 import type { SkyPhase } from '@/packages/sprites/landscape';
-import { getSpriteSize, Sprite } from '@/packages/sprites/sprite';
-import { TiledSprite } from '@/packages/sprites/tiled-sprite';
+import { Sprite } from '@/packages/sprites/sprite';
 
 interface CardSkyProps {
   season: Season;
   skyPhase: SkyPhase;
-  height: number;
+  /** Sets the height. */
+  style: ViewStyle;
 }
 
 /** Hills under a cloudless sky, which leaves room for a card's title. */
-export function CardSky({ season, skyPhase, height }: CardSkyProps): ReactNode {
-  const strips = [`landscape/sky-${skyPhase}`, `landscape/hills-${season}-${skyPhase}`] as const;
+export function CardSky({ season, skyPhase, style }: CardSkyProps): ReactNode {
   return (
-    <View className="overflow-hidden" style={{ height }}>
-      <Sprite name={`landscape/zenith-${skyPhase}`} style={{ width: '100%', height }} />
-      {strips.map((name) => (
-        <View key={name} className="absolute inset-x-0 bottom-0">
-          <TiledSprite name={name} style={{ height: getSpriteSize(name).height }} />
-        </View>
-      ))}
+    <View className="overflow-hidden" style={style}>
+      <Sprite name={`landscape/zenith-${skyPhase}`} style={{ width: '100%', height: '100%' }} />
+      <HorizonStrip name={`landscape/sky-${skyPhase}`} />
+      <HorizonStrip name={`landscape/hills-${season}-${skyPhase}`} />
     </View>
   );
 }

@@ -8,13 +8,15 @@ import { Skeleton } from '@/packages/components/ui/skeleton';
 export function ActivitySkeleton(): ReactNode {
   return (
     <>
-      <Card className="h-52 gap-3 pb-9">
-        <Skeleton className="h-4 w-16 bg-border" />
-        <Skeleton className="h-9 w-40 rounded-xl bg-border" />
-        <View className="flex-1 flex-row items-end gap-[3px]">
-          {Array.from({ length: 24 }, (_, hour) => (
-            <Skeleton key={hour} className="h-8 flex-1 rounded bg-border" />
-          ))}
+      <Card className="overflow-hidden p-0">
+        <Skeleton className="h-40 rounded-none bg-border" />
+        <View className="gap-3 p-4 pb-9">
+          <Skeleton className="h-4 w-40 bg-border" />
+          <View className="flex-row gap-[3px]">
+            {Array.from({ length: 24 }, (_, hour) => (
+              <Skeleton key={hour} className="h-16 flex-1 rounded bg-border" />
+            ))}
+          </View>
         </View>
       </Card>
       <Card className="gap-4">

@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { createActivity } from '@/dev/in-memory-server/activity-fixtures';
 import { createDailyStat } from '@/dev/in-memory-server/daily-stat-fixtures';
 import { HttpError } from '@/dev/in-memory-server/handler-types';
-import { pressButton } from '@/dev/testing/actions';
+import { findButton, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
 beforeEach(() => jest.setSystemTime(new Date('2027-04-28T23:59:00')));
@@ -46,13 +46,6 @@ describe('today', () => {
     expect(await screen.findByText('12 of 15 minutes to extend your streak')).toBeVisible();
   });
 
-  it('describes the hourly chart to screen readers', async () => {
-    renderActivity({ today: createDailyStat('2027-04-28', [40, 'S']) });
-
-    const name = 'Coding time by hour: 33m at 10:00, 7m at 11:00';
-    expect(await screen.findByRole('img', { name })).toBeVisible();
-  });
-
   it('shows the install card to a user with no computer', async () => {
     renderScreen('Activity', createTestContext({ scenario: 'empty' }));
 
@@ -75,24 +68,86 @@ describe('today', () => {
   });
 });
 
+describe('hourly chart', () => {
+  function renderChart() {
+    renderActivity({ today: createDailyStat('2027-04-28', [40, 'S']) });
+    return screen.findByLabelText(/^Coding time by hour/);
+  }
+
+  it('lists the active hours to screen readers', async () => {
+    expect(await renderChart()).toHaveAccessibleName(
+      'Coding time by hour: 33m at 10:00, 7m at 11:00',
+    );
+  });
+
+  it('opens on the busiest hour', async () => {
+    expect(await renderChart()).toHaveTextContent(/^10:00–11:00 · busiest hour33m/);
+  });
+
+  it.each([
+    [115, /^11:00–12:007m/],
+    [300, /^23:00–24:000m/],
+  ])('reads out the hour at x = %i of 240', async (locationX, expected) => {
+    const chart = await renderChart();
+    await fireEventAsync(chart, 'layout', { nativeEvent: { layout: { width: 240 } } });
+
+    await fireEventAsync(chart, 'responderMove', { nativeEvent: { locationX } });
+
+    expect(chart).toHaveTextContent(expected);
+  });
+});
+
+describe('last 7 days', () => {
+  /** Gives every day of the last 7 `minutes`, and every earlier day `earlierMinutes`. */
+  function renderWeek(minutes, earlierMinutes) {
+    const { calendar, last7Days } = createActivity(createTestContext().server.state);
+    renderActivity({
+      last7Days: { ...last7Days, minutes: 7 * minutes },
+      calendar: calendar.map(({ date }) => ({
+        date,
+        minutes: date > '2027-04-21' ? minutes : earlierMinutes,
+      })),
+    });
+    return screen.findByLabelText('Last 7 days');
+  }
+
+  it('shows the total, the daily average and the change', async () => {
+    expect(await renderWeek(30, 40)).toHaveTextContent(/^3h 30m30m a day.?−1h 10mvs. week before/);
+  });
+
+  it('shows no change in the first week of coding', async () => {
+    expect(await renderWeek(30, 0)).not.toHaveTextContent(/vs. week before/);
+  });
+});
+
 describe('summary', () => {
+  function renderToday(fields) {
+    renderActivity({ today: { ...createDailyStat('2027-04-28', [50, 'S']), ...fields } });
+  }
+
   it('shows the totals of the selected period', async () => {
     renderActivity({
       last30Days: { ...createDailyStat('2027-04-28', null), byTool: { gemini_cli: 75 } },
     });
 
-    await fireEventAsync.press(await screen.findByRole('radio', { name: '30 days' }));
+    await selectOption('30 days');
 
     expect(screen.getByLabelText('AI tools')).toHaveTextContent(/Gemini CLI1h 15m$/);
   });
 
-  it('lists the remaining projects on request', async () => {
-    const byProject = { a: 5, b: 4, c: 3, d: 2, constructor: 1 };
-    renderActivity({ today: { ...createDailyStat('2027-04-28', [15, 'S']), byProject } });
+  it('lists 20 more of 50 projects on request', async () => {
+    const entries = Array.from({ length: 50 }, (_, index) => [`project-${index}`, 1]);
+    renderToday({ byProject: Object.fromEntries(entries) });
 
-    await pressButton('Show 1 more');
+    await pressButton('Show 20 more');
 
-    expect(screen.getByText('constructor')).toBeVisible();
+    expect(screen.getAllByText(/^project-/)).toHaveLength(25);
+  });
+
+  it('never rounds an edited language down to 0%', async () => {
+    renderToday({ byLanguage: { Go: 999, Zig: 1 } });
+
+    expect(await screen.findByLabelText('Languages')).toHaveTextContent(/Zig1 edit<1%$/);
   });
 });
 
@@ -114,10 +169,24 @@ describe('calendar', () => {
     expect(await screen.findByRole('heading', { name: 'Mossbit Pro' })).toBeVisible();
   });
 
-  it('offers Pro in place of the details of a locked day', async () => {
+  it('offers no earlier weeks when they have no activity', async () => {
+    renderScreen('Activity', createTestContext({ scenario: 'empty' }));
+
+    expect(await screen.findByLabelText('Earlier weeks')).toBeDisabled();
+  });
+});
+
+describe('day details', () => {
+  it('names the year of a day in an earlier year', async () => {
+    renderScreen('DayDetail', createTestContext(), { date: '2026-12-30' });
+
+    expect(await screen.findByText('December 30, 2026')).toBeVisible();
+  });
+
+  it('offers Pro in place of a locked day', async () => {
     renderScreen('DayDetail', createTestContext(), { date: '2027-03-01' });
 
-    expect(await screen.findByRole('button', { name: 'Unlock with Pro' })).toBeVisible();
+    expect(await findButton('Unlock with Pro')).toBeVisible();
   });
 });
 

@@ -23,8 +23,12 @@ const LEVEL_CLASSES: Record<TreeSize | 'none', { background: string; text: strin
   S: { background: 'bg-success-tint', text: 'text-foreground' },
   M: { background: 'bg-success-subtle', text: 'text-foreground' },
   L: { background: 'bg-success-fill/70', text: 'text-terminal' },
-  XL: { background: 'bg-success-fill', text: 'text-terminal' },
+  XL: { background: 'bg-success', text: 'text-background' },
 };
+
+function hasActivity({ minutes, isLocked }: CalendarDay): boolean {
+  return minutes > 0 || isLocked;
+}
 
 /** Five weeks a page, so that each day is large enough to tap. */
 export function CalendarHeatmap({ calendar }: { calendar: CalendarDay[] }): ReactNode {
@@ -32,7 +36,8 @@ export function CalendarHeatmap({ calendar }: { calendar: CalendarDay[] }): Reac
   const today = useToday();
   const lastPageIndex = Math.ceil(calendar.length / PAGE_DAY_COUNT) - 1;
   const [pageIndex, setPageIndex] = useState(lastPageIndex);
-  const days = calendar.slice(pageIndex * PAGE_DAY_COUNT, (pageIndex + 1) * PAGE_DAY_COUNT);
+  const startIndex = pageIndex * PAGE_DAY_COUNT;
+  const days = calendar.slice(startIndex, startIndex + PAGE_DAY_COUNT);
   const dates = days.map((day) => day.date);
 
   return (
@@ -46,7 +51,7 @@ export function CalendarHeatmap({ calendar }: { calendar: CalendarDay[] }): Reac
           title={formatDateRange(days)}
           previousLabel={t('activity.calendar.previous')}
           nextLabel={t('activity.calendar.next')}
-          hasPrevious={pageIndex > 0}
+          hasPrevious={calendar.slice(0, startIndex).some(hasActivity)}
           hasNext={pageIndex < lastPageIndex}
           onStep={(offset) => setPageIndex(pageIndex + offset)}
         />

@@ -8,18 +8,10 @@ import { useUser } from '@/packages/api/queries/user';
 import { EmptyState } from '@/packages/components/empty-state';
 import { QueryView } from '@/packages/components/query-view';
 import { Button } from '@/packages/components/ui/button';
-import { Skeleton } from '@/packages/components/ui/skeleton';
 
 import { ActivitySkeleton } from './activity-skeleton';
 import { DayOverview } from './day-overview';
 import { EmptyDay } from './empty-day';
-
-const SKELETON = (
-  <>
-    <Skeleton className="h-40" />
-    <ActivitySkeleton />
-  </>
-);
 
 export function DayDetail({ date }: { date: string }): ReactNode {
   const query = useDailyStat(date);
@@ -29,8 +21,8 @@ export function DayDetail({ date }: { date: string }): ReactNode {
   if (calendarDay?.isLocked || getErrorCode(query.error) === 'history_locked') return <LockedDay />;
   if (!query.data && calendarDay?.minutes === 0) return <EmptyDay date={date} />;
   return (
-    <QueryView query={query} skeleton={SKELETON}>
-      {(stat) => <DayOverview stat={stat} />}
+    <QueryView query={query} skeleton={<ActivitySkeleton />}>
+      {(stat) => <DayOverview key={stat.date} stat={stat} />}
     </QueryView>
   );
 }

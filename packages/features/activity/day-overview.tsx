@@ -40,7 +40,9 @@ export function DayOverview({ stat }: { stat: DailyStat }): ReactNode {
               label={t('activity.day.energy', { energy: stat.energy })}
             />
           </View>
-          <PixelText size="display">{formatDuration(stat.minutes)}</PixelText>
+          <PixelText size="display" className="mb-1">
+            {formatDuration(stat.minutes)}
+          </PixelText>
           <HourlyChart hourly={stat.hourly} />
         </View>
       </Card>

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { PeriodTotals } from '@/packages/api/types';
 import { GlyphCount } from '@/packages/components/glyph-count';
 import { Card } from '@/packages/components/ui/card';
-import { useFormatters } from '@/packages/lib/formatters';
 
-import { BreakdownChart } from './breakdown-chart';
+import { LanguageBreakdown } from './language-breakdown';
+import { ProjectBreakdown } from './project-breakdown';
 import { ToolBreakdown } from './tool-breakdown';
 
 /** A day's or period's counts, and its breakdown by tool, language and project. */
 export function TotalsSummary({ totals }: { totals: PeriodTotals }): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
   const { commits, testsPassed, testsFailed, files, edits } = totals;
   const testRunCount = testsPassed + testsFailed;
 
@@ -37,17 +36,9 @@ export function TotalsSummary({ totals }: { totals: PeriodTotals }): ReactNode {
           detail={edits > 0 ? t('activity.edits', { count: edits }) : undefined}
         />
       </Card>
-      <ToolBreakdown minutesByTool={totals.byTool} />
-      <BreakdownChart
-        title={t('activity.breakdown.languages')}
-        counts={totals.byLanguage}
-        formatCount={(count) => t('activity.edits', { count })}
-      />
-      <BreakdownChart
-        title={t('activity.breakdown.projects')}
-        counts={totals.byProject}
-        formatCount={formatDuration}
-      />
+      <ToolBreakdown totals={totals} />
+      <LanguageBreakdown totals={totals} />
+      <ProjectBreakdown totals={totals} />
     </>
   );
 }

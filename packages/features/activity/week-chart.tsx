@@ -6,8 +6,10 @@ import { useToday } from '@/packages/api/queries/activity';
 import type { Activity } from '@/packages/api/types';
 import { DayBar } from '@/packages/components/day-bar';
 import { DayButton } from '@/packages/components/day-button';
+import { DurationChange } from '@/packages/components/duration-change';
 import { Card } from '@/packages/components/ui/card';
 import { PixelText } from '@/packages/components/ui/pixel-text';
+import { Section } from '@/packages/components/ui/section';
 import { Text } from '@/packages/components/ui/text';
 import { DAYS_PER_WEEK } from '@/packages/lib/calendar-dates';
 import { formatDateRange } from '@/packages/lib/format-date-range';
@@ -15,26 +17,51 @@ import { useFormatters } from '@/packages/lib/formatters';
 
 export function WeekChart({ activity }: { activity: Activity }): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
   const today = useToday();
   const days = activity.calendar.slice(-DAYS_PER_WEEK);
-  const title = activity.today.date === today ? t('activity.last7Days') : formatDateRange(days);
+  const title = activity.today.date === today ? t('activity.week.title') : formatDateRange(days);
 
   return (
-    <Card role="group" aria-label={title} className="gap-3 px-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-1">
-        <Text role="heading" variant="label">
-          {title}
-        </Text>
-        <PixelText>{formatDuration(activity.last7Days.minutes)}</PixelText>
+    <Section title={title}>
+      <Card role="group" aria-label={title} className="gap-3 px-3">
+        <WeekTotals activity={activity} />
+        <View className="flex-row">
+          {days.map((day) => (
+            <DayButton key={day.date} day={day} className="min-h-11 flex-1 justify-end">
+              <DayBar day={day} days={days} isHighlighted={day.date === today} />
+            </DayButton>
+          ))}
+        </View>
+      </Card>
+    </Section>
+  );
+}
+
+/** The total and daily average, and the change unless the 7 days before had no coding. */
+function WeekTotals({ activity: { last7Days, calendar } }: { activity: Activity }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const averageMinutes = Math.round(last7Days.minutes / DAYS_PER_WEEK);
+  const previousMinutes = calendar
+    .slice(-2 * DAYS_PER_WEEK, -DAYS_PER_WEEK)
+    .reduce((sum, day) => sum + day.minutes, 0);
+
+  return (
+    <View className="flex-row flex-wrap justify-between gap-2 px-1">
+      <View accessible>
+        <PixelText size="large">{formatDuration(last7Days.minutes)}</PixelText>
+        {averageMinutes > 0 && (
+          <Text variant="caption">
+            {t('activity.week.average', { duration: formatDuration(averageMinutes) })}
+          </Text>
+        )}
       </View>
-      <View className="flex-row">
-        {days.map((day) => (
-          <DayButton key={day.date} day={day} className="min-h-11 flex-1 justify-end">
-            <DayBar day={day} days={days} isHighlighted={day.date === today} />
-          </DayButton>
-        ))}
-      </View>
-    </Card>
+      {previousMinutes > 0 && (
+        <View accessible className="items-end justify-between">
+          <DurationChange minutes={last7Days.minutes - previousMinutes} />
+          <Text variant="caption">{t('activity.week.comparison')}</Text>
+        </View>
+      )}
+    </View>
   );
 }

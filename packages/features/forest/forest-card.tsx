@@ -20,9 +20,9 @@ const SKY_HEIGHT = 156;
 /** Shifts alternate rows in opposite directions, so that no tree stands right behind another. */
 const ROW_SHIFT = 9;
 
-/** Whole hours keep three figures on one line in every language. */
-function truncateToHours(minutes: number): number {
-  return minutes < 60 ? minutes : minutes - (minutes % 60);
+/** Drops the minutes from 10 hours on, which keeps three figures on one line in every language. */
+function truncateLongDuration(minutes: number): number {
+  return minutes < 10 * 60 ? minutes : minutes - (minutes % 60);
 }
 
 export function ForestCard({ forest }: { forest: Forest }): ReactNode {
@@ -36,7 +36,7 @@ export function ForestCard({ forest }: { forest: Forest }): ReactNode {
         stats={[
           {
             glyph: 'glyph/clock',
-            value: formatDuration(truncateToHours(forest.minutes)),
+            value: formatDuration(truncateLongDuration(forest.minutes)),
             label: t('forest.coded'),
           },
           {
@@ -46,7 +46,7 @@ export function ForestCard({ forest }: { forest: Forest }): ReactNode {
           },
           {
             glyph: 'glyph/trophy',
-            value: formatDuration(truncateToHours(forest.bestDayMinutes)),
+            value: formatDuration(truncateLongDuration(forest.bestDayMinutes)),
             label: t('forest.bestDay'),
           },
         ]}
@@ -63,7 +63,7 @@ function ForestScene({ forest: { month, season, trees } }: { forest: Forest }): 
   return (
     <View style={{ height: CARD_SCENE_HEIGHT }}>
       <TiledSprite name={`meadow/ground-${season}`} style={StyleSheet.absoluteFill} />
-      <CardSky season={season} skyPhase="day" height={SKY_HEIGHT} />
+      <CardSky season={season} skyPhase="day" style={{ height: SKY_HEIGHT }} />
       <Sprite name="landscape/sun" style={{ position: 'absolute', right: 24, top: 18 }} />
       <Sprite
         name="landscape/cloud-large-day"

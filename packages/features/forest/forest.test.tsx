@@ -83,6 +83,12 @@ describe('card', () => {
     expect(getShareCard()).toHaveTextContent(/^April 20271 tree/);
   });
 
+  it('drops the minutes only from 10 hours on', async () => {
+    await renderForest({ minutes: 659, bestDayMinutes: 119 });
+
+    expect(getShareCard()).toHaveTextContent(/10hcoded.*1h 59mbest day/);
+  });
+
   it('is not offered for a month whose trees are all locked', async () => {
     await renderForest({ trees: [], lockedDates: ['2027-04-01'] });
 

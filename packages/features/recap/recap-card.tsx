@@ -62,7 +62,7 @@ function RecapScene({ recap }: { recap: WeeklyRecap }): ReactNode {
 
   return (
     <View>
-      <CardSky season={recap.season} skyPhase="dusk" height={CARD_SCENE_HEIGHT} />
+      <CardSky season={recap.season} skyPhase="dusk" style={{ height: CARD_SCENE_HEIGHT }} />
       {STAR_POSITIONS.map((position) => (
         <View
           key={position.top}

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import type { WeeklyRecap } from '@/packages/api/types';
 import { CardText } from '@/packages/components/share-card/card-text';
 import { SoilColumn } from '@/packages/components/soil-column';
+import { getChartScaleMinutes } from '@/packages/lib/chart-scale';
 import { useFormatters } from '@/packages/lib/formatters';
 import { DEFAULT_SCALE } from '@/packages/sprites/sprite';
 import { TreeSprite } from '@/packages/sprites/tree-sprite';
 
 // In art pixels.
 const MIN_BAR_HEIGHT = 12;
-const MAX_BAR_HEIGHT = 44;
+const MAX_BAR_HEIGHT = 39;
 
 function getBarHeight(fraction: number): number {
   return Math.round(MIN_BAR_HEIGHT + fraction * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT)) * DEFAULT_SCALE;
@@ -19,10 +20,10 @@ function getBarHeight(fraction: number): number {
 /** A bar chart of the week drawn as terrain, with each day's tree on top of its bar. */
 export function RecapChart({ recap }: { recap: WeeklyRecap }): ReactNode {
   const { formatDate } = useFormatters();
-  const maxMinutes = Math.max(60, ...recap.days.map((day) => day.minutes));
+  const scaleMinutes = getChartScaleMinutes(recap.days);
   const bars = recap.days.map(({ date, minutes }) => ({
     date,
-    height: getBarHeight(minutes / maxMinutes),
+    height: getBarHeight(minutes / scaleMinutes),
     tree: recap.trees.find((tree) => tree.date === date),
   }));
 

@@ -1,7 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createWeeklyRecap } from '@/dev/in-memory-server/activity-fixtures';
-import { pressButton } from '@/dev/testing/actions';
+import { pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 import { getShareCard } from '@/dev/testing/share-card';
 
@@ -20,7 +20,7 @@ it('switches the card to last week', async () => {
   renderScreen('WeeklyRecap');
   await screen.findByText('Share card');
 
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Last week' }));
+  await selectOption('Last week');
 
   expect(getShareCard()).toHaveTextContent(/Apr 19 – Apr 25/);
 });

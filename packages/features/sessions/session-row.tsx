@@ -12,7 +12,7 @@ import { TOOL_NAMES } from '@/packages/lib/tool-names';
 import { useNow } from '@/packages/lib/use-now';
 import { Sprite } from '@/packages/sprites/sprite';
 
-import { getSessionStatus, STATUS_STYLES } from './session-status';
+import { getSessionStatus, isLiveSession, STATUS_STYLES } from './session-status';
 
 interface SessionRowProps {
   session: AgentSession;
@@ -39,8 +39,16 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
       <View className="flex-row items-center gap-2.5">
         <AgentAvatar tool={session.tool} pose={pose} scale={2} />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="label" className="max-w-full" numberOfLines={isExpanded ? undefined : 1}>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text
+              variant="label"
+              numberOfLines={isExpanded ? undefined : 1}
+              ellipsizeMode="middle"
+              className={mergeClasses(
+                isExpanded ? 'max-w-full grow' : 'min-w-[45%] flex-1',
+                !isLiveSession(session) && 'text-muted',
+              )}
+            >
               {session.project || t('sessions.noProject')}
             </Text>
             <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />

@@ -31,7 +31,11 @@ export function getSessionStatus({ state, reason }: AgentSession): SessionStatus
   return state === 'waiting' && reason === 'turn_finished' ? 'turnFinished' : state;
 }
 
-/** The sessions that are neither idle nor ended, the most urgent first. */
+export function isLiveSession({ state }: AgentSession): boolean {
+  return state === 'active' || state === 'waiting';
+}
+
+/** The most urgent session comes first. */
 export function listLiveSessions(sessions: AgentSession[]): LiveSession[] {
   return LIVE_STATUSES_BY_PRIORITY.flatMap((status) =>
     sessions

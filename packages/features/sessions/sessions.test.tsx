@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createAgentSession } from '@/dev/in-memory-server/agent-session-fixtures';
+import {
+  createAgentSession,
+  createParallelSessions,
+} from '@/dev/in-memory-server/agent-session-fixtures';
 import { pressButton } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
@@ -88,7 +91,21 @@ it('opens the most urgent session from the bar on another tab', async () => {
 it('lists earlier sessions on request', async () => {
   renderScreen('Activity');
 
-  await pressButton('Show 2 earlier sessions');
+  await pressButton('Show 2 more');
 
   expect(screen.getByText('Ended')).toBeVisible();
+});
+
+it('collapses 20 sessions to the 5 most urgent', async () => {
+  renderSessions(createParallelSessions([...'abcdefghijklmnopqrst']));
+
+  const chips = await screen.findAllByText(/^(Waiting|Your turn|Active|Idle|Ended)$/);
+
+  expect(chips.map((chip) => chip.props.children)).toEqual([
+    'Waiting',
+    'Waiting',
+    'Your turn',
+    'Your turn',
+    'Active',
+  ]);
 });

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
-const SCROLL_MARGIN = 72;
+const SCROLL_MARGIN = 8;
 
 /** Route parameters. Each navigation creates a new object, even for the same session. */
 type SessionRequest = { sessionId?: string } | undefined;

@@ -1,4 +1,5 @@
 import type { Locale, Summary, SummaryEntry } from '@/packages/api/types';
+import { getChartScaleMinutes } from '@/packages/lib/chart-scale';
 import { formatHoursMinutes } from '@/packages/lib/format-hours-minutes';
 import { createFormatters } from '@/packages/lib/formatters';
 import { i18n } from '@/packages/lib/i18n';
@@ -10,7 +11,7 @@ function buildEntry({ date, streak, days }: SummaryEntry, locale: Locale): Widge
   const { formatDate, formatDuration } = createFormatters(locale);
   const todayMinutes = days.at(-1)?.minutes ?? 0;
   const weekMinutes = days.reduce((sum, day) => sum + day.minutes, 0);
-  const maxMinutes = Math.max(1, ...days.map((day) => day.minutes));
+  const scaleMinutes = getChartScaleMinutes(days);
   const texts = {
     today: formatDuration(todayMinutes),
     week: formatDuration(weekMinutes),
@@ -29,7 +30,7 @@ function buildEntry({ date, streak, days }: SummaryEntry, locale: Locale): Widge
     days: days.map((day) => ({
       weekdayLabel: formatDate(day.date, 'weekdayNarrow'),
       minutes: day.minutes,
-      fraction: day.minutes / maxMinutes,
+      fraction: day.minutes / scaleMinutes,
     })),
   };
 }

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ProgressBar } from '@/packages/components/ui/progress-bar';
+import { Text } from '@/packages/components/ui/text';
+import { useFormatters } from '@/packages/lib/formatters';
+
+/** Keeps the shortest bar visible. */
+const MIN_FRACTION = 0.03;
+
+interface DurationRowProps {
+  name: string;
+  minutes: number;
+  /** The period's coding time, which fills the bar. */
+  totalMinutes: number;
+  /** A sprite before the name. */
+  leading?: ReactNode;
+}
+
+export function DurationRow({ name, minutes, totalMinutes, leading }: DurationRowProps): ReactNode {
+  const { formatDuration } = useFormatters();
+  return (
+    <View accessible className="flex-row items-center gap-2.5">
+      {leading}
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <Text numberOfLines={1} ellipsizeMode="middle" className="min-w-[45%] flex-1">
+            {name}
+          </Text>
+          <Text variant="label">{formatDuration(minutes)}</Text>
+        </View>
+        <ProgressBar fraction={Math.max(minutes / totalMinutes, MIN_FRACTION)} />
+      </View>
+    </View>
+  );
+}
