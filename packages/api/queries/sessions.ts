@@ -4,13 +4,20 @@ import { useClockValue } from '@/packages/lib/use-clock-value';
 
 import { useApi } from '../auth-context';
 import { unwrapResponse } from '../client';
-import type { AgentSession } from '../types';
+import type { AgentSession, AgentSessionState } from '../types';
 
 /** How long after a state's expiry the request is sent, so that the server has passed it too. */
 const REFETCH_MARGIN_MS = 1000;
 /** How long an expired state stays visible while that request is under way. */
 const EXPIRY_GRACE_MS = 30_000;
 const CLOCK_RESOLUTION_MS = 30_000;
+
+/** The session's state, with a finished turn told apart from a wait for permission. */
+export type SessionStatus = AgentSessionState | 'turnFinished';
+
+export function getSessionStatus({ state, reason }: AgentSession): SessionStatus {
+  return state === 'waiting' && reason === 'turn_finished' ? 'turnFinished' : state;
+}
 
 function getCoarseTimeMs(): number {
   return Math.floor(Date.now() / CLOCK_RESOLUTION_MS) * CLOCK_RESOLUTION_MS;

@@ -2,7 +2,6 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import { createActivity } from '@/dev/in-memory-server/activity-fixtures';
 import { createDailyStat } from '@/dev/in-memory-server/daily-stat-fixtures';
-import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { findButton, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
@@ -53,14 +52,10 @@ describe('today', () => {
   });
 
   it('loads again after a failure', async () => {
-    const { server } = renderScreen(
-      'Activity',
-      createTestContext({
-        handlers: { 'GET /activity': () => Promise.reject(new HttpError(500, 'internal_error')) },
-      }),
-    );
+    const { server } = renderActivity();
+    server.failRoute('GET /activity');
     await screen.findByText('This didn’t load');
-    server.handlers['GET /activity'] = () => createActivity(server.state);
+    server.restoreRoute('GET /activity');
 
     await pressButton('Try again');
 

@@ -38,7 +38,10 @@ function LockedDay(): ReactNode {
       title={t('activity.locked.title')}
       message={t('activity.locked.description')}
     >
-      <Button label={t('activity.locked.action')} onPress={() => navigation.navigate('Paywall')} />
+      <Button
+        label={t('activity.locked.action')}
+        onPress={() => navigation.navigate('Paywall', { benefit: 'history' })}
+      />
     </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { useGarden } from '@/packages/api/queries/garden';
+import { useSeason } from '@/packages/api/queries/garden';
 import { useUser } from '@/packages/api/queries/user';
 import type { ForestTree } from '@/packages/api/types';
 import { CardSky } from '@/packages/components/share-card/card-sky';
@@ -22,7 +22,7 @@ interface TodaySceneProps {
 /** The slime beside today's tree. Dark mode has the night sky, so `foreground` text suits both. */
 export function TodayScene({ tree, children }: TodaySceneProps): ReactNode {
   const { slime } = useUser();
-  const season = useGarden().data?.season ?? 'spring';
+  const season = useSeason();
   const skyPhase = useColorScheme() === 'dark' ? 'night' : 'day';
 
   return (

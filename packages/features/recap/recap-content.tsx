@@ -64,7 +64,7 @@ export function RecapContent({ recap, isSharing, onShare }: RecapContentProps): 
           leading={<Sprite name="glyph/crown" />}
           title={t('recap.watermarkTitle')}
           description={t('recap.watermarkDescription')}
-          onPress={() => navigation.navigate('Paywall')}
+          onPress={() => navigation.navigate('Paywall', { benefit: 'cards' })}
         />
       )}
     </>

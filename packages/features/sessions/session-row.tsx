@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { getSessionStatus } from '@/packages/api/queries/sessions';
 import type { AgentSession } from '@/packages/api/types';
 import { AgentAvatar } from '@/packages/components/agent-avatar';
 import { Chip } from '@/packages/components/ui/chip';
@@ -12,7 +13,7 @@ import { TOOL_NAMES } from '@/packages/lib/tool-names';
 import { useNow } from '@/packages/lib/use-now';
 import { Sprite } from '@/packages/sprites/sprite';
 
-import { getSessionStatus, isLiveSession, STATUS_STYLES } from './session-status';
+import { isLiveSession, STATUS_STYLES } from './session-status';
 
 interface SessionRowProps {
   session: AgentSession;

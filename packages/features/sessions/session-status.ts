@@ -1,10 +1,8 @@
-import type { AgentSession, AgentSessionState } from '@/packages/api/types';
+import { getSessionStatus, type SessionStatus } from '@/packages/api/queries/sessions';
+import type { AgentSession } from '@/packages/api/types';
 import type { AgentPose } from '@/packages/components/agent-avatar';
 import type { IconName } from '@/packages/components/ui/icon';
 import type { Tone } from '@/packages/components/ui/tone';
-
-/** The session's state, with a finished turn told apart from a wait for permission. */
-type SessionStatus = AgentSessionState | 'turnFinished';
 
 interface StatusStyle {
   tone: Tone;
@@ -25,10 +23,6 @@ const LIVE_STATUSES_BY_PRIORITY = ['waiting', 'turnFinished', 'active'] as const
 interface LiveSession {
   session: AgentSession;
   status: (typeof LIVE_STATUSES_BY_PRIORITY)[number];
-}
-
-export function getSessionStatus({ state, reason }: AgentSession): SessionStatus {
-  return state === 'waiting' && reason === 'turn_finished' ? 'turnFinished' : state;
 }
 
 export function isLiveSession({ state }: AgentSession): boolean {

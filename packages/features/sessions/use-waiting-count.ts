@@ -1,6 +1,4 @@
-import { useAgentSessions } from '@/packages/api/queries/sessions';
-
-import { getSessionStatus } from './session-status';
+import { getSessionStatus, useAgentSessions } from '@/packages/api/queries/sessions';
 
 /** The number of sessions blocked on the user. A finished turn does not count. */
 export function useWaitingCount(): number {

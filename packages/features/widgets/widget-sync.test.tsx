@@ -1,6 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
 import { refreshWidgets } from './refresh-widgets';
@@ -57,9 +56,7 @@ describe('in the background', () => {
   it('clears the summary once the server has ended the sign-in', async () => {
     const { server, services } = createTestContext();
     await refreshWidgets(services);
-    server.handlers['GET /summary'] = () => {
-      throw new HttpError(401, 'unauthorized');
-    };
+    server.failRoute('GET /summary', 401, 'unauthorized');
 
     await refreshWidgets(services);
 
