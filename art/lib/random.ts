@@ -7,7 +7,7 @@ const INCREMENT = 1013904223;
 /** Spreads consecutive seeds over the whole state space. */
 const SEED_MULTIPLIER = 2654435761;
 
-/** A linear congruential generator: the same `randomSeed` always draws the same picture. */
+/** A linear congruential generator: the same `randomSeed` always yields the same sequence. */
 export function createRandom(randomSeed: number): Random {
   let state = Math.imul(randomSeed, SEED_MULTIPLIER) >>> 0;
   return () => {

@@ -1,5 +1,11 @@
 import { type Color, compositeColors, isOpaque } from './color';
 
+interface Pixel {
+  x: number;
+  y: number;
+  color: Color;
+}
+
 /**
  * A mutable image in art pixels, with its origin at the top left. Drawing methods round their
  * coordinates, clip to the bounds, blend translucent colors and return the raster for chaining.
@@ -38,6 +44,13 @@ export class Raster {
     this.pixels.forEach((color, index) => {
       if (color) visit(index % this.width, Math.floor(index / this.width), color);
     });
+  }
+
+  /** Returns the pixels that are not transparent, in row order. */
+  listPixels(): Pixel[] {
+    const pixels: Pixel[] = [];
+    this.forEachPixel((x, y, color) => pixels.push({ x, y, color }));
+    return pixels;
   }
 
   fillRect(left: number, top: number, width: number, height: number, color: Color): this {

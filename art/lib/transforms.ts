@@ -55,12 +55,9 @@ export function padRaster(source: Raster): Raster {
 
 /** Removes the transparent margins. */
 export function trimRaster(source: Raster): Raster {
-  const columns = new Set<number>();
-  const rows = new Set<number>();
-  source.forEachPixel((x, y) => {
-    columns.add(x);
-    rows.add(y);
-  });
+  const pixels = source.listPixels();
+  const columns = pixels.map(({ x }) => x);
+  const rows = pixels.map(({ y }) => y);
   const left = Math.min(...columns);
   const top = Math.min(...rows);
   const result = new Raster(Math.max(...columns) - left + 1, Math.max(...rows) - top + 1);

@@ -1,15 +1,17 @@
+import type { PlantKind } from '@/packages/api/types';
+
 import { joinFrames, Raster, type SpriteSet } from '../../lib';
 import { drawGrid } from '../../palette';
 import { addRampOutline, drawOutlinedGrid } from '../outlined-grid';
 
 import * as borderFlowers from './border-flowers';
 import * as crops from './crops';
-import { FOLIAGE_GRIDS, SEED_GRID } from './early-stages';
+import { addMarker, SEED_GRID, SEEDLING_GRIDS } from './early-stages';
 import * as meadowFlowers from './meadow-flowers';
 import type { PlantSource } from './plant-source';
 import { bonsai, crystalBloom, flytrap, lotus, moonflower, orchid } from './rare-plants';
 
-const PLANT_SOURCES: Record<string, PlantSource> = {
+const PLANT_SOURCES: Record<PlantKind, PlantSource> = {
   ...meadowFlowers,
   ...borderFlowers,
   ...crops,
@@ -25,8 +27,15 @@ const PLANT_SOURCES: Record<string, PlantSource> = {
 const LEANING_ROW_RATIO = 0.6;
 
 function drawStages(plant: PlantSource): Raster[] {
-  const grids = [SEED_GRID, ...FOLIAGE_GRIDS[plant.foliageType], plant.budding, plant.mature];
-  return grids.map((grid) => drawOutlinedGrid({ ...plant, grid }));
+  const emblem = drawGrid(plant.emblem, plant.primary, plant.secondary);
+  const drawStage = (grid: string): Raster => drawOutlinedGrid({ ...plant, grid });
+  return [
+    addMarker(drawStage(SEED_GRID), emblem),
+    addMarker(drawStage(SEEDLING_GRIDS[plant.seedlingType]), emblem),
+    drawStage(plant.young),
+    drawStage(plant.budding),
+    drawStage(plant.mature),
+  ];
 }
 
 function drawSwayFrame(plant: PlantSource, leanOffset: number): Raster {

@@ -3,19 +3,28 @@ import { RAMPS } from '../../palette';
 import type { PlantSource } from './plant-source';
 
 export const lotus: PlantSource = {
-  foliageType: 'aquatic',
+  seedlingType: 'aquatic',
   primary: RAMPS.pink,
   isRigid: true,
-  budding: `
-    .....e......
-    ....edc.....
+  emblem: '.c. cdc bcb vvv',
+  young: `
+    .....d......
     ....dcb.....
-    ....ccb.....
-    .....2......
     ..uuu2uuuu..
     .u4332vvvvu.
     .v322vv433v.
     ..vvvVvv2v..
+  `,
+  budding: `
+    .....ed.....
+    ..e.eedc.d..
+    ..edeedcdc..
+    ..eddbdbcc..
+    ...dcdccb...
+    ..uucbbbuu..
+    .u44333222u.
+    vV3222211vVv
+    .vvvVvvvvvv.
   `,
   mature: `
     ......ed......
@@ -34,18 +43,29 @@ export const lotus: PlantSource = {
 };
 
 export const bonsai: PlantSource = {
-  foliageType: 'woody',
+  seedlingType: 'woody',
   primary: RAMPS.blue,
   isRigid: true,
+  emblem: '332 .6. .6. bbb',
+  young: `
+    ...433..
+    ..43221.
+    ...76...
+    ..76....
+    .ddccbb.
+    ..cbbb..
+  `,
   budding: `
-    ....4433..
-    ...433222.
-    .43..71...
-    4332.76...
-    ..1776....
-    ....76....
-    .dddcccbb.
-    ..ccbbbb..
+    .....4433...
+    ....433222..
+    .....2761...
+    .443..76....
+    43322.76.43.
+    .2117776.321
+    ....876.....
+    ....876.....
+    .edddcccbb..
+    ..dccbbbb...
   `,
   mature: `
     .....44433....
@@ -66,18 +86,30 @@ export const bonsai: PlantSource = {
 };
 
 export const orchid: PlantSource = {
-  foliageType: 'blade',
+  seedlingType: 'blade',
   primary: RAMPS.magenta,
+  emblem: 'c.c cYb b.b .2.',
+  young: `
+    ...222...
+    ..2...dc.
+    ..2...cb.
+    ...2.....
+    443.2.433
+    .3322232.
+    ...121...
+  `,
   budding: `
-    ....222...
-    ...2...dc.
-    ..2.dc.cb.
-    ..2.cb....
-    ..2.......
-    ...2......
-    443.2.433.
-    .33222321.
-    ...1211...
+    ......ed....
+    ...2eedddc..
+    ..2.edbYdc..
+    ..2..dbbc.2.
+    ..2.dc.cb.dc
+    ..2.......cb
+    ...2........
+    .443.2.4433.
+    433322433221
+    .222112211..
+    ....111.....
   `,
   mature: `
     .........ed...
@@ -99,17 +131,31 @@ export const orchid: PlantSource = {
 };
 
 export const flytrap: PlantSource = {
-  foliageType: 'stem',
+  seedlingType: 'stem',
   primary: RAMPS.crimson,
+  emblem: '322 cw. 322 .2.',
+  young: `
+    ..4433..
+    .433332.
+    .3wbwbw.
+    .232221.
+    ...2....
+    43.2..3.
+    .322232.
+  `,
   budding: `
-    ...4433...
-    ..433332..
-    ..3wbwbw..
-    ..232221..
-    ....2.....
-    .43.2..3..
-    .3322.332.
-    ...12221..
+    ...44333....
+    ..4433332...
+    .43cccccb...
+    .33bw.w.....
+    .32a........
+    .32bbw.w....
+    ..22cddcc...
+    ...22211....
+    .43.32..43..
+    4333232433..
+    .221222221..
+    ....121.....
   `,
   mature: `
     ....444333....
@@ -131,20 +177,33 @@ export const flytrap: PlantSource = {
 };
 
 export const moonflower: PlantSource = {
-  foliageType: 'vine',
+  seedlingType: 'vine',
   primary: RAMPS.indigo,
   secondary: RAMPS.teal,
   isRigid: true,
+  emblem: '.cb c.. c.. .bb',
+  young: `
+    ....e...
+    ...edc..
+    ...cdb..
+    .DC.B...
+    DCCBB.DC
+    .BB.BDCB
+    ...CB...
+  `,
   budding: `
-    .....e....
-    ....edc...
-    ....dec...
-    ....cdb...
-    .....B....
-    .DC..B....
-    DCCBB..DC.
-    .BB.B.DCCB
-    ....BB.B..
+    ....eed.....
+    ...eed....Y.
+    ..eedc......
+    ..eedc......
+    ..eddc...d..
+    ...dddccdc..
+    ....ccbbb...
+    .DC..B......
+    DCCB.B..DDC.
+    .BBBBB.DCCB.
+    .....CBBBB..
+    .....CB.....
   `,
   mature: `
     .....eeed.....
@@ -167,18 +226,29 @@ export const moonflower: PlantSource = {
 };
 
 export const crystalBloom: PlantSource = {
-  foliageType: 'crystal',
+  seedlingType: 'crystal',
   primary: RAMPS.teal,
   secondary: RAMPS.purple,
   isRigid: true,
+  emblem: '.c. .cb CbB .B.',
+  young: `
+    ...e....
+    ..edc...
+    ..edb.D.
+    .DdcbDC.
+    OOdcbCBn
+    .oonnnn.
+  `,
   budding: `
     ....e.....
     ...edc....
-    ...edb....
-    E..edb..D.
-    DC.dcb.DC.
-    .DCdcbDCB.
-    .OOdcbCBn.
+    ...ewcb...
+    ...edcb...
+    E..edcb..D
+    ED.ddcb.DC
+    .DCdccbDCB
+    .DCBdcbCB.
+    .OOOdcbnn.
     ..oonnnn..
   `,
   mature: `
