@@ -30,9 +30,9 @@ function extractRamps(source: Raster, ramps: Ramp[]): Raster {
 /** Surrounds the pixels of `emitter` with concentric translucent ellipses. */
 function addGlow(emitter: Raster, color: Color, aspectRatio = 1): Raster {
   const light = new Raster(emitter.width + 2 * LIGHT_MARGIN, emitter.height + 2 * LIGHT_MARGIN);
-  const rows: number[] = [];
-  emitter.forEachPixel((_, y) => rows.push(y));
-  const center = { x: light.width / 2, y: LIGHT_MARGIN + rows[Math.floor(rows.length / 2)] + 1 };
+  const pixels = emitter.listPixels();
+  const medianY = pixels[Math.floor(pixels.length / 2)].y;
+  const center = { x: light.width / 2, y: LIGHT_MARGIN + medianY + 1 };
   for (const radius of GLOW_RADII) {
     fillEllipse(light, { ...center, radiusX: radius * aspectRatio, radiusY: radius }, color);
   }

@@ -4,11 +4,10 @@ import { dirname, join, normalize } from 'node:path';
 import { themeColors, type ColorToken } from '../../theme.config';
 import { Raster, type SpriteSet } from '../lib';
 
-import { isPngCurrent, writePng } from './png';
+import { writeImages } from './png';
 
-/** WidgetKit refuses to draw a complication whose image has many more pixels than its frame. */
-const IMAGE_SCALE = 3;
-const IMAGE_FILE_NAME = 'image.png';
+/** WidgetKit drops an image that exceeds its complication, and the smallest is 84 pixels wide. */
+const IMAGE_SCALE = 2;
 const COLOR_TOKENS: ColorToken[] = ['background', 'success-fill'];
 
 function writeContents(directory: string, contents: object): void {
@@ -24,9 +23,8 @@ function writeAsset(directory: string, contents: object): void {
 }
 
 function writeImageSet(directory: string, raster: Raster): void {
-  writeAsset(directory, { images: [{ idiom: 'universal', filename: IMAGE_FILE_NAME }] });
-  const path = join(directory, IMAGE_FILE_NAME);
-  if (!isPngCurrent(path, raster, IMAGE_SCALE)) writePng(path, raster, IMAGE_SCALE);
+  writeAsset(directory, { images: [{ idiom: 'universal', filename: 'image.png' }] });
+  writeImages({ image: { raster, scale: IMAGE_SCALE } }, directory);
 }
 
 function convertColor(hexColor: string): object {

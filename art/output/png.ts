@@ -1,10 +1,10 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import { constants as zlibConstants } from 'node:zlib';
 
 import { type PackerOptions, PNG } from 'pngjs';
 
-import { parseColor, Raster } from '../lib';
+import { type ImageSet, parseColor, Raster } from '../lib';
 
 const BYTES_PER_PIXEL = 4;
 /** The "Up" filter turns the repeated rows of a scaled image into zeros. */
@@ -39,4 +39,12 @@ export function isPngCurrent(path: string, raster: Raster, scale: number): boole
   const actual = PNG.sync.read(readFileSync(path));
   const expected = createScaledImage(raster, scale);
   return actual.width === expected.width && actual.data.equals(expected.data);
+}
+
+/** Writes each of `images` whose pixels changed to `<outputDirectory>/<name>.png`. */
+export function writeImages(images: ImageSet, outputDirectory: string): void {
+  for (const [name, { raster, scale }] of Object.entries(images)) {
+    const path = join(outputDirectory, `${name}.png`);
+    if (!isPngCurrent(path, raster, scale)) writePng(path, raster, scale);
+  }
 }

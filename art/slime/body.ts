@@ -5,7 +5,6 @@ import {
   parseGrid,
   type Ramp,
   Raster,
-  trimRaster,
 } from '../lib';
 import { COLORS, drawGrid, RAMPS } from '../palette';
 
@@ -70,11 +69,4 @@ export function drawBodyShadow(): Raster {
   const frame = createFrame();
   drawGroundShadow(frame, { x: CENTER_X + 0.5, y: BODY_BOTTOM - 0.5, radiusX: 11.5, radiusY: 1.9 });
   return frame;
-}
-
-/** Stacks `layers` on the green body and trims the frame. */
-export function drawOnBody(...layers: Raster[]): Raster {
-  const frame = drawBody(BODY_PALETTES.green);
-  for (const layer of layers) frame.drawRaster(layer);
-  return trimRaster(frame);
 }

@@ -1,6 +1,6 @@
-import { type SpriteSet, trimRaster } from '../lib';
+import { Raster, type SpriteSet, trimRaster } from '../lib';
 
-import { BODY_PALETTES, drawBody, drawBodyShadow, drawHand, drawOnBody } from './body';
+import { BODY_PALETTES, drawBody, drawBodyShadow, drawHand } from './body';
 import { FACES } from './faces';
 import { HATS } from './hats';
 import { OUTFITS } from './outfits';
@@ -27,6 +27,13 @@ function drawLayerSprites(): SpriteSet {
     sprites[`slime/${itemId}`] = layer;
   }
   return sprites;
+}
+
+/** Stacks `layers` on the green body and trims the frame. */
+function drawOnBody(...layers: Raster[]): Raster {
+  const frame = drawBody(BODY_PALETTES.green);
+  for (const layer of layers) frame.drawRaster(layer);
+  return trimRaster(frame);
 }
 
 /** Only a weapon is recognizable alone, so the other items appear on a body. */

@@ -6,8 +6,8 @@ import { BODY_BOTTOM, createLayer } from './frame';
 const DENIM = createRamp('#1f2f5e', '#34529a', '#4672bf', '#6c9be0', '#b5d2f7');
 
 /** The last row of `grid` lies one row below the body, for a hem that reaches the ground. */
-function drawOutfit(grid: string, ramp: Ramp): Raster {
-  return createLayer(drawGrid(grid, ramp), BODY_BOTTOM + 1);
+function drawOutfit(grid: string, primary: Ramp, secondary?: Ramp): Raster {
+  return createLayer(drawGrid(grid, primary, secondary), BODY_BOTTOM + 1);
 }
 
 export const OUTFITS = {
@@ -26,16 +26,17 @@ export const OUTFITS = {
   ),
   outfit_overalls: drawOutfit(
     `
-    .aa...............aa.
-    .aeaa...........aada.
-    ..aeeaaaaaaaaaaadda..
-    ...aaYydddddddYyaa...
-    aaaacdddbeeebdddcaaaa
-    .adddcddbbbbbddccbba.
-    ..aaaaaaaaaaaaaaaaa..
-    .....................
+    .AA.................AA.
+    ADEAAaaa.......aaaAAECA
+    AEDEDaeaaaaaaaaadaCECBA
+    ADCDCaYeeeeddddcyaBCBBA
+    .aaaaaddbeeeeebccaaaaa.
+    .aedddddcbbbbbccccbbba.
+    ..adcccccbaaacccbbbba..
+    ...aaaaaaa...aaaaaaa...
     `,
     DENIM,
+    RAMPS.red,
   ),
   outfit_bow_tie: drawOutfit(
     `
@@ -108,16 +109,15 @@ export const OUTFITS = {
   ),
   outfit_cape: drawOutfit(
     `
-    ...a.....................a...
-    ..ad.....................ba..
-    ..ad.....................ba..
-    .adcayZ...............Zgabba.
-    .adc.ZyZZZZZZaaaZZZZZZgZ.bba.
-    adcb..ZYYyyyaedcayyyggZ..cbba
-    adcb...ZZZZZadcbaZZZZZ...cbba
-    accb.........aaa.........bbba
-    Zyyg.....................gggZ
-    .ZZZZZ.................ZZZZZ.
+    ..mmm...................mmm..
+    .mwwNm.................mwNOm.
+    .mwkwwmmmmmm.ZZZ.mmmmmmwwkOm.
+    .amNwwwkwwwNZYygZwwwkwwNOOma.
+    .addaaaaaaaaZygzZaaaaaaaacba.
+    adddcbdccyZ..ZZZ..Zgccbccbbba
+    addcbdccyZ.........Zgccbcbbba
+    ZYYyyyyyZ...........ZyyggggzZ
+    .ZZZZZZZ.............ZZZZZZZ.
     `,
     RAMPS.red,
   ),

@@ -4,18 +4,12 @@ import { OUTFITS } from './outfits';
 import { drawHeadwear, drawSproutLayer, SPROUTS } from './sprouts';
 import { WEAPONS } from './weapons';
 
-function listPixels(raster) {
-  const pixels = [];
-  raster.forEachPixel((x, y, color) => pixels.push({ x, y, color }));
-  return pixels;
-}
-
 function listCoveredPixels(layer, coveringLayer) {
-  return listPixels(layer).filter(({ x, y }) => coveringLayer.getPixel(x, y));
+  return layer.listPixels().filter(({ x, y }) => coveringLayer.getPixel(x, y));
 }
 
-function countVisiblePixels(layer, picture) {
-  return listPixels(layer).filter(({ x, y, color }) => picture.getPixel(x, y) === color).length;
+function countVisiblePixels(layer, composite) {
+  return layer.listPixels().filter(({ x, y, color }) => composite.getPixel(x, y) === color).length;
 }
 
 describe.each(Object.entries(HATS))('on %s', (_hatId, hat) => {
@@ -27,7 +21,7 @@ describe.each(Object.entries(HATS))('on %s', (_hatId, hat) => {
       countVisiblePixels(drawSproutLayer(sprout, hat), drawHeadwear(sprout, hat)),
     );
 
-    expect(visibleCounts).toEqual(sprouts.map((sprout) => listPixels(sprout).length));
+    expect(visibleCounts).toEqual(sprouts.map((sprout) => sprout.listPixels().length));
   });
 
   it('no weapon covers a sprout', () => {

@@ -9,77 +9,83 @@ function drawWeapon(grid: string, primary?: Ramp, secondary?: Ramp): Raster {
 }
 
 export const WEAPONS = {
-  weapon_trowel: drawWeapon(`
+  weapon_trowel: drawWeapon(
+    `
     ...m...
     ..mwm..
-    .mwNom.
     .mwNom.
     mwNOoom
+    mwNOoom
+    mwNnoom
     mwNnoom
     mNOnonm
-    .mmnmm.
+    .mmomm.
     ..mom..
-    ..595..
-    ..585..
-    ..585..
-    ..585..
-    ..575..
-    ..575..
-    ..575..
-    ..575..
-    ...5...
-    `),
+    ..mOm..
+    .aedba.
+    .adcba.
+    .adcba.
+    .adcba.
+    .adcba.
+    .acbba.
+    ..aaa..
+    `,
+    RAMPS.orange,
+  ),
   weapon_sword: drawWeapon(`
-    ...m...
-    ..mwm..
-    .mwNom.
-    .mwNom.
-    .mwNom.
-    .mwNom.
-    .mwNom.
-    .mwOom.
-    .mNOom.
-    ZZZZZZZ
-    ZYyvygZ
-    .ZZ6ZZ.
-    ..565..
-    ..565..
-    ..565..
-    ..565..
-    ..ZyZ..
-    ...Z...
+    ....m....
+    ...mwm...
+    ..mwNom..
+    ..mwNom..
+    ..mwNom..
+    ..mwNom..
+    ..mwNom..
+    ..mwNom..
+    ..mwNom..
+    ..mwOom..
+    .ZmNOomZ.
+    ZYZZZZZgZ
+    ZyYyvygzZ
+    .ZZZ7ZZZ.
+    ...575...
+    ...565...
+    ...575...
+    ...565...
+    ...ZyZ...
+    ....Z....
     `),
   weapon_bug_net: drawWeapon(
     `
-    ..aaa....
-    .adccamm.
-    adwOwbwNm
-    adOwObNwm
-    adwOwbwOm
-    acOwObOwm
-    .acbbawOm
-    ..aa85Owm
-    ...585wOm
-    ...585mOm
-    ...585.m.
-    ...585...
-    ...575...
-    ...575...
-    ...575...
-    ...575...
-    ...575...
-    ...575...
-    ....5....
+    .....aaa...
+    ...maedca..
+    .mmwadwOba.
+    mwOwadOwba.
+    mOwOadwOba.
+    mwOwacOwba.
+    mOwOacwOba.
+    mwOwmacba..
+    mOwm5aaa...
+    .mm.585....
+    ....585....
+    ....585....
+    ....585....
+    ....575....
+    ....575....
+    ....575....
+    ....575....
+    ....575....
+    .....5.....
     `,
     RAMPS.teal,
   ),
   weapon_hammer: drawWeapon(`
-    .mmmmmmm.
-    mwNNNNOom
-    mNOOOOonm
-    mOoooonnm
-    .mmmmmmm.
-    ...585...
+    mmm.5.mmm
+    mwNZZZOom
+    mNOYygonm
+    mNOyygonm
+    mNOygzonm
+    mOoZZZnnm
+    mmm585mmm
     ...585...
     ...585...
     ...585...
@@ -88,18 +94,19 @@ export const WEAPONS = {
     ...575...
     ...575...
     ...575...
-    ....5....
+    ...ZyZ...
+    ....Z....
     `),
   weapon_keyboard: drawWeapon(
     `
-    .aaaaaaaaa...
-    addddddddca..
+    aaaaaaaaaaa..
     aCcwcwcwcwa..
-    acwcwcwcwba..
-    accccccccba..
-    awcwwwwwcva..
+    accccccccca..
+    awcwcwcwcVa..
+    accccccccca..
+    awcwwwwwcwa..
+    abbbbbbbbba..
     .aaaaaaaaa...
-    .....mom.....
     .....mOm.....
     .....mOm.....
     .....mom.....

@@ -1,5 +1,7 @@
 // Positions and lengths here are fractions of the canvas width, so one design serves every size.
-import { drawShadedBlob, type Ellipse, type Ramp, type Random, Raster, selectTone } from '../lib';
+import { drawShadedBlob, type Ramp, type Random, Raster, selectTone } from '../lib';
+
+import { drawLobe } from './lobe';
 
 /** Paints foliage, without an outline, across the whole width of `canvas`. */
 export type CanopyRenderer = (canvas: Raster, ramp: Ramp, random: Random) => void;
@@ -10,42 +12,19 @@ interface Cluster {
   radius: number;
 }
 
-/** In pixels: a smaller cluster has no room for tufts. */
-const MIN_TEXTURED_RADIUS = 4.9;
-const TUFT_RADIUS = 2.2;
-const TUFT_COUNT = 7;
-
-/** Rings a cluster with small lit tufts, which give a large canopy a leafy surface and edge. */
-function drawLeafTufts(
-  canvas: Raster,
-  cluster: Ellipse,
-  ramp: Ramp,
-  clusterBrightness: number,
-): void {
-  const distance = cluster.radiusX - TUFT_RADIUS + 0.5;
-  for (let index = 0; index < TUFT_COUNT; index++) {
-    const angle = (index / TUFT_COUNT) * 2 * Math.PI + cluster.x;
-    const tuft = {
-      x: Math.round(cluster.x + Math.cos(angle) * distance),
-      y: Math.round(cluster.y + Math.sin(angle) * distance),
-      radiusX: TUFT_RADIUS,
-      radiusY: TUFT_RADIUS - 0.3,
-    };
-    const brightnessOffset = clusterBrightness - Math.sin(angle) * 0.4 - Math.cos(angle) * 0.2;
-    drawShadedBlob(canvas, tuft, ramp, { brightnessOffset });
-  }
-}
+/** In pixels: a narrower canopy has no room for leaf clumps. */
+const MIN_CLUMPED_WIDTH = 20;
 
 /** Paints `clusters` in order, so later ones lie in front. Lower ones are darker. */
 export function createClusterRenderer(clusters: Cluster[]): CanopyRenderer {
   return (canvas, ramp, random) => {
     const { width } = canvas;
+    const drawCluster = width < MIN_CLUMPED_WIDTH ? drawShadedBlob : drawLobe;
     for (const { x, y, radius } of clusters) {
       const pixelRadius = radius * width + 0.25;
       const ellipse = { x: x * width, y: y * width, radiusX: pixelRadius, radiusY: pixelRadius };
       const brightnessOffset = (0.55 - y) * 0.7 + (0.5 - x) * 0.5;
-      drawShadedBlob(canvas, ellipse, ramp, { random, brightnessOffset });
-      if (pixelRadius > MIN_TEXTURED_RADIUS) drawLeafTufts(canvas, ellipse, ramp, brightnessOffset);
+      drawCluster(canvas, ellipse, ramp, { random, brightnessOffset });
     }
   };
 }
@@ -62,7 +41,7 @@ function forEachRowPixel(
 }
 
 export const drawPine: CanopyRenderer = (canvas, ramp) => {
-  const height = Math.round(canvas.width * 1.04);
+  const height = canvas.width;
   const tierCount = Math.min(5, Math.ceil(height / 5));
   const maxHalfWidth = Math.floor(canvas.width / 2);
   for (let tierIndex = 0; tierIndex < tierCount; tierIndex++) {
@@ -83,7 +62,7 @@ export const drawPine: CanopyRenderer = (canvas, ramp) => {
 };
 
 export const drawCypress: CanopyRenderer = (canvas, ramp, random) => {
-  const height = Math.round(canvas.width * 1.06);
+  const height = canvas.width;
   for (let y = 0; y < height; y++) {
     const profile = Math.sin(((y + 0.5) / height) ** 1.15 * Math.PI * 0.84);
     forEachRowPixel(canvas, profile * canvas.width * 0.24, (x, offset) =>

@@ -26,7 +26,7 @@ const WIDTHS_BY_SIZE: Record<TreeSize, number> = { S: 9, M: 13, L: 15, XL: 19 };
 const FRAME_WIDTH = 19;
 const FRAME_HEIGHT = 24;
 const ASPECT_RATIO = FRAME_HEIGHT / FRAME_WIDTH;
-const ACCENT_DENSITY = 0.3;
+const ACCENT_DENSITY = 0.35;
 
 function addSnow(canopy: Raster): Raster {
   const depth = Math.ceil(canopy.width / 10);
@@ -37,9 +37,10 @@ function addSnow(canopy: Raster): Raster {
   });
 }
 
+/** Accents lie on a diagonal lattice, so that no two are adjacent. */
 function addAccents(canopy: Raster, accent: Color, random: Random): Raster {
   return mapPixels(canopy, (color, x, y) =>
-    x % 2 === 0 && y % 2 === 0 && random() < ACCENT_DENSITY ? accent : color,
+    (x + 2 * y) % 5 === 0 && random() < ACCENT_DENSITY ? accent : color,
   );
 }
 

@@ -5,7 +5,7 @@ import { mapPixels, trimRaster } from '../lib';
 import { treeSprites } from '.';
 
 it.each(treeSpeciesValues)(
-  'each size of %s is at least 2 pixels taller than the last',
+  'each size of %s is at least 2 pixels taller than the previous one',
   (species) => {
     const [small, medium, large, extraLarge] = ['S', 'M', 'L', 'XL'].map(
       (size) => trimRaster(treeSprites[`tree/summer-${species}-${size}`]).height,

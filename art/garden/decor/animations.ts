@@ -14,14 +14,19 @@ const FLAME_GRID = `
 `;
 
 const SPRAY_GRID = `
-  ....W.WW.W....
-  ...W.WWWW.W...
-  ..W...Vv...W..
+  .....VWVv.....
+  ..W..VVvv..W..
+  ......Wv......
   .W....Vv....W.
-  ...NNvvVVOo...
-  .W.NOOOOoon.W.
-  .....Ooon.....
-  .W....On....W.
+  ...NNNWvOOo...
+  ..NVWVVVWVvo..
+  ..WNNNOOOooV..
+  ..V..Ooon..W..
+  ..W...On...v..
+  ..V...On...W..
+  .NWNNNOnOOOvo.
+  NWVWuuOnuuWVWo
+  NvWvvOOonvvWvo
 `;
 
 const TURNED_BLADES_GRID = `

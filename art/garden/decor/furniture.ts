@@ -3,18 +3,21 @@ import type { GridSource } from '../outlined-grid';
 
 export const bench: GridSource = {
   primary: RAMPS.wood,
+  secondary: RAMPS.patina,
   grid: `
-    ...eeeeeedd...
-    .eeddddddddcc.
-    .dadadadadacb.
-    .dadadadadacb.
-    .dadadadadacb.
-    9cbcbcbcbcbcb8
-    8eeeeeeeeeddd7
-    8dddddddddccc7
-    7bbbbbbbbbbbb6
-    76..........76
-    76..........76
+    ..D........C..
+    .eeeeeeeeeedd.
+    .ddddddddddcc.
+    ..C........B..
+    .eeeeeeeeeedd.
+    .ddddddddddcc.
+    EDB........BDC
+    DeeeeeeeeeeedB
+    CeeeeeeeeedddB
+    CccccccccccbbB
+    .CB........CB.
+    .CB........CB.
+    DC..........CB
   `,
 };
 
@@ -68,35 +71,35 @@ export const wheelbarrow: GridSource = {
     .......D...w..
     ....y.DYC.wyw.
     ...yYy3C433w..
-    98.3z23322322.
-    .87ddddddddddc
-    ...dcccccccbb.
-    ....ccccccbb..
-    ....7bbbbbnn..
-    ....7..66nOon.
-    ....7....noon.
-    ...76.....nn..
+    9..3z23322322.
+    88eeeddddddddc
+    .7.dcccccccbb.
+    ....ccccccmmm.
+    .....bbbbm998m
+    .....5.55m9m7m
+    .....5...m877m
+    ....55....mmm.
   `,
 };
 
 export const telescope: GridSource = {
   primary: RAMPS.indigo,
   grid: `
-    ...........Yy.
-    .........ddyVV
-    .......eddcyzV
-    .....Yddccbbz.
-    ...ddyzcbbb...
-    .Yydcbzb......
-    .yz.b.on......
+    ..........Yy..
+    ........edYyV.
+    ......eeddyyWV
+    ....YeddccbgVv
+    ..edYydccbbgz.
+    Yddcbgcbb.....
+    ygbb.zon......
     ......nn......
-    .....8776.....
-    .....8.76.....
-    ....8..7.6....
-    ....8..7.6....
-    ...8...7..6...
-    ...8...7..6...
-    ..yz...z..yz..
+    .....5875.....
+    .....5.55.....
+    ....5..5.5....
+    ....5..5.5....
+    ...5...5..5...
+    ...5...5..5...
+    ..55...5..55..
   `,
 };
 

@@ -3,43 +3,45 @@ import type { GridSource } from '../outlined-grid';
 
 export const fountain: GridSource = {
   grid: `
-    ...WW.WW.WW...
-    ..W..W..W..W..
-    .W....Vv....W.
+    ...W..VV..W...
+    .....VWVv.....
+    ..W...Vv...W..
     ......Vv......
-    .W.NNVVvvOo.W.
-    ..WNOOOOoonW..
-    ..W..Ooon..W..
-    ..W...On...W..
-    .NWNNNOnOOOWo.
+    ...NNNVvOOo...
+    ..NvVWWWVvvo..
+    ..VNNNOOOoov..
+    ..W..Ooon..V..
+    ..V...On...W..
+    ..W...On...v..
+    .NVNNNOnOOOVo.
     NuWuuuOnuuuWuo
-    NvVVvwvvwvVVvo
-    NNvvvvVVvvvvon
+    NWVWvOOonvWVWo
+    NNvvvVVvvvvvon
     ONNNNNOOOOOonn
-    OOoOOoOoonoonn
-    .ooooonnnnnnn.
+    .OoOOoOoonnnn.
   `,
 };
 
 export const well: GridSource = {
   primary: RAMPS.brick,
   grid: `
-    ...dddddddc...
+    ...eeeeeddc...
     ..dedcdcdccb..
     .ddcdcdcdcbcb.
     cccbcbcbcbbbbb
-    ..7........6..
-    ..8777997776o.
-    ..8...9....6.n
-    ..8..Oon...6..
-    ..8..onn...6..
-    .NNNNNOOOOOOo.
-    .NmuuuuuuuumO.
-    .NNNNOOOOOOon.
-    .OOnOOOnoonon.
-    .nnnnnnnnnnnn.
-    .OnOOonoonnon.
-    ..ooonnnnnnn..
+    .8.....5....7.
+    .8....998...7.
+    .8....Oon...7.
+    .8....876...7.
+    .8..........7.
+    .8..........7.
+    .8.NNNNOOOO.7.
+    .NNUUUUUUUUOo.
+    NNUuvVvvVvuUon
+    ONNvVvvvvvvOon
+    OONNNNOOOOOonn
+    OnOOOnOoonoonn
+    .OOnOoonoonnn.
   `,
 };
 

@@ -67,13 +67,13 @@ export const rabbit = drawShadowedGrid({
 
 export const frog = drawShadowedGrid({
   grid: `
-    .443..443.
-    .wk3..kw3.
-    4333333332
-    4p333333p2
-    .33111132.
-    4322442232
-    33.2332.22
+    .44...43.
+    4wk343wk2
+    4kk333kk2
+    4p30003p2
+    .3344432.
+    43244422.
+    33.3.2.22
   `,
 });
 
