@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,17 +24,25 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  const [hasCrashed, setHasCrashed] = useState(false);
   useQueryManagers(services.connectivity);
+
+  function handleCrash(): void {
+    setHasCrashed(true);
+    SplashScreen.hide();
+  }
 
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <ErrorBoundary FallbackComponent={CrashView} onError={() => SplashScreen.hide()}>
+          <ErrorBoundary FallbackComponent={CrashView} onError={handleCrash}>
             <ToastProvider>
               <AuthProvider>
-                <QueryProvider>{(areFontsLoaded || fontError) && children}</QueryProvider>
+                <QueryProvider hasCrashed={hasCrashed}>
+                  {(areFontsLoaded || fontError) && children}
+                </QueryProvider>
               </AuthProvider>
             </ToastProvider>
           </ErrorBoundary>

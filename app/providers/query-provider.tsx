@@ -16,12 +16,21 @@ import { useShowToast } from '@/packages/components/toast';
 import { translateError } from '@/packages/lib/i18n/translate-error';
 import { useServices } from '@/packages/platform/services';
 
+interface QueryProviderProps {
+  /** A stored response may have caused the crash, and would cause it again before its refetch. */
+  hasCrashed: boolean;
+  children: ReactNode;
+}
+
 /** Gives each account its own query cache, restored from storage before `children` mount. */
-export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
+export function QueryProvider({ hasCrashed, children }: QueryProviderProps): ReactNode {
   const { cacheStorage } = useServices();
   const userId = useSignedInUserId();
   const [persister] = useState(() =>
-    createCachePersister(cacheStorage, Constants.expoConfig?.version),
+    createCachePersister(cacheStorage, {
+      appVersion: Constants.expoConfig?.version,
+      shouldDiscardResponses: hasCrashed,
+    }),
   );
 
   useEffect(() => {

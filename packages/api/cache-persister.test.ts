@@ -50,7 +50,7 @@ async function restoreClient(appVersion) {
   );
   const queryClient = new QueryClient();
   registerQueuedMutations(queryClient, api);
-  const persister = createCachePersister(storage, appVersion);
+  const persister = createCachePersister(storage, { appVersion, shouldDiscardResponses: false });
   await persistQueryClientRestore({ queryClient, persister, buster: 'user-1', maxAge: Infinity });
   return { queryClient, server };
 }

@@ -10,13 +10,16 @@ interface StoredClient extends PersistedClient {
   appVersion: string | undefined;
 }
 
-/**
- * Stores the query cache and the offline queue. Responses stored by another `appVersion` may lack
- * fields that this one reads, so they are discarded. The queue is always restored.
- */
+interface CachePersisterOptions {
+  /** Another version's responses may lack fields that this one reads, so they are discarded. */
+  appVersion: string | undefined;
+  shouldDiscardResponses: boolean;
+}
+
+/** Stores the query cache and the offline queue. The queue is always restored. */
 export function createCachePersister(
   storage: KeyValueStorage,
-  appVersion: string | undefined,
+  { appVersion, shouldDiscardResponses }: CachePersisterOptions,
 ): Persister {
   return createAsyncStoragePersister({
     storage,
@@ -25,7 +28,7 @@ export function createCachePersister(
     serialize: (client) => JSON.stringify({ ...client, appVersion } satisfies StoredClient),
     deserialize(json) {
       const client: StoredClient = JSON.parse(json);
-      if (client.appVersion === appVersion) return client;
+      if (client.appVersion === appVersion && !shouldDiscardResponses) return client;
       return { ...client, clientState: { ...client.clientState, queries: [] } };
     },
   });
