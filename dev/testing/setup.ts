@@ -8,7 +8,10 @@ jest.mock(
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('galmuri/dist/Galmuri11.ttf', () => 1);
 jest.mock('galmuri/dist/Galmuri11-Bold.ttf', () => 2);
-jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(() => null) }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'data:image/png;base64,'),

@@ -25,7 +25,7 @@ export function applyServerEvents(realtime: RealtimeService, queryClient: QueryC
   }
 
   const removeListeners = [
-    // Events emitted while the socket was down are lost.
+    // Events emitted before the connection are lost, so even a response of a moment ago is outdated.
     realtime.addListener('connect', () => {
       void queryClient.invalidateQueries({}, { cancelRefetch: false });
     }),

@@ -5,6 +5,7 @@ import { useIsOnline, useIsServerUnreachable } from '@/packages/api/connection-s
 
 import { Banner } from './ui/banner';
 
+/** It does not scroll away, so its text grows only a little. */
 export function OfflineBanner({ className }: { className?: string }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -12,5 +13,12 @@ export function OfflineBanner({ className }: { className?: string }): ReactNode 
 
   if (isOnline && !isServerUnreachable) return null;
   const message = isOnline ? t('common.unreachableBanner') : t('common.offlineBanner');
-  return <Banner icon="cloud-offline-outline" message={message} className={className} />;
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      message={message}
+      maxFontSizeMultiplier={1.3}
+      className={className}
+    />
+  );
 }

@@ -1,14 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, type ViewProps } from 'react-native';
 
-interface RefreshProps {
-  refreshing: boolean;
-  onRefresh: () => void;
-}
+import { useColors } from '@/packages/lib/use-colors';
 
-/** Props for `RefreshControl` or `FlatList` that fetch the mounted screens' data again. */
-export function usePullToRefresh(): RefreshProps {
+/**
+ * A `refreshControl` that fetches the mounted screens' data again. On Android, the scroll view
+ * passes itself and its style in `props`.
+ */
+export function PullToRefresh(props: ViewProps): ReactNode {
   const queryClient = useQueryClient();
+  const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refetchQueries(): Promise<void> {
@@ -17,5 +19,13 @@ export function usePullToRefresh(): RefreshProps {
     setIsRefreshing(false);
   }
 
-  return { refreshing: isRefreshing, onRefresh: refetchQueries };
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refetchQueries}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+      {...props}
+    />
+  );
 }

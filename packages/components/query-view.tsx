@@ -7,46 +7,54 @@ import { translateError } from '@/packages/lib/i18n/translate-error';
 
 import { EmptyState } from './empty-state';
 import { Button } from './ui/button';
+import { IconButton } from './ui/icon-button';
+import { ListGroup, ListRow } from './ui/list-row';
 import { SkeletonGroup } from './ui/skeleton';
 
-const ERROR_SLIME: Slime = { color: 0, sproutLevel: 1, eyes: 'eyes_sleepy' };
+const OFFLINE_SLIME: Slime = { color: 0, sproutLevel: 1, eyes: 'eyes_sleepy' };
+const ERROR_SLIME: Slime = { color: 0, sproutLevel: 1, outfit: 'outfit_raincoat' };
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
   /** `<Skeleton>` blocks in the shape of the content. */
   skeleton: ReactNode;
+  /** For one section of a screen: the offline and error states take a row, with no picture. */
+  isInline?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, cached or fresh, or else its offline, error or loading state. */
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  isInline = false,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
+  const isOffline = query.isPaused;
 
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused) {
+  if (!isOffline && !query.isError) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+
+  const title = isOffline ? t('common.notCachedTitle') : t('common.errorTitle');
+  const message = isOffline ? t('common.notCachedMessage') : translateError(query.error);
+  const retryProps = { icon: 'refresh', label: t('common.retry'), onPress: query.refetch } as const;
+
+  if (isInline) {
     return (
-      <EmptyState
-        slime={ERROR_SLIME}
-        title={t('common.notCachedTitle')}
-        message={t('common.notCachedMessage')}
-      />
-    );
-  }
-  if (query.isError) {
-    return (
-      <EmptyState
-        slime={ERROR_SLIME}
-        title={t('common.errorTitle')}
-        message={translateError(query.error)}
-      >
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={query.refetch}
+      <ListGroup>
+        <ListRow
+          icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+          title={title}
+          description={message}
+          trailing={!isOffline && <IconButton {...retryProps} />}
         />
-      </EmptyState>
+      </ListGroup>
     );
   }
-  return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+  return (
+    <EmptyState slime={isOffline ? OFFLINE_SLIME : ERROR_SLIME} title={title} message={message}>
+      {!isOffline && <Button variant="secondary" {...retryProps} />}
+    </EmptyState>
+  );
 }

@@ -16,6 +16,8 @@ interface StackScreenProps {
   action?: ReactNode;
   /** False when `children` scroll by themselves, as a `FlatList` does. */
   isScrollable?: boolean;
+  /** False for a form, or a page that shows no server data. */
+  isRefreshable?: boolean;
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function StackScreen({
   title,
   action,
   isScrollable = true,
+  isRefreshable,
   children,
 }: StackScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -38,14 +41,24 @@ export function StackScreen({
           label={t('common.back')}
           onPress={navigation.goBack}
         />
-        <Text role="heading" variant="subheading" numberOfLines={1} className="flex-1 text-center">
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1 text-center"
+        >
           {title}
         </Text>
         <View className="min-w-11">{action}</View>
       </View>
       <OfflineBanner className="mx-5 mb-1" />
       <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
-        {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
+        {isScrollable ? (
+          <ScrollContent isRefreshable={isRefreshable}>{children}</ScrollContent>
+        ) : (
+          children
+        )}
       </View>
     </ScreenFrame>
   );

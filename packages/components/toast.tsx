@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '@/packages/lib/use-required-context';
 
 import { Icon } from './ui/icon';
+import { Motion } from './ui/motion';
 import { Text } from './ui/text';
 
 const TOAST_DURATION_MS = 4000;
@@ -46,16 +47,20 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View
-          className="pointer-events-none absolute inset-x-5 items-center"
-          style={{ top: insets.top + 8 }}
-        >
-          <View className="max-w-full flex-row items-center gap-2 rounded-3xl bg-foreground px-4 py-3">
-            <Icon name={ICONS[toast.kind]} color="background" />
-            <Text role="alert" variant="label" className="shrink text-background">
-              {toast.message}
-            </Text>
-          </View>
+        <View className="pointer-events-none absolute inset-x-5" style={{ top: insets.top + 8 }}>
+          <Motion animation="slideDown">
+            <View className="max-w-full flex-row items-center gap-2 self-center rounded-3xl bg-foreground px-4 py-3">
+              <Icon name={ICONS[toast.kind]} color="background" />
+              <Text
+                role="alert"
+                variant="label"
+                maxFontSizeMultiplier={1.5}
+                className="shrink text-background"
+              >
+                {toast.message}
+              </Text>
+            </View>
+          </Motion>
         </View>
       )}
     </ToastContext>

@@ -12,9 +12,16 @@ interface BannerProps {
   icon: IconName;
   tone?: Tone;
   className?: string;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Banner({ message, icon, tone = 'neutral', className }: BannerProps): ReactNode {
+export function Banner({
+  message,
+  icon,
+  tone = 'neutral',
+  className,
+  maxFontSizeMultiplier = 2,
+}: BannerProps): ReactNode {
   const { backgroundClass, textClass, iconColor } = TONE_STYLES[tone];
   return (
     <View
@@ -27,7 +34,11 @@ export function Banner({ message, icon, tone = 'neutral', className }: BannerPro
       )}
     >
       <Icon name={icon} size={18} color={iconColor} />
-      <Text variant="caption" className={`flex-1 font-semibold ${textClass}`}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className={`flex-1 font-semibold ${textClass}`}
+      >
         {message}
       </Text>
     </View>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
+
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -10,7 +12,7 @@ const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 px-4 py-2';
 interface ListRowProps {
   title: string;
   description?: string;
-  /** The setting's current value, shown at the end of the row. */
+  /** The setting's current value, at the end of the row, or below the title with large text. */
   value?: string;
   icon?: IconName;
   /** Replaces the chevron. */
@@ -28,16 +30,20 @@ export function ListRow({
   isDestructive,
   onPress,
 }: ListRowProps): ReactNode {
+  const isCompact = useIsCompactWidth();
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'muted'} />}
+      {icon && !isCompact && (
+        <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'muted'} />
+      )}
       <View className="flex-1">
         <Text variant="label" className={isDestructive ? 'text-danger' : undefined}>
           {title}
         </Text>
+        {value !== undefined && isCompact && <Text className="text-muted">{value}</Text>}
         {description !== undefined && <Text variant="caption">{description}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isCompact && (
         <Text numberOfLines={1} className="max-w-[45%] text-muted">
           {value}
         </Text>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { Motion } from './motion';
 import { Text } from './text';
 
 interface SheetProps {
@@ -37,19 +38,26 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         pointerEvents="box-none"
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 16 }}
       >
-        <View className="w-full max-w-[430px] shrink self-center rounded-t-[28px] bg-background">
-          <View className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-4">
-            <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5} className="flex-1">
-              {title}
-            </Text>
-            <IconButton variant="ghost" icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
-              {children}
+        <Motion animation="slideUp" style={{ flexShrink: 1 }}>
+          <View className="w-full max-w-[430px] shrink self-center rounded-t-[28px] bg-background">
+            <View className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-4">
+              <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5} className="flex-1">
+                {title}
+              </Text>
+              <IconButton
+                variant="ghost"
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
             </View>
-          </ScrollView>
-        </View>
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+                {children}
+              </View>
+            </ScrollView>
+          </View>
+        </Motion>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
 
+import { Motion } from './motion';
+
 /** A placeholder block. `className` gives it the size of the content that it stands for. */
 export function Skeleton({ className }: { className: string }): ReactNode {
   return <View className={mergeClasses('rounded-3xl bg-track', className)} />;
@@ -12,8 +14,10 @@ export function Skeleton({ className }: { className: string }): ReactNode {
 export function SkeletonGroup({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="grow gap-3">
-      {children}
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="grow">
+      <Motion animation="pulse" style={{ flexGrow: 1, gap: 12 }}>
+        {children}
+      </Motion>
     </View>
   );
 }

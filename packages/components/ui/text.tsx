@@ -22,13 +22,24 @@ const textVariants = cva('min-w-0 text-foreground', {
 /** A sentence that starts with an Arabic or Hebrew name would otherwise run right to left. */
 const BASE_STYLE = { writingDirection: 'ltr' } as const;
 
+/** As with the system's own text styles, larger text grows less. */
+const MAX_FONT_SCALES = {
+  title: 1.4,
+  heading: 1.6,
+  subheading: 1.8,
+  body: 2,
+  label: 2,
+  caption: 2,
+  footnote: 2,
+};
+
 type TextProps = NativeTextProps & VariantProps<typeof textVariants>;
 
 export function Text({ variant, className, style, ...props }: TextProps): ReactNode {
   return (
     <NativeText
       className={mergeClasses(textVariants({ variant }), className)}
-      maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant ?? 'body']}
       lineBreakStrategyIOS="hangul-word"
       style={[BASE_STYLE, style]}
       {...props}

@@ -1,0 +1,35 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { pressButton } from '@/dev/testing/actions';
+import { createTestContext, renderScreen } from '@/dev/testing/render-app';
+
+it('names the cause of a failed request', async () => {
+  const context = createTestContext();
+  context.server.failRoute('GET /blocks', 429, 'rate_limited');
+
+  renderScreen('BlockedUsers', context);
+
+  expect(await screen.findByText('Too many tries. Wait a little, then try again.')).toBeVisible();
+});
+
+it('loads the data on Try again', async () => {
+  const { server } = renderScreen('BlockedUsers', createTestContext({ scenario: 'error' }));
+  await screen.findByText('This didn’t load');
+  server.restoreRoute('GET /blocks');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Unblock')).toBeVisible();
+});
+
+it('loads uncached data by itself once the phone is online again', async () => {
+  const context = renderScreen('BlockedUsers', createTestContext({ scenario: 'loading' }));
+  await screen.findByText('Blocked users');
+  await act(async () => context.services.connectivity.setOnline(false));
+  await screen.findByText('This needs a connection');
+  context.server.restoreRoute('GET /blocks');
+
+  await act(async () => context.services.connectivity.setOnline(true));
+
+  expect(await screen.findByText('Unblock')).toBeVisible();
+});
