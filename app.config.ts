@@ -56,6 +56,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
+    icon: { light: './assets/images/icon.png', dark: './assets/images/splash-icon.png' },
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: {
@@ -78,7 +79,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
-      backgroundColor: '#A6DCF9',
+      backgroundImage: './assets/images/adaptive-icon-background.png',
     },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
   },
