@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { DayMinutes } from '@/packages/api/types';
+import { getChartScaleMinutes } from '@/packages/lib/chart-scale';
 import { formatHoursMinutes } from '@/packages/lib/format-hours-minutes';
 import { useFormatters } from '@/packages/lib/formatters';
 
@@ -9,8 +10,6 @@ import { Text } from './ui/text';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 84;
-/** Keeps a week of a few minutes from filling the chart. */
-const MIN_SCALE_MINUTES = 60;
 
 function getBarClass(minutes: number, isHighlighted: boolean): string {
   if (minutes === 0) return 'bg-border';
@@ -27,7 +26,7 @@ interface DayBarProps {
 /** One column of a 7-day chart. Its parent carries the accessibility label. */
 export function DayBar({ day, days, isHighlighted }: DayBarProps): ReactNode {
   const { formatDate } = useFormatters();
-  const maxMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map(({ minutes }) => minutes));
+  const maxMinutes = getChartScaleMinutes(days);
   const labelClass = isHighlighted ? 'font-bold text-foreground' : undefined;
 
   return (
