@@ -34,14 +34,14 @@ function scrollToNextPage(page: Page) {
 }
 
 /** Captures the screen, and again after each scroll down its content. */
-async function capturePages(app: AppDriver, stateName: string, directory: string) {
+async function capturePages(app: AppDriver, stateName: string, { directory, isFirstPageOnly }) {
   const screenshots: Screenshot[] = [];
   do {
     const label = screenshots.length ? `${stateName} (${screenshots.length + 1})` : stateName;
     await app.waitUntilRendered();
     const png = await app.page.screenshot({ path: `${directory}/${label}.png` });
     screenshots.push({ label, png });
-  } while (await scrollToNextPage(app.page));
+  } while (!isFirstPageOnly && (await scrollToNextPage(app.page)));
   return screenshots;
 }
 
@@ -52,7 +52,7 @@ for (const variant of VARIANTS) {
   test.describe(variantName, () => {
     test.use(variant);
 
-    for (const { name, scenario, states } of TOURS) {
+    for (const { name, scenario, isFirstPageOnly, states } of TOURS) {
       test(name, async ({ page, browser }) => {
         const pathPrefix = `screenshots/${variantName}/${name}`;
         const app = new AppDriver(page, locale);
@@ -61,7 +61,9 @@ for (const variant of VARIANTS) {
 
         for (const [stateName, steps] of Object.entries(states)) {
           for (const runStep of steps) await runStep(app);
-          screenshots.push(...(await capturePages(app, stateName, pathPrefix)));
+          screenshots.push(
+            ...(await capturePages(app, stateName, { directory: pathPrefix, isFirstPageOnly })),
+          );
         }
 
         await writeContactSheets(browser, screenshots, { pathPrefix, width: viewport.width });

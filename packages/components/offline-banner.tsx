@@ -5,8 +5,10 @@ import { useIsOnline, useIsServerUnreachable } from '@/packages/api/connection-s
 
 import { Banner } from './ui/banner';
 
-/** It does not scroll away, so its text grows only a little. */
-export function OfflineBanner({ className }: { className?: string }): ReactNode {
+const STRIP_CLASSES = 'rounded-none px-5 py-1.5';
+
+/** A strip across the screen, unless `className` places it as a card. */
+export function OfflineBanner({ className = STRIP_CLASSES }: { className?: string }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isServerUnreachable = useIsServerUnreachable();

@@ -78,12 +78,14 @@ export const DATA_STATE_TOURS: Tour[] = [
   {
     name: 'offline',
     scenario: 'full',
+    isVisualOnly: true,
+    isFirstPageOnly: true,
     states: { ...listDataStates(), Garden: [goOffline], ...listNestedDataStates() },
   },
   {
     name: 'offline-uncached',
     scenario: 'loading',
-    isVisualOnly: true,
+    isFirstPageOnly: true,
     states: { ...listDataStates(), Garden: [goOffline, waitForText('common.notCachedTitle')] },
   },
 ];
