@@ -5,13 +5,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LegalLinks } from '@/packages/components/legal-links';
+import { Text } from '@/packages/components/ui/text';
 import { EmailForm } from '@/packages/features/auth/email-form';
 import { WelcomeGarden } from '@/packages/features/garden/intro/welcome-garden';
 import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
 import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 
 /** The points that the form needs at the default text size. The scene takes the rest. */
-const FORM_HEIGHTS = { regular: 350, compact: 300 };
+const FORM_HEIGHTS = { regular: 374, compact: 324 };
 const MIN_SCENE_HEIGHT = 240;
 
 export function SignInScreen(): ReactNode {
@@ -29,6 +30,9 @@ export function SignInScreen(): ReactNode {
     >
       <EmailForm onCodeSent={(email) => navigation.navigate('VerifyCode', { email })} />
       <View className="grow justify-end">
+        <Text variant="caption" className="text-center">
+          {t('auth.newUserHint')}
+        </Text>
         <LegalLinks />
       </View>
     </OnboardingFrame>

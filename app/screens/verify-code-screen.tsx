@@ -17,7 +17,6 @@ export function VerifyCodeScreen(): ReactNode {
   return (
     <OnboardingFrame
       hasBackButton
-      stepNumber={1}
       title={t('auth.codeTitle')}
       description={t('auth.codeDescription', { email })}
       scene={

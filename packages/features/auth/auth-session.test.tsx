@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { createTestContext, renderApp, renderScreen } from '@/dev/testing/render-app';
 
 function rejectConnection() {
@@ -10,7 +9,7 @@ function rejectConnection() {
 it('returns to sign-in when the server has revoked the session', async () => {
   const { server } = renderApp(createTestContext({ scenario: 'empty' }));
   await screen.findByLabelText('Forest');
-  server.handlers['GET /me'] = () => Promise.reject(new HttpError(401, 'unauthorized'));
+  server.failRoute('GET /me', 401, 'unauthorized');
 
   act(() => server.realtime.emitServerEvent('disconnect'));
 

@@ -15,9 +15,11 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
   const requestCode = useRequestSignInCode();
   const { fieldMessage, bannerError } = splitFormError(requestCode.error, ['invalid_email']);
 
-  const submitForm = handleSubmit(({ email }) =>
-    requestCode.mutate(email, { onSuccess: () => onCodeSent(email.trim()) }),
-  );
+  const submitForm = handleSubmit(({ email }) => {
+    // A second request would void the code of the first.
+    if (requestCode.isPending) return;
+    requestCode.mutate(email, { onSuccess: () => onCodeSent(email.trim()) });
+  });
 
   return (
     <>
