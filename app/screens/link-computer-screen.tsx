@@ -1,31 +1,25 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useUser } from '@/packages/api/queries/user';
+import { useDevices } from '@/packages/api/queries/devices';
 import { Button } from '@/packages/components/ui/button';
-import { LinkedDeviceCard } from '@/packages/features/devices/linked-device-card';
-import { PairingCommand } from '@/packages/features/devices/pairing-command';
-import { PairingStatus } from '@/packages/features/devices/pairing-status';
-import { useNewDevice } from '@/packages/features/devices/use-new-device';
+import { PushPermissionCard } from '@/packages/features/alerts/push-permission-card';
+import { ComputerLink } from '@/packages/features/devices/computer-link';
 import { AgentLineup } from '@/packages/features/garden/intro/agent-lineup';
 import { EnergyRates } from '@/packages/features/garden/intro/energy-rates';
 import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
 import { OnboardingScene } from '@/packages/features/onboarding/onboarding-scene';
+import { useFirstEvent } from '@/packages/features/onboarding/use-first-event';
 
 export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { hasActivity } = useUser();
-  const device = useNewDevice();
-
-  useEffect(() => {
-    if (hasActivity) onFinish();
-  }, [hasActivity, onFinish]);
+  const device = useDevices().data?.at(0);
+  useFirstEvent(onFinish);
 
   return (
     <OnboardingFrame
       hasBackButton
-      stepNumber={3}
+      stepNumber={2}
       title={t(device ? 'onboarding.readyTitle' : 'devices.linkTitle')}
       description={device ? undefined : t('devices.linkDescription')}
       scene={
@@ -33,24 +27,22 @@ export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): Reac
           <AgentLineup isAwake={device !== undefined} />
         </OnboardingScene>
       }
+      onSkip={device ? undefined : onFinish}
     >
-      {device ? (
+      <ComputerLink device={device} />
+      {device && (
         <>
-          <LinkedDeviceCard device={device} />
-          <PairingStatus awaitedStep="firstEvent" />
+          <PushPermissionCard isVisibleWhenDenied={false} />
           <EnergyRates />
+          <Button
+            variant="ghost"
+            size="compact"
+            className="mt-auto"
+            label={t('onboarding.openGarden')}
+            onPress={onFinish}
+          />
         </>
-      ) : (
-        <PairingCommand />
       )}
-      <View className="grow justify-end">
-        <Button
-          variant="ghost"
-          size="compact"
-          label={t(device ? 'onboarding.openGarden' : 'onboarding.skip')}
-          onPress={onFinish}
-        />
-      </View>
     </OnboardingFrame>
   );
 }

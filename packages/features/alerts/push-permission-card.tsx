@@ -21,27 +21,16 @@ export function PushPermissionCard({
   const permission = usePushPermission();
   const { mutate: requestPermission } = useRequestPushPermission();
 
-  if (permission === 'undetermined') {
-    return (
-      <LinkCard
-        isTinted
-        leading={<Sprite name="glyph/bell" />}
-        title={t('alerts.requestTitle')}
-        description={t('alerts.requestDescription')}
-        onPress={() => requestPermission()}
-      />
-    );
-  }
-  if (permission === 'denied' && isVisibleWhenDenied) {
-    return (
-      <LinkCard
-        isTinted
-        leading={<Sprite name="glyph/bell" />}
-        title={t('alerts.deniedTitle')}
-        description={t('alerts.deniedDescription')}
-        onPress={() => push.openSystemSettings()}
-      />
-    );
-  }
-  return null;
+  const isDenied = permission === 'denied';
+  const isVisible = permission === 'undetermined' || (isDenied && isVisibleWhenDenied);
+  if (!isVisible) return null;
+  return (
+    <LinkCard
+      isTinted
+      leading={<Sprite name="glyph/bell" />}
+      title={t(isDenied ? 'alerts.deniedTitle' : 'alerts.requestTitle')}
+      description={t(isDenied ? 'alerts.deniedDescription' : 'alerts.requestDescription')}
+      onPress={() => (isDenied ? push.openSystemSettings() : requestPermission())}
+    />
+  );
 }

@@ -1,10 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { HttpError } from '@/dev/in-memory-server/handler-types';
+import { createDevice } from '@/dev/in-memory-server/device-handlers';
 import { fillField, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
 const UNIX_COMMAND = 'curl -fsSL https://mossbit.example/hook.sh | sh -s K7QM-2XPD';
+
+function listOneDevice() {
+  return { devices: [createDevice('studio', 'macos')] };
+}
 
 describe('linking a computer', () => {
   it('copies the command', async () => {
@@ -18,7 +22,7 @@ describe('linking a computer', () => {
   it('shares the command', async () => {
     const { services } = renderScreen('AddDevice');
 
-    await pressButton('Share command');
+    await pressButton('Send');
 
     expect(services.sharing.sharedContents).toEqual([{ kind: 'text', content: UNIX_COMMAND }]);
   });
@@ -50,6 +54,27 @@ describe('linking a computer', () => {
     expect(await screen.findByText('Works once · expires in 15:00')).toBeVisible();
   });
 
+  it('stops waiting for the computer once the command has expired', async () => {
+    renderScreen('AddDevice');
+    await screen.findByText('Waiting for your computer…');
+
+    jest.setSystemTime(Date.now() + 15 * 60_000);
+    await screen.findByText(/^This command has expired/);
+
+    expect(screen.queryByText('Waiting for your computer…')).toBeNull();
+  });
+
+  it('confirms the first event of the first computer', async () => {
+    const { server } = renderScreen('AddDevice', createTestContext({ scenario: 'empty' }));
+    await screen.findByText(UNIX_COMMAND);
+    server.handlers['GET /devices'] = listOneDevice;
+    server.state.user.hasActivity = true;
+
+    act(() => server.realtime.emitServerEvent('event:first', { tool: 'claude_code' }));
+
+    expect(await screen.findByText(/^It works!/)).toBeVisible();
+  });
+
   it('offers help after a minute', async () => {
     renderScreen('AddDevice');
     await screen.findByText(UNIX_COMMAND);
@@ -60,14 +85,24 @@ describe('linking a computer', () => {
   });
 
   it('shows why no command could be created', async () => {
-    const handlers = {
-      'POST /devices/pairing': () => Promise.reject(new HttpError(409, 'device_limit_reached')),
-    };
+    const context = createTestContext();
+    context.server.failRoute('POST /devices/pairing', 409, 'device_limit_reached');
 
-    renderScreen('AddDevice', createTestContext({ handlers }));
+    renderScreen('AddDevice', context);
 
     expect(await screen.findByText(/You can’t link more computers/)).toBeVisible();
   });
+});
+
+it('offers help while a linked computer has reported nothing', async () => {
+  renderScreen(
+    'Forest',
+    createTestContext({ scenario: 'empty', handlers: { 'GET /devices': listOneDevice } }),
+  );
+
+  await pressButton(/^Send your first prompt/);
+
+  expect(screen.getByText('~/.mossbit/bin/mossbit status')).toBeVisible();
 });
 
 describe('the computer list', () => {
@@ -83,6 +118,7 @@ describe('the computer list', () => {
     renderScreen('Settings');
     await pressButton(/build-box/);
 
+    await pressButton('Rename');
     await fillField('Computer name', 'office');
     await pressButton('Save');
 

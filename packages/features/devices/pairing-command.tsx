@@ -3,61 +3,87 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCreatePairing } from '@/packages/api/queries/devices';
-import type { PairingCommands } from '@/packages/api/types';
 import { ErrorBanner } from '@/packages/components/error-banner';
 import { Button } from '@/packages/components/ui/button';
 import { Icon } from '@/packages/components/ui/icon';
 import { SegmentedControl } from '@/packages/components/ui/segmented-control';
 import { Skeleton, SkeletonGroup } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
+import { useClockValue } from '@/packages/lib/use-clock-value';
 
-import { CommandCard } from './command-card';
-import { PairingStatus } from './pairing-status';
+import { CommandActions } from './command-actions';
+import { CommandCard, ExpiredCommandCard, type Shell } from './command-card';
+import { LinkChecklist } from './link-checklist';
 
-const SHELL_NAMES = { unix: 'Terminal', windows: 'PowerShell' };
+const SHELL_OPTIONS: { value: Shell; label: string }[] = [
+  { value: 'unix', label: 'macOS / Linux' },
+  { value: 'windows', label: 'Windows' },
+];
 
-/** Creates a pairing token and shows the one-line command that holds it. */
-export function PairingCommand(): ReactNode {
+/** Creates a pairing token, and shows its command until it expires. */
+function ShellCommand({ shell }: { shell: Shell }): ReactNode {
   const { t } = useTranslation();
-  const [shell, setShell] = useState<keyof PairingCommands>('unix');
   const { mutate: createPairing, data: pairing, error, submittedAt } = useCreatePairing();
+  const elapsedSeconds = useClockValue(() => Math.floor((Date.now() - submittedAt) / 1000));
 
   useEffect(() => createPairing(), [createPairing]);
+
+  if (error) {
+    return (
+      <>
+        <ErrorBanner error={error} />
+        <Button icon="refresh" label={t('common.retry')} onPress={createPairing} />
+      </>
+    );
+  }
+  if (!pairing) {
+    return (
+      <SkeletonGroup>
+        <Skeleton className="h-[124px]" />
+        <Skeleton className="h-[52px] rounded-2xl" />
+        <Skeleton className="h-28" />
+      </SkeletonGroup>
+    );
+  }
+
+  const command = pairing.commands[shell];
+  const remainingSeconds = pairing.expiresInSeconds - elapsedSeconds;
+  if (remainingSeconds <= 0) {
+    return (
+      <>
+        <ExpiredCommandCard />
+        <Button icon="refresh" label={t('devices.renew')} onPress={createPairing} />
+      </>
+    );
+  }
+  return (
+    <>
+      <CommandCard shell={shell} command={command} remainingSeconds={remainingSeconds} />
+      <CommandActions command={command} />
+      <LinkChecklist stage="pairing" />
+    </>
+  );
+}
+
+export function PairingCommand(): ReactNode {
+  const { t } = useTranslation();
+  const [shell, setShell] = useState<Shell>('unix');
 
   return (
     <>
       <SegmentedControl
         label={t('devices.systemLabel')}
+        options={SHELL_OPTIONS}
         value={shell}
         onChange={setShell}
-        options={[
-          { value: 'unix', label: 'macOS / Linux' },
-          { value: 'windows', label: 'Windows' },
-        ]}
       />
-      {pairing && (
-        <CommandCard
-          shellName={SHELL_NAMES[shell]}
-          command={pairing.commands[shell]}
-          expiresAtMs={submittedAt + pairing.expiresInSeconds * 1000}
-          onRenew={createPairing}
-        />
-      )}
-      {!pairing && !error && (
-        <SkeletonGroup>
-          <Skeleton className="h-32" />
-          <Skeleton className="h-[52px] rounded-2xl" />
-        </SkeletonGroup>
-      )}
-      <ErrorBanner error={error} />
-      {error && <Button icon="refresh" label={t('common.retry')} onPress={createPairing} />}
-      <View className="flex-row items-center gap-2">
+      <ShellCommand shell={shell} />
+      <View className="flex-row items-center gap-2 px-1">
         <Icon name="lock-closed-outline" size={18} />
         <Text variant="caption" className="flex-1">
           {t('devices.privacyNote')}
         </Text>
       </View>
-      <PairingStatus awaitedStep="pairing" />
     </>
   );
 }

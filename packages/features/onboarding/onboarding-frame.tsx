@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/packages/components/ui/button';
 import { IconButton } from '@/packages/components/ui/icon-button';
 import { Text } from '@/packages/components/ui/text';
 import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
@@ -21,6 +22,8 @@ interface OnboardingFrameProps {
   description?: string;
   scene: ReactNode;
   hasBackButton?: boolean;
+  /** Adds a button that skips the step. */
+  onSkip?: () => void;
   children: ReactNode;
 }
 
@@ -30,6 +33,7 @@ export function OnboardingFrame({
   description,
   scene,
   hasBackButton = false,
+  onSkip,
   children,
 }: OnboardingFrameProps): ReactNode {
   const { t } = useTranslation();
@@ -66,6 +70,15 @@ export function OnboardingFrame({
               onPress={navigation.goBack}
             />
           </View>
+        )}
+        {onSkip && (
+          <Button
+            variant="ghost"
+            size="compact"
+            className="absolute right-3 top-2 bg-background/90"
+            label={t('onboarding.skip')}
+            onPress={onSkip}
+          />
         )}
         <View
           className="grow gap-3 rounded-t-[24px] bg-background px-5 pt-5"

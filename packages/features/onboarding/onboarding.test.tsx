@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createDevice } from '@/dev/in-memory-server/device-handlers';
-import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { fillField, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderApp } from '@/dev/testing/render-app';
 
-function renderOnboarding(handlers = {}) {
-  return renderApp(createTestContext({ scenario: 'empty', user: { displayName: '' }, handlers }));
+function renderOnboarding() {
+  return renderApp(createTestContext({ scenario: 'empty', user: { displayName: '' } }));
 }
 
 async function submitProfile() {
@@ -19,7 +18,7 @@ it('saves the name and the slime color', async () => {
   await selectOption('Pink');
 
   await submitProfile();
-  await screen.findByText('Step 3 of 3');
+  await screen.findByText('Step 2 of 2');
 
   expect(server.getRequestBodies('PATCH /me')).toEqual([{ displayName: 'Robin', slimeColor: 5 }]);
 });
@@ -33,13 +32,20 @@ it('greets the user by the name being typed', async () => {
 });
 
 it('shows why the server refused the name', async () => {
-  renderOnboarding({
-    'PATCH /me': () => Promise.reject(new HttpError(400, 'invalid_display_name')),
-  });
+  renderOnboarding().server.failRoute('PATCH /me', 400, 'invalid_display_name');
 
   await submitProfile();
 
   expect(await screen.findByText('Use 2 to 24 characters.')).toBeVisible();
+});
+
+it('lets the user sign out of an account created by mistake', async () => {
+  renderOnboarding();
+  await screen.findByText('New account for robin@mossbit.test');
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByLabelText('Email')).toBeVisible();
 });
 
 describe('once a computer is paired', () => {
@@ -53,6 +59,19 @@ describe('once a computer is paired', () => {
 
   it('names the computer', async () => {
     expect(await screen.findByText('Linked to studio')).toBeVisible();
+  });
+
+  it('still names it after a return from the previous step', async () => {
+    await screen.findByText('Linked to studio');
+
+    await pressButton('Back');
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Linked to studio')).toBeVisible();
+  });
+
+  it('offers alerts', async () => {
+    expect(await screen.findByText('Turn on alerts')).toBeVisible();
   });
 
   it('explains what earns energy', async () => {

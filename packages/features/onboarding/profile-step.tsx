@@ -10,6 +10,7 @@ import { splitFormError } from '@/packages/lib/form-error';
 import { SlimeColorPicker } from '@/packages/sprites/slime-color-picker';
 
 import { GreetingScene } from './greeting-scene';
+import { NewAccountNotice } from './new-account-notice';
 import { OnboardingFrame } from './onboarding-frame';
 
 export function ProfileStep({ onSaved }: { onSaved: () => void }): ReactNode {
@@ -29,7 +30,7 @@ export function ProfileStep({ onSaved }: { onSaved: () => void }): ReactNode {
 
   return (
     <OnboardingFrame
-      stepNumber={2}
+      stepNumber={1}
       title={t('onboarding.profileTitle')}
       description={t('onboarding.profileDescription')}
       scene={<GreetingScene displayName={displayName} slimeColor={slimeColor} />}
@@ -49,6 +50,7 @@ export function ProfileStep({ onSaved }: { onSaved: () => void }): ReactNode {
       />
       <ErrorBanner error={bannerError} />
       <Button label={t('common.continue')} isLoading={updateUser.isPending} onPress={submitForm} />
+      <NewAccountNotice />
     </OnboardingFrame>
   );
 }

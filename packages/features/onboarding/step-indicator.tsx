@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/packages/components/ui/text';
 
-const STEP_COUNT = 3;
+const STEP_COUNT = 2;
 
 export function StepIndicator({ stepNumber }: { stepNumber: number }): ReactNode {
   const { t } = useTranslation();
