@@ -4,7 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { useItems } from '@/packages/api/queries/items';
 import { useUser } from '@/packages/api/queries/user';
-import type { Item } from '@/packages/api/types';
+import type { Item, ItemId } from '@/packages/api/types';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
@@ -17,11 +17,11 @@ import type { Showcase } from './use-showcase';
 
 const TILE_SCALE = 2;
 
-/** Orders the first item of each type first, so that the visible tiles show the variety. */
-function interleaveTypes(items: Item[]): Item[] {
-  const getIndexInType = (item: Item): number =>
-    items.filter(({ type }) => type === item.type).indexOf(item);
-  return [...items].sort((first, second) => getIndexInType(first) - getIndexInType(second));
+/** Orders `firstItemId` first, and then one item of each type in turn, to show the variety. */
+function sortItems(items: Item[], firstItemId: ItemId | undefined): Item[] {
+  const getRank = (item: Item): number =>
+    item.id === firstItemId ? -1 : items.filter(({ type }) => type === item.type).indexOf(item);
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
 }
 
 interface CarouselTileProps {
@@ -67,13 +67,13 @@ export function ItemCarousel({ showcase }: { showcase: Showcase }): ReactNode {
   const { t } = useTranslation();
   const { data: items, isLoading } = useItems();
 
-  if (isLoading) return <Skeleton className="mx-5 h-[100px]" />;
+  if (isLoading) return <Skeleton className="h-24" />;
   if (!items) return null;
 
-  const { lastItemId } = showcase;
-  const proItems = interleaveTypes(items.filter(({ proOnly }) => proOnly));
+  const { initialItemId, lastItemId } = showcase;
+  const proItems = items.filter(({ proOnly }) => proOnly);
   return (
-    <View className="gap-2">
+    <View className="-mx-5 gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-5">
         <Text role="heading" variant="label">
           {t('paywall.items.title', { itemCount: proItems.length })}
@@ -84,12 +84,12 @@ export function ItemCarousel({ showcase }: { showcase: Showcase }): ReactNode {
       </View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View className="flex-row gap-1.5 px-5">
-          {proItems.map((item) => (
+          {sortItems(proItems, initialItemId).map((item) => (
             <CarouselTile
               key={item.id}
               item={item}
               isSelected={item.id === lastItemId}
-              onPress={() => showcase.showItem(item)}
+              onPress={() => showcase.showItem(item.id)}
             />
           ))}
         </View>

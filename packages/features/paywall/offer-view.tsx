@@ -5,22 +5,31 @@ import { View } from 'react-native';
 import type { PlanId } from '@/packages/api/types';
 import { LegalLinks } from '@/packages/components/legal-links';
 import { Button } from '@/packages/components/ui/button';
-import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { useServices } from '@/packages/platform/services';
 
 import { BenefitList } from './benefit-list';
 import { CheckoutNotice } from './checkout-notice';
+import { ItemCarousel } from './item-carousel';
 import { PaywallFrame } from './paywall-frame';
-import { PlanSelector } from './plan-selector';
+import { PlanSelector, PlanSkeleton } from './plan-selector';
+import type { ProBenefit } from './pro-benefit';
 import { PurchaseFooter } from './purchase-footer';
 import { useCheckout } from './use-checkout';
 import { useOffers } from './use-offers';
+import type { Showcase } from './use-showcase';
 
-/** The paywall of a user without Pro. */
-export function OfferView(): ReactNode {
+interface OfferViewProps {
+  showcase: Showcase;
+  benefit: ProBenefit | undefined;
+}
+
+/** The paywall of a user without Pro. The plans stay in the footer where it has room for them. */
+export function OfferView({ showcase, benefit }: OfferViewProps): ReactNode {
   const { t } = useTranslation();
   const { billing } = useServices();
+  const isCompact = useIsCompactHeight();
   const checkout = useCheckout();
   const offersQuery = useOffers();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
@@ -28,25 +37,28 @@ export function OfferView(): ReactNode {
   const offers = offersQuery.data ?? [];
   const offer = offers.find(({ planId }) => planId === selectedPlanId) ?? offers.at(0);
 
+  const plans = offersQuery.isLoading ? (
+    <PlanSkeleton />
+  ) : (
+    offer && <PlanSelector offers={offers} value={offer.planId} onChange={setSelectedPlanId} />
+  );
+
   return (
     <PaywallFrame
-      title={t('paywall.title')}
-      subtitle={t('paywall.subtitle')}
+      showcase={showcase}
+      title={t(`paywall.headlines.${benefit ?? 'general'}.title`)}
+      subtitle={t(`paywall.headlines.${benefit ?? 'general'}.subtitle`)}
       footer={
         <>
+          {!isCompact && plans}
           <CheckoutNotice checkout={checkout} />
           <PurchaseFooter offersQuery={offersQuery} offer={offer} checkout={checkout} />
         </>
       }
     >
+      {isCompact && plans}
+      <ItemCarousel showcase={showcase} />
       <BenefitList />
-      {offer && <PlanSelector offers={offers} value={offer.planId} onChange={setSelectedPlanId} />}
-      {offersQuery.isLoading && (
-        <View className="mt-2 flex-row gap-3">
-          <Skeleton className="h-24 flex-1" />
-          <Skeleton className="h-24 flex-1" />
-        </View>
-      )}
       <View className="gap-1">
         <Button
           variant="ghost"

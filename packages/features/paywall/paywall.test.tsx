@@ -1,7 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
-import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
@@ -24,21 +23,17 @@ function renderSubscription(overrides?) {
   });
 }
 
-/** Returns a function that restores the route. */
-function failRoute(server, route, status, code) {
-  const handler = server.handlers[route];
-  server.handlers[route] = () => {
-    throw new HttpError(status, code);
-  };
-  return () => Object.assign(server.handlers, { [route]: handler });
+async function findSlimeLayer(spriteName) {
+  const slime = within(await screen.findByTestId('animated-slime'));
+  return slime.getByTestId(spriteName, { includeHiddenElements: true });
 }
 
 async function purchaseDuringOutage() {
   const context = renderPaywall();
-  const restoreRoute = failRoute(context.server, 'POST /subscription', 503, 'store_unavailable');
+  context.server.failRoute('POST /subscription', 503, 'store_unavailable');
   await pressButton('Subscribe to Pro');
   await screen.findByText(/^Your purchase is safe/);
-  restoreRoute();
+  context.server.restoreRoute('POST /subscription');
   return context;
 }
 
@@ -60,10 +55,10 @@ describe('offers', () => {
 
   it('loads the prices again after a failure', async () => {
     const context = createTestContext();
-    const restoreRoute = failRoute(context.server, 'GET /health', 500, 'internal_error');
+    context.server.failRoute('GET /health');
     renderScreen('Paywall', context);
     await screen.findByText(/^The store’s prices didn’t load/);
-    restoreRoute();
+    context.server.restoreRoute('GET /health');
 
     await pressButton('Try again');
 
@@ -75,9 +70,22 @@ describe('offers', () => {
 
     await pressButton(/^Preview Pirate/);
 
-    const slime = within(screen.getByTestId('animated-slime'));
-    expect(slime.getByTestId(/hat_pirate/, { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(await findSlimeLayer(/hat_pirate/)).toBeOnTheScreen();
     expect(server.getRequestBodies('PATCH /items/{itemId}')).toEqual([]);
+  });
+});
+
+describe('opened from a lock', () => {
+  it('leads with the locked benefit', async () => {
+    renderScreen('Paywall', createTestContext(), { benefit: 'history' });
+
+    expect(await screen.findByRole('heading', { name: 'Look back on every day' })).toBeVisible();
+  });
+
+  it('shows the locked item on the slime', async () => {
+    renderScreen('Paywall', createTestContext(), { benefit: 'items', itemId: 'hat_pirate' });
+
+    expect(await findSlimeLayer(/hat_pirate/)).toBeOnTheScreen();
   });
 });
 
@@ -183,7 +191,7 @@ describe('restore', () => {
 
   it('says when another account owns the purchase', async () => {
     const server = await renderWithStorePurchase();
-    failRoute(server, 'POST /subscription', 409, 'purchase_claimed');
+    server.failRoute('POST /subscription', 409, 'purchase_claimed');
 
     await pressButton('Restore purchase');
 

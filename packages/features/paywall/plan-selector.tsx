@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import type { PlanId } from '@/packages/api/types';
 import { Icon } from '@/packages/components/ui/icon';
+import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
 import type { Offer } from '@/packages/platform/billing/billing';
@@ -32,7 +33,7 @@ function PlanCard({ offer, savingsPercent, isSelected, onSelect }: PlanCardProps
       aria-checked={isSelected}
       onPress={handlePress}
       className={mergeClasses(
-        'min-w-[47%] grow rounded-3xl border-2 px-3.5 py-3 active:opacity-70',
+        'min-w-[47%] grow rounded-3xl border-2 px-3.5 pb-2 pt-2.5 active:opacity-70',
         isSelected ? 'border-primary bg-primary-tint' : 'border-border bg-background',
       )}
     >
@@ -78,7 +79,7 @@ export function PlanSelector({ offers, value, onChange }: PlanSelectorProps): Re
     <View
       role="radiogroup"
       aria-label={t('paywall.planLabel')}
-      className="mt-2 flex-row flex-wrap gap-3"
+      className="mb-0.5 mt-2 flex-row flex-wrap gap-3"
     >
       {offers.map((offer) => (
         <PlanCard
@@ -89,6 +90,15 @@ export function PlanSelector({ offers, value, onChange }: PlanSelectorProps): Re
           onSelect={() => onChange(offer.planId)}
         />
       ))}
+    </View>
+  );
+}
+
+export function PlanSkeleton(): ReactNode {
+  return (
+    <View className="mb-0.5 mt-2 flex-row gap-3">
+      <Skeleton className="h-[88px] flex-1" />
+      <Skeleton className="h-[88px] flex-1" />
     </View>
   );
 }

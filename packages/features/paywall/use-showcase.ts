@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import type { Item, ItemId, ItemType } from '@/packages/api/types';
+import { itemTypeValues, type ItemId, type ItemType } from '@/packages/api/types';
+import { hasItemType } from '@/packages/sprites/item-ids';
 
 /** The item that the scene shows for each type. */
 type ShowcaseItems = Partial<Record<ItemType, ItemId>> & Record<'decor' | 'seed', ItemId>;
@@ -15,22 +16,25 @@ const INITIAL_ITEMS: ShowcaseItems = {
 
 export interface Showcase {
   items: ShowcaseItems;
+  initialItemId: ItemId | undefined;
   lastItemId: ItemId | undefined;
   changeCount: number;
-  showItem: (item: Item) => void;
+  showItem: (itemId: ItemId) => void;
 }
 
 /** Lets the user try Pro items in the paywall's scene. Nothing is saved. */
-export function useShowcase(): Showcase {
-  const [tappedItems, setTappedItems] = useState<Item[]>([]);
+export function useShowcase(initialItemId: ItemId | undefined): Showcase {
+  const [shownItemIds, setShownItemIds] = useState(initialItemId ? [initialItemId] : []);
+  const entries = shownItemIds.map((id) => [
+    itemTypeValues.find((type) => hasItemType(id, type)),
+    id,
+  ]);
 
   return {
-    items: {
-      ...INITIAL_ITEMS,
-      ...Object.fromEntries(tappedItems.map(({ type, id }) => [type, id])),
-    },
-    lastItemId: tappedItems.at(-1)?.id,
-    changeCount: tappedItems.length,
-    showItem: (item) => setTappedItems([...tappedItems, item]),
+    items: { ...INITIAL_ITEMS, ...Object.fromEntries(entries) },
+    initialItemId,
+    lastItemId: shownItemIds.at(-1),
+    changeCount: shownItemIds.length,
+    showItem: (itemId) => setShownItemIds([...shownItemIds, itemId]),
   };
 }
