@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +6,6 @@ import { useDeleteAccount } from '@/packages/api/queries/account';
 import { useUser } from '@/packages/api/queries/user';
 import { Confirmation } from '@/packages/components/confirmation';
 import { useShowToast } from '@/packages/components/toast';
-import { Banner } from '@/packages/components/ui/banner';
 import { Button } from '@/packages/components/ui/button';
 import { ListGroup, ListRow } from '@/packages/components/ui/list-row';
 import { Sheet } from '@/packages/components/ui/sheet';
@@ -15,28 +13,33 @@ import { Text } from '@/packages/components/ui/text';
 import { Landscape } from '@/packages/sprites/landscape';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 
+import { BillingWarning } from './billing-warning';
 import { ExportRow } from './export-row';
 
 export function AccountDeletion(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { slime, isPro } = useUser();
+  const { slime } = useUser();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <View className="overflow-hidden rounded-3xl">
-        <Landscape season="autumn" skyPhase="dusk" height={144}>
+        <Landscape season="autumn" skyPhase="dusk" height={132}>
           <SlimeAvatar slime={{ ...slime, eyes: 'eyes_sleepy' }} />
         </Landscape>
       </View>
       <Text role="heading" variant="heading" className="mt-2">
         {t('settings.delete.headline')}
       </Text>
+      <BillingWarning />
       <ListGroup>
         <ListRow icon="flower-outline" title={t('settings.delete.garden')} />
         <ListRow icon="leaf-outline" title={t('settings.delete.history')} />
-        <ListRow icon="laptop-outline" title={t('settings.delete.devices')} />
+        <ListRow
+          icon="laptop-outline"
+          title={t('settings.delete.devices')}
+          description={t('settings.delete.devicesDescription')}
+        />
         <ListRow
           icon="people-outline"
           title={t('settings.delete.teams')}
@@ -45,28 +48,13 @@ export function AccountDeletion(): ReactNode {
       </ListGroup>
       <ListGroup>
         <ExportRow />
-        {isPro && (
-          <ListRow
-            icon="card-outline"
-            title={t('paywall.subscriber.manage')}
-            onPress={() => navigation.navigate('Paywall')}
-          />
-        )}
       </ListGroup>
-      <View className="grow justify-end gap-3">
-        {isPro && (
-          <Banner
-            tone="warning"
-            icon="card-outline"
-            message={t('settings.delete.billingWarning')}
-          />
-        )}
-        <Button
-          variant="destructive"
-          label={t('settings.delete.action')}
-          onPress={() => setIsConfirming(true)}
-        />
-      </View>
+      <Button
+        variant="destructive"
+        className="mt-auto"
+        label={t('settings.delete.action')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && <DeletionSheet onClose={() => setIsConfirming(false)} />}
     </>
   );

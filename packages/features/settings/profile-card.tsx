@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSeason } from '@/packages/api/queries/garden';
 import { useUser } from '@/packages/api/queries/user';
 import { Card } from '@/packages/components/ui/card';
 import { IconButton } from '@/packages/components/ui/icon-button';
@@ -15,12 +16,13 @@ import { NameSheet } from './name-sheet';
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, slime } = useUser();
+  const season = useSeason();
   const isFocused = useIsFocused();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <Card className="overflow-hidden p-0">
-      <Landscape season="spring" height={132}>
+      <Landscape season={season} height={132}>
         <AnimatedSlime slime={slime} isPaused={!isFocused} />
       </Landscape>
       <View className="flex-row items-center gap-3 px-4 py-3">
@@ -33,7 +35,7 @@ export function ProfileCard(): ReactNode {
           </Text>
         </View>
         <IconButton
-          icon="pencil"
+          icon="create-outline"
           label={t('settings.profile.editName')}
           onPress={() => setIsEditing(true)}
         />

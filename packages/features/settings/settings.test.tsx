@@ -1,14 +1,10 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { HttpError } from '@/dev/in-memory-server/handler-types';
-import { fillField, pressButton } from '@/dev/testing/actions';
+import { fillField, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderApp, renderScreen } from '@/dev/testing/render-app';
 
-const PENDING_UPDATE = { 'PATCH /me': () => new Promise(() => {}) };
-const FAILING_UPDATE = { 'PATCH /me': () => Promise.reject(new HttpError(500, 'internal_error')) };
-
-async function pressControl(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+async function toggleSwitch(name) {
+  await fireEventAsync.press(await screen.findByRole('switch', { name }));
 }
 
 describe('name', () => {
@@ -23,10 +19,7 @@ describe('name', () => {
   });
 
   it('keeps a refused name and shows the reason', async () => {
-    const handlers = {
-      'PATCH /me': () => Promise.reject(new HttpError(400, 'invalid_display_name')),
-    };
-    renderScreen('Settings', createTestContext({ handlers }));
+    renderScreen('Settings').server.failRoute('PATCH /me', 400, 'invalid_display_name');
 
     await pressButton('Edit name');
     await fillField('Display name', 'R');
@@ -46,23 +39,23 @@ describe('alert switches', () => {
   ])('saves only "%s"', async (name, expectedAlerts) => {
     const { server } = renderScreen('Settings');
 
-    await pressControl('switch', name);
+    await toggleSwitch(name);
 
     expect(server.getRequestBodies('PATCH /me')).toEqual([{ alerts: expectedAlerts }]);
   });
 
   it('changes before the server answers', async () => {
-    renderScreen('Settings', createTestContext({ handlers: PENDING_UPDATE }));
+    renderScreen('Settings').server.stallRoute('PATCH /me');
 
-    await pressControl('switch', 'Kudos');
+    await toggleSwitch('Kudos');
 
     expect(await screen.findByRole('switch', { name: 'Kudos', checked: false })).toBeVisible();
   });
 
   it('reverts when the save fails', async () => {
-    renderScreen('Settings', createTestContext({ handlers: FAILING_UPDATE }));
+    renderScreen('Settings').server.failRoute('PATCH /me');
 
-    await pressControl('switch', 'Kudos');
+    await toggleSwitch('Kudos');
 
     expect(await screen.findByText(/Something went wrong/)).toBeVisible();
     expect(screen.getByRole('switch', { name: 'Kudos' })).toBeChecked();
@@ -71,17 +64,17 @@ describe('alert switches', () => {
 
 describe('language', () => {
   it('changes before the server answers', async () => {
-    renderScreen('Settings', createTestContext({ handlers: PENDING_UPDATE }));
+    renderScreen('Settings').server.stallRoute('PATCH /me');
 
-    await pressControl('radio', '한국어');
+    await selectOption('한국어');
 
     expect(await screen.findByRole('heading', { name: '설정' })).toBeVisible();
   });
 
   it('reverts when the save fails', async () => {
-    renderScreen('Settings', createTestContext({ handlers: FAILING_UPDATE }));
+    renderScreen('Settings').server.failRoute('PATCH /me');
 
-    await pressControl('radio', '한국어');
+    await selectOption('한국어');
 
     expect(await screen.findByText(/문제가 생겼어요/)).toBeVisible();
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
@@ -94,7 +87,7 @@ describe('country', () => {
     await pressButton(/Country/);
 
     await fillField('Search countries', 'korea');
-    await pressControl('radio', 'South Korea');
+    await selectOption('South Korea');
 
     expect(await screen.findByRole('button', { name: /South Korea/ })).toBeVisible();
   });
@@ -103,7 +96,7 @@ describe('country', () => {
     const { server } = renderScreen('Settings', createTestContext({ user: { countryCode: 'JP' } }));
     await pressButton(/Japan/);
 
-    await pressControl('radio', 'Not shared');
+    await selectOption('Not shared');
 
     expect(server.getRequestBodies('PATCH /me')).toEqual([{ countryCode: null }]);
   });
@@ -141,6 +134,15 @@ describe('account deletion', () => {
     renderScreen('DeleteAccount', createTestContext({ user: { isPro: true } }));
 
     expect(await screen.findByText(/the store will keep billing you/)).toBeVisible();
+  });
+
+  it('does not warn about a subscription that is already canceled', async () => {
+    const handlers = { 'GET /subscription': () => ({ isPro: true, willRenew: false }) };
+    renderScreen('DeleteAccount', createTestContext({ user: { isPro: true }, handlers }));
+
+    await screen.findByText('This deletes everything');
+
+    await waitFor(() => expect(screen.queryByText('Cancel Pro first')).toBeNull());
   });
 
   it('returns to sign-in once the account is deleted', async () => {
