@@ -1,16 +1,26 @@
 import { SIGN_IN_CODE } from '@/dev/in-memory-server/user-handlers';
 
 import {
+  failRoute,
   fillField,
   goBack,
-  linkComputer,
+  openTab,
   pressButtons,
   pressClose,
+  restoreRoutes,
   selectOption,
-  setPurchaseBehavior,
   updateUser,
   waitForText,
 } from '../steps';
+import {
+  advanceMinutes,
+  denyAlerts,
+  linkComputer,
+  purchasePro,
+  reachTeamLimit,
+  replaceSubscription,
+  searchCountries,
+} from './account-steps';
 import type { Tour } from './tour';
 
 export const ACCOUNT_TOURS: Tour[] = [
@@ -23,16 +33,24 @@ export const ACCOUNT_TOURS: Tour[] = [
         waitForText('auth.sendCode'),
       ],
       'No email': [pressButtons('auth.sendCode')],
-      Code: [
+      'Email not sent': [
+        failRoute('POST /auth/request', 503, 'mail_unavailable'),
         fillField('auth.emailLabel', 'robin@example.com'),
         pressButtons('auth.sendCode'),
-        waitForText('auth.codeTitle'),
+        waitForText('errors.mail_unavailable'),
+      ],
+      Code: [
+        restoreRoutes('POST /auth/request'),
+        pressButtons('auth.sendCode'),
+        fillField('auth.codeLabel', '074'),
       ],
       'Wrong code': [
-        fillField('auth.codeLabel', '000000'),
+        fillField('auth.codeLabel', '074548'),
         waitForText('errors.invalid_sign_in_code'),
       ],
+      'Code resent': [pressButtons('auth.resendCode'), waitForText('auth.codeResent')],
       Profile: [
+        advanceMinutes(1),
         updateUser({ displayName: '' }),
         fillField('auth.codeLabel', SIGN_IN_CODE),
         waitForText('onboarding.profileTitle'),
@@ -43,7 +61,42 @@ export const ACCOUNT_TOURS: Tour[] = [
         pressButtons('common.continue'),
         waitForText('devices.copy'),
       ],
-      Linked: [linkComputer, waitForText('devices.linked')],
+      Linked: [linkComputer, waitForText('devices.steps.pairing.done')],
+      'First prompt help': [advanceMinutes(1), waitForText('devices.helpTitle')],
+      'Before the first prompt': [
+        pressButtons('onboarding.openGarden'),
+        waitForText('devices.firstEventTitle'),
+      ],
+      'Help sheet': [pressButtons('devices.firstEventTitle')],
+    },
+  },
+  {
+    name: 'computers',
+    scenario: 'empty',
+    states: {
+      'Computer limit': [
+        failRoute('POST /devices/pairing', 409, 'device_limit_reached'),
+        pressButtons('common.settings', 'devices.add'),
+        waitForText('errors.device_limit_reached'),
+      ],
+      'Pairing help': [
+        restoreRoutes('POST /devices/pairing'),
+        goBack,
+        pressButtons('devices.add'),
+        selectOption(/Windows/),
+        waitForText('devices.copy'),
+        advanceMinutes(1),
+        waitForText('devices.helpTitle'),
+      ],
+      Expired: [advanceMinutes(15), waitForText('devices.expired')],
+      Reporting: [
+        linkComputer,
+        updateUser({ hasActivity: true }),
+        waitForText('devices.steps.firstEvent.done'),
+      ],
+      Computer: [pressButtons('common.done', /MacBook Pro/)],
+      Rename: [pressButtons('devices.rename')],
+      Revoke: [pressClose, pressButtons(/MacBook Pro/, 'devices.revoke')],
     },
   },
   {
@@ -51,15 +104,15 @@ export const ACCOUNT_TOURS: Tour[] = [
     scenario: 'full',
     states: {
       Settings: [pressButtons('common.settings')],
+      'Alerts denied': [denyAlerts],
       Name: [pressButtons('settings.profile.editName')],
-      Computer: [pressClose, pressButtons(/MacBook Pro/)],
-      Revoke: [pressButtons('devices.revoke')],
-      'Link a computer': [pressClose, pressButtons('devices.add'), selectOption(/Windows/)],
-      Country: [goBack, pressButtons('settings.country.title')],
+      Country: [pressClose, pressButtons('settings.country.title')],
+      'No country': [searchCountries('zz')],
       'Blocked users': [goBack, pressButtons('settings.blocked.title')],
       'Your data': [goBack, pressButtons('settings.data.title')],
       'Sign out': [goBack, pressButtons('common.signOut')],
       'Delete account': [pressClose, pressButtons('settings.delete.title')],
+      'Delete with Pro': [updateUser({ isPro: true }), waitForText('settings.delete.billingTitle')],
       'Confirm deletion': [pressButtons('settings.delete.action')],
     },
   },
@@ -68,11 +121,53 @@ export const ACCOUNT_TOURS: Tour[] = [
     scenario: 'full',
     states: {
       Offers: [pressButtons('common.settings', 'settings.pro.title')],
+      Failed: [purchasePro('fail')],
+      Unverified: [failRoute('POST /subscription'), purchasePro('succeed')],
+      Welcome: [
+        restoreRoutes('POST /subscription'),
+        pressButtons('paywall.checkAgain'),
+        waitForText('paywall.welcome.title'),
+      ],
+      'Other store': [
+        pressClose,
+        replaceSubscription({ platform: 'android', willRenew: false }),
+        pressButtons('settings.pro.title'),
+      ],
+    },
+  },
+  {
+    name: 'paywall-wordings',
+    scenario: 'full',
+    isVisualOnly: true,
+    states: {
+      'From an item': [
+        pressButtons('garden.wardrobe', 'items.names.hat_pirate', 'wardrobe.unlockWithPro'),
+      ],
+      'From the team limit': [
+        pressClose,
+        goBack,
+        reachTeamLimit,
+        openTab('teams'),
+        pressButtons('teams.limit.title'),
+      ],
+      'From a locked day': [
+        pressClose,
+        openTab('forest'),
+        pressButtons('forest.previousMonth', 'activity.locked.unlockDays_other'),
+      ],
+      Canceled: [purchasePro('cancel')],
+      Pending: [purchasePro('defer')],
       'Nothing to restore': [pressButtons('paywall.restore')],
-      Failed: [setPurchaseBehavior('fail'), pressButtons('paywall.subscribe')],
-      Pending: [setPurchaseBehavior('defer'), pressButtons('paywall.subscribe')],
-      Welcome: [updateUser({ isPro: true }), waitForText('paywall.welcome.title')],
-      Subscriber: [pressClose, pressButtons('settings.pro.title')],
+      'Another account': [
+        failRoute('POST /subscription', 409, 'purchase_claimed'),
+        purchasePro('succeed'),
+      ],
+      'Expired purchase': [
+        restoreRoutes('POST /subscription'),
+        replaceSubscription({ isPro: false }),
+        pressButtons('paywall.restore'),
+        waitForText('paywall.notices.expired'),
+      ],
     },
   },
 ];
