@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { UnlockAnnouncement } from '@/packages/features/wardrobe/unlock-announcement';
 
 import { AddDeviceScreen } from '../screens/add-device-screen';
 import { BlockedUsersScreen } from '../screens/blocked-users-screen';
@@ -51,7 +50,6 @@ export function MainStack(): ReactNode {
           options={{ animation: 'slide_from_bottom' }}
         />
       </Stack.Navigator>
-      <UnlockAnnouncement />
       <AppEffects />
     </>
   );

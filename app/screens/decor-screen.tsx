@@ -9,10 +9,10 @@ import type { StackParamList } from '../navigation/routes';
 
 export function DecorScreen(): ReactNode {
   const { t } = useTranslation();
-  const itemType = useRoute<RouteProp<StackParamList, 'Decor'>>().params?.itemType;
+  const { itemType, plotId } = useRoute<RouteProp<StackParamList, 'Decor'>>().params ?? {};
   return (
     <StackScreen title={t('wardrobe.decorTitle')} isScrollable={false}>
-      <DecorCatalog key={itemType} initialType={itemType} />
+      <DecorCatalog key={itemType} initialType={itemType} plotId={plotId} />
     </StackScreen>
   );
 }

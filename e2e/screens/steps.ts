@@ -1,7 +1,4 @@
 import { createDevice } from '@/dev/in-memory-server/device-handlers';
-import { createGarden, createTickResult } from '@/dev/in-memory-server/garden-fixtures';
-import { createItems } from '@/dev/in-memory-server/item-fixtures';
-import { createUser } from '@/dev/in-memory-server/user-handlers';
 
 import type { AppDriver } from './app-driver';
 
@@ -54,20 +51,6 @@ export function setPurchaseBehavior(behavior): Step {
   };
 }
 
-/** Reopens the Garden tab at `time`, on a garden with the given fields. */
-export function showGarden({ time, plantCount, summary, ...fields }): Step {
-  const garden = createGarden(plantCount, fields);
-  return async (app) => {
-    await app.openTab('teams');
-    if (time) await app.setTime(time);
-    await app.replaceResponses({
-      'GET /garden': garden,
-      'POST /garden/tick': createTickResult(garden, [], summary),
-    });
-    await app.openTab('garden');
-  };
-}
-
 export const goBack = pressButtons('common.back');
 
 export const pressClose = pressButtons('common.close');
@@ -85,10 +68,4 @@ export async function goOffline(app: AppDriver) {
 export function linkComputer(app: AppDriver) {
   const devices = [createDevice('MacBook Pro', 'macos')];
   return app.replaceResponses({ 'GET /devices': { devices } });
-}
-
-export function unlockItems(app: AppDriver) {
-  const state = { isEmpty: false, user: createUser(false) };
-  const items = createItems(state, ['hat_builder', 'decor_fountain']);
-  return app.replaceResponses({ 'GET /items': { items } });
 }

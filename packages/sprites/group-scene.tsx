@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Season, Slime } from '@/packages/api/types';
+import { mergeClasses } from '@/packages/lib/class-names';
 
 import { AnimatedSlime } from './animated-slime';
 import { calculateGroupLayout } from './group-layout';
@@ -30,15 +31,16 @@ interface GroupSceneProps {
   members: GroupMember[];
   season: Season;
   skyPhase: SkyPhase;
+  className?: string;
 }
 
 /** Up to 50 slimes standing together in a landscape. The ground grows with each row. */
-export function GroupScene({ members, season, skyPhase }: GroupSceneProps): ReactNode {
+export function GroupScene({ members, season, skyPhase, className }: GroupSceneProps): ReactNode {
   const isFocused = useIsFocused();
   const { scale, rowCount, positions } = calculateGroupLayout(members.length);
 
   return (
-    <View className="self-stretch overflow-hidden rounded-3xl">
+    <View className={mergeClasses('self-stretch overflow-hidden rounded-3xl', className)}>
       <Landscape
         season={season}
         skyPhase={skyPhase}

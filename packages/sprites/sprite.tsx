@@ -13,8 +13,14 @@ export interface Size {
   height: number;
 }
 
+/** A newer server can name an item, plant or tool that this release has no sprite for. */
+function hasSprite(name: SpriteName): boolean {
+  return name in SPRITES;
+}
+
 /** Returns the sprite's size in points. */
 export function getSpriteSize(name: SpriteName, scale = DEFAULT_SCALE): Size {
+  if (!hasSprite(name)) return { width: 0, height: 0 };
   const { width, height } = SPRITES[name];
   return { width: width * scale, height: height * scale };
 }
@@ -28,6 +34,7 @@ interface SpriteProps {
 
 /** A decorative image: the control or text beside it carries the accessibility label. */
 export function Sprite({ name, scale = DEFAULT_SCALE, style }: SpriteProps): ReactNode {
+  if (!hasSprite(name)) return null;
   return (
     <Image
       source={SPRITES[name].source}

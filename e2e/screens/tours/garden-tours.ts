@@ -1,4 +1,15 @@
-import { goBack, pressButtons, pressClose, selectOption, showGarden, unlockItems } from '../steps';
+import { createGarden } from '@/dev/in-memory-server/garden-fixtures';
+import type { GardenAction } from '@/packages/api/types';
+
+import { goBack, pressButtons, pressClose, selectOption } from '../steps';
+
+import {
+  advanceClock,
+  pressFocusSelector,
+  setNewItems,
+  showGarden,
+  startHighlight,
+} from './garden-steps';
 import type { Tour } from './tour';
 
 const AWAY_SUMMARY = {
@@ -9,26 +20,48 @@ const AWAY_SUMMARY = {
   previousSproutLevel: 3,
 };
 
+const unlockItems = setNewItems(['hat_builder', 'decor_fountain']);
+
+const GARDEN = createGarden(8, { sproutLevel: 2 });
+const HIGHLIGHT_ACTIONS: GardenAction[] = [
+  { kind: 'plant', plot: GARDEN.plots[8] },
+  { kind: 'water', plot: GARDEN.plots[7] },
+  { kind: 'prune', plot: GARDEN.plots[4] },
+  { kind: 'harvest', plot: GARDEN.plots[3] },
+  { kind: 'build', plot: GARDEN.plots[5] },
+];
+const HIGHLIGHT_STEP_MS = 1050;
+
 export const GARDEN_TOURS: Tour[] = [
   {
     name: 'garden',
     scenario: 'full',
     states: {
       Garden: [],
-      Energy: [pressButtons('garden.energy.label')],
-      Plant: [pressClose, pressButtons('items.plants.tulip')],
-      Decor: [pressButtons('items.names.decor_bench')],
+      'Sprout level': [showGarden({ plantCount: 40, summary: AWAY_SUMMARY })],
+      'Away summary': [pressClose],
+      'New items': [pressClose, showGarden({ plantCount: 18 }), unlockItems],
+      Energy: [setNewItems([]), pressButtons('garden.energy.label')],
+      Slime: [pressClose, pressButtons('garden.slime.title')],
+      Agent: [pressButtons('garden.agent.label')],
+      Plant: [pressButtons('items.plants.hydrangea')],
+      Decor: [pressButtons('items.names.decor_birdhouse')],
       'Remove decor': [pressButtons('garden.plot.remove')],
       'Move decor': [pressClose, pressButtons('garden.plot.move')],
       'Empty plot': [pressButtons('common.cancel', 'garden.plot.empty')],
-      Slime: [pressButtons('garden.slime.title')],
-      Agent: [pressButtons('garden.agent.label')],
-      'New items': [pressClose, unlockItems],
-      'Sprout level': [
-        pressButtons('wardrobe.unlock.dismiss'),
-        showGarden({ plantCount: 40, summary: AWAY_SUMMARY }),
-      ],
-      'Away summary': [pressClose],
+      Focus: [pressClose, pressFocusSelector],
+    },
+  },
+  {
+    name: 'highlight',
+    scenario: 'full',
+    isVisualOnly: true,
+    states: {
+      Planting: [startHighlight(GARDEN, HIGHLIGHT_ACTIONS), advanceClock(1250)],
+      Watering: [advanceClock(HIGHLIGHT_STEP_MS)],
+      Pruning: [advanceClock(HIGHLIGHT_STEP_MS)],
+      Harvesting: [advanceClock(HIGHLIGHT_STEP_MS)],
+      Building: [advanceClock(HIGHLIGHT_STEP_MS + 350)],
     },
   },
   {
@@ -47,14 +80,21 @@ export const GARDEN_TOURS: Tour[] = [
     name: 'wardrobe',
     scenario: 'full',
     states: {
-      Hats: [pressButtons('garden.wardrobe')],
+      Hats: [unlockItems, pressButtons('garden.wardrobe')],
       'Locked item': [pressButtons('items.names.hat_wizard')],
       'Pro item': [pressButtons('items.names.hat_pirate')],
-      Outfits: [pressClose, selectOption('wardrobe.types.outfit')],
+      Outfits: [selectOption('wardrobe.types.outfit')],
       Colors: [pressButtons('items.slimeColor')],
       Decor: [goBack, pressButtons('garden.decor')],
       'Owned decor': [pressButtons('items.names.decor_fountain')],
-      Seed: [selectOption('wardrobe.types.seed'), pressButtons('items.plants.sunflower')],
+      Seeds: [selectOption('wardrobe.types.seed')],
+      'Owned seed': [pressButtons('items.plants.rose')],
+      'Planting a seed': [pressButtons('wardrobe.plant')],
+      'No seeds': [
+        pressButtons('common.cancel'),
+        showGarden({ plantCount: 5, seedCount: 0 }),
+        pressButtons('garden.plot.empty', 'garden.plot.chooseSeed', 'items.plants.tulip'),
+      ],
     },
   },
 ];

@@ -22,6 +22,11 @@ export function useItems(): UseQueryResult<Item[]> {
   });
 }
 
+/** The unlocked items that the user has not seen yet. */
+export function useNewItems(): Item[] {
+  return useItems().data?.filter((item) => item.isNew) ?? [];
+}
+
 type EquipmentChange = Pick<Item, 'id' | 'type' | 'equipped'>;
 
 export function useUpdateItem(): UseMutationResult<Slime, Error, EquipmentChange> {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { AgentSession, GardenAction, Plot } from '@/packages/api/types';
+import type { GardenAction, Plot } from '@/packages/api/types';
 
 import { getPlantStage } from './plot-sprites';
 
@@ -23,9 +23,4 @@ export function describePlot(t: TFunction, plot: Plot): string {
 
 export function describeAction(t: TFunction, { kind, plot }: GardenAction): string {
   return t(`garden.highlight.${kind}`, { name: getPlotName(t, plot) });
-}
-
-export function describeAgentState(t: TFunction, { state, reason }: AgentSession): string {
-  const isTurnFinished = state === 'waiting' && reason === 'turn_finished';
-  return t(`garden.agent.states.${isTurnFinished ? 'turnFinished' : state}`);
 }

@@ -11,8 +11,7 @@ import { SkipOverlay } from './highlight/skip-overlay';
 import { useHighlight } from './highlight/use-highlight';
 import { NoticeCard } from './notices/notice-card';
 import { useNotices } from './notices/use-notices';
-import { EnergySummary } from './panel/energy-summary';
-import { FocusSelector } from './panel/focus-selector';
+import { Overview } from './panel/overview';
 import { Panel } from './panel/panel';
 import { PlacementPrompt } from './panel/placement-prompt';
 import { SelectionDetails } from './panel/selection-details';
@@ -59,7 +58,8 @@ export function GardenContent({
   const { highlight, playHighlight, skipHighlight } = useHighlight(
     isAnimated && !placement && !selection,
   );
-  const { notice, addNotices, dismissNotice } = useNotices();
+  const { notice, addNotices, closeNotice } = useNotices();
+  const hasNotice = notice !== undefined && !highlight && !placement && !selection;
 
   // A tick during placing could use the last seed, or fill the plot that the user is choosing.
   useAutomaticTick(garden, isVisible && !placement, (result, trigger) => {
@@ -98,13 +98,7 @@ export function GardenContent({
         />
       );
     }
-    return (
-      <>
-        <EnergySummary garden={garden} />
-        {installCard}
-        <FocusSelector focus={garden.focus} />
-      </>
-    );
+    return <Overview garden={garden} installCard={installCard} />;
   }
 
   return (
@@ -115,14 +109,13 @@ export function GardenContent({
           sessions={sessions}
           lighting={getLighting(skyPhase, garden.weather)}
           highlight={highlight}
-          selectedPlotId={selection?.type === 'plot' ? selection.plotId : undefined}
+          selection={selection}
           isPlacing={placement !== undefined}
+          hasNotice={hasNotice}
           onSelect={handleSelect}
         />
         {highlight && <SkipOverlay step={highlight.steps[0]} onSkip={skipHighlight} />}
-        {notice && !highlight && !placement && !selection && (
-          <NoticeCard notice={notice} onDismiss={dismissNotice} />
-        )}
+        {hasNotice && <NoticeCard notice={notice} onClose={closeNotice} />}
       </View>
       <Panel>{renderPanelContent()}</Panel>
     </SceneClockProvider>

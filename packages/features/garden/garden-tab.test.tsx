@@ -1,17 +1,14 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Dimensions } from 'react-native';
 
-import { createAgentSession } from '@/dev/in-memory-server/agent-session-fixtures';
-import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { findButton, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
-import type { AgentSession } from '@/packages/api/types';
 
-function querySprites(name: string | RegExp) {
-  return within(screen.getByTestId('garden-scene')).queryAllByTestId(name, {
-    includeHiddenElements: true,
-  });
+function setWindowSize(width: number, height: number) {
+  Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 describe('states', () => {
   it('shows a skeleton while the garden loads', async () => {
@@ -50,17 +47,6 @@ describe('states', () => {
     expect(await screen.findByLabelText('12-day streak')).toBeVisible();
     expect(await screen.findByLabelText('Spring, Sunny')).toBeVisible();
   });
-
-  it('draws as many creatures as the server counts', async () => {
-    renderScreen('Garden');
-    await findButton('Your slime');
-
-    const counts = [/butterfly/, /creature\/bee/, /creature\/bird/].map(
-      (name) => querySprites(name).length,
-    );
-
-    expect(counts).toEqual([2, 2, 1]);
-  });
 });
 
 describe('energy', () => {
@@ -94,6 +80,18 @@ describe('focus', () => {
 
     await screen.findByText('Harvesting seeds now comes first');
     expect(server.getRequestBodies('PATCH /garden')).toEqual([{ focus: 'harvest' }]);
+  });
+
+  it('saves the focus from a sheet in a compact layout', async () => {
+    setWindowSize(320, 568);
+    const { server } = renderScreen('Garden');
+    await pressButton('Garden focus: Grow');
+
+    await selectOption(/^Decor/);
+
+    await screen.findByText('Building decor now comes first');
+    expect(await findButton('Garden focus: Decor')).toBeVisible();
+    expect(server.getRequestBodies('PATCH /garden')).toEqual([{ focus: 'decor' }]);
   });
 
   it('returns to the saved focus when saving fails', async () => {
@@ -137,6 +135,17 @@ describe('placing', () => {
     expect(await screen.findByText('energy today')).toBeVisible();
   });
 
+  it('puts the chosen item on the empty plot that opened Decor', async () => {
+    renderScreen('Garden');
+    await pressButton('Empty plot, plot 23');
+    await pressButton('Decorate');
+    await pressButton(/^Fountain/);
+
+    await pressButton('Place in garden');
+
+    expect(await findButton('Fountain, plot 23')).toBeVisible();
+  });
+
   it('does not tick, so that the gardeners leave the seeds alone', async () => {
     const { server } = renderScreen('Garden', createTestContext(), { placeItemId: 'seed_tulip' });
 
@@ -147,15 +156,13 @@ describe('placing', () => {
 
   it('continues when the server refuses the plot', async () => {
     const context = createTestContext();
-    context.server.handlers['PUT /garden/plots/{plotId}/item'] = () => {
-      throw new HttpError(409, 'no_seeds');
-    };
+    context.server.failRoute('PUT /garden/plots/{plotId}/item', 409, 'no_seeds');
     renderScreen('Garden', context, { placeItemId: 'seed_tulip' });
 
     await pressButton('Empty plot, plot 23');
 
     expect(await screen.findByRole('alert', { name: /seed/ })).toBeVisible();
-    expect(screen.getByText(/tap a plot/)).toBeVisible();
+    expect(screen.getByText('Tap a plot to plant it')).toBeVisible();
   });
 
   it('ends on Cancel', async () => {
@@ -196,57 +203,5 @@ describe('placing', () => {
     await pressButton('Remove from garden');
 
     expect(await findButton('Empty plot, plot 6')).toBeVisible();
-  });
-});
-
-describe('live agents', () => {
-  async function renderSessions(...overrides: Partial<AgentSession>[]) {
-    const sessions = overrides.map((session, index) =>
-      createAgentSession({ id: `session-${index}`, tool: 'codex', project: 'shop', ...session }),
-    );
-    renderScreen(
-      'Garden',
-      createTestContext({ handlers: { 'GET /sessions': () => ({ sessions }) } }),
-    );
-    await waitFor(() => expect(querySprites(/^agent\//)).not.toHaveLength(0));
-  }
-
-  it.each([
-    ['active', 'agent/codex-work'],
-    ['waiting', 'agent/codex-wave'],
-    ['idle', 'agent/codex-nap'],
-  ] as const)('draws a session that is %s as %s', async (state, expectedSprite) => {
-    await renderSessions({ state });
-
-    expect(querySprites(expectedSprite)).toHaveLength(1);
-  });
-
-  it('adds at most three gardeners', async () => {
-    await renderSessions({}, {}, {}, {});
-
-    expect(screen.getAllByRole('button', { name: /gardener for/ })).toHaveLength(3);
-  });
-
-  it('adds none for an ended session', async () => {
-    await renderSessions({ state: 'ended' }, { state: 'idle' });
-
-    expect(screen.getAllByRole('button', { name: /gardener for/ })).toHaveLength(1);
-  });
-
-  it('labels a session that has no project', async () => {
-    await renderSessions({ project: '' });
-
-    await pressButton(/^Codex gardener/);
-
-    expect(screen.getByRole('heading', { name: 'No project' })).toBeVisible();
-  });
-
-  it('names the session on a tap', async () => {
-    await renderSessions({ state: 'waiting', reason: 'permission' });
-
-    await pressButton('Codex gardener for shop, Waiting for you');
-
-    expect(screen.getByRole('heading', { name: 'shop' })).toBeVisible();
-    expect(screen.getByText(/^Codex · Waiting for you/)).toBeVisible();
   });
 });

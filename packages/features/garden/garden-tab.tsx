@@ -9,8 +9,8 @@ import { getLocalTime } from '@/packages/lib/local-time';
 import { useClockValue } from '@/packages/lib/use-clock-value';
 
 import { GardenContent, type GardenTabProps } from './garden-content';
-import { GardenHeader } from './garden-header';
 import { GardenSkeleton } from './garden-skeleton';
+import { GardenHeader } from './header/garden-header';
 import { getSkyPhase } from './scene/lighting';
 
 export function GardenTab(props: GardenTabProps): ReactNode {

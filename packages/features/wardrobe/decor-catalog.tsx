@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useGarden } from '@/packages/api/queries/garden';
 import { useItems } from '@/packages/api/queries/items';
 import type { Item, ItemId, ItemType, Plot } from '@/packages/api/types';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { ItemSprite } from '@/packages/sprites/item-sprite';
 import { PLACEABLE_TYPES, type PlaceableType } from '@/packages/sprites/item-types';
 
@@ -24,8 +26,15 @@ function countPlotsWithItem(plots: Plot[], { id, plantKind }: Item): number {
   ).length;
 }
 
-export function DecorCatalog({ initialType }: { initialType?: ItemType }): ReactNode {
+interface DecorCatalogProps {
+  initialType?: ItemType;
+  /** The empty plot from which the user opened the catalog. */
+  plotId?: number;
+}
+
+export function DecorCatalog({ initialType, plotId }: DecorCatalogProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
   const { data: garden } = useGarden();
   const { data: items } = useItems();
   const [type, setType] = useState<PlaceableType>(initialType === 'seed' ? 'seed' : 'decor');
@@ -43,31 +52,38 @@ export function DecorCatalog({ initialType }: { initialType?: ItemType }): React
 
   function renderTile(item: Item): ReactNode {
     const plotCount = countPlotsWithItem(garden?.plots ?? [], item);
+    const isSelected = item.id === selectedItemId;
     return (
       <ItemTile
         item={item}
         status={
           plotCount > 0 && !item.isLocked ? t('wardrobe.gardenCount', { plotCount }) : undefined
         }
-        isSelected={item.id === selectedItemId}
-        onPress={() => setSelectedItemId(item.id)}
+        isSelected={isSelected}
+        onPress={() => setSelectedItemId(isSelected ? undefined : item.id)}
       >
         <ItemSprite itemId={item.id} />
       </ItemTile>
     );
   }
 
-  const ItemPanel = selectedItem?.isLocked ? LockedItemPanel : PlacementPanel;
+  // In a compact layout, the preview scrolls away with the grids.
+  const preview = <DecorPreview itemId={selectedItemId ?? DEFAULT_PREVIEW_ITEM_IDS[type]} />;
   return (
     <>
-      <DecorPreview itemId={selectedItemId ?? DEFAULT_PREVIEW_ITEM_IDS[type]} />
+      {!isCompact && <View className="px-5 pb-3">{preview}</View>}
       <ItemBrowser
         types={PLACEABLE_TYPES}
         selectedType={type}
         onSelectType={selectType}
+        selectedItemId={selectedItemId}
+        header={isCompact && preview}
         renderTile={renderTile}
       />
-      {selectedItem && <ItemPanel item={selectedItem} onClose={clearSelection} />}
+      {selectedItem?.isLocked && <LockedItemPanel item={selectedItem} onClose={clearSelection} />}
+      {selectedItem && !selectedItem.isLocked && (
+        <PlacementPanel item={selectedItem} plotId={plotId} onClose={clearSelection} />
+      )}
     </>
   );
 }

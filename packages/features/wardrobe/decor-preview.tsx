@@ -14,21 +14,18 @@ import { Sprite } from '@/packages/sprites/sprite';
 import { PreviewCard, usePreviewScale } from './preview-card';
 import { SlimePreview } from './slime-preview';
 
-function BalanceChips(): ReactNode {
+/** In art pixels. */
+const STAGE_WIDTH = 15;
+
+function SeedCountChip(): ReactNode {
   const { t } = useTranslation();
   const { data: garden } = useGarden();
   if (!garden) return null;
   return (
-    <>
-      <Chip
-        leading={<Sprite name="glyph/seed" scale={1.5} />}
-        label={t('wardrobe.seedCount', { count: garden.seedCount })}
-      />
-      <Chip
-        leading={<Sprite name="glyph/bolt" scale={1.5} />}
-        label={t('wardrobe.energy', { energy: garden.energy })}
-      />
-    </>
+    <Chip
+      leading={<Sprite name="glyph/seed" scale={1.5} />}
+      label={t('wardrobe.seedCount', { count: garden.seedCount })}
+    />
   );
 }
 
@@ -39,12 +36,12 @@ export function DecorPreview({ itemId }: { itemId: ItemId }): ReactNode {
 
   if (hasItemType(itemId, 'seed')) {
     return (
-      <PreviewCard overlay={<BalanceChips />}>
-        <View className="flex-row items-end gap-2">
-          {PLANT_STAGES.map((stage) => (
-            <Sprite key={stage} name={`plant/${getPlantKind(itemId)}-${stage}`} scale={scale} />
-          ))}
-        </View>
+      <PreviewCard overlay={<SeedCountChip />}>
+        {PLANT_STAGES.map((stage) => (
+          <View key={stage} className="items-center" style={{ width: STAGE_WIDTH * scale }}>
+            <Sprite name={`plant/${getPlantKind(itemId)}-${stage}`} scale={scale} />
+          </View>
+        ))}
       </PreviewCard>
     );
   }

@@ -9,19 +9,27 @@ import { useAnnouncement } from '@/packages/lib/use-announcement';
 interface DetailPanelProps {
   title: string;
   message?: string;
+  /** Fits the panel into one row, with `children` in place of the close button. */
+  isCompact?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** Docks below the grids. Unlike a modal sheet, it leaves the preview and the tiles usable. */
-export function DetailPanel({ title, message, onClose, children }: DetailPanelProps): ReactNode {
+export function DetailPanel({
+  title,
+  message,
+  isCompact = false,
+  onClose,
+  children,
+}: DetailPanelProps): ReactNode {
   const { t } = useTranslation();
-  useAnnouncement(message ?? title);
+  useAnnouncement([title, message].join('\n'));
 
   return (
-    <View className="gap-2 border-t border-border bg-background px-5 pb-4 pt-3">
-      <View className="-mr-2 flex-row items-center gap-2">
-        <View className="flex-1">
+    <View className="gap-2 border-t border-border bg-background px-5 py-3">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="min-w-[40%] flex-1">
           <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
@@ -31,9 +39,15 @@ export function DetailPanel({ title, message, onClose, children }: DetailPanelPr
             </Text>
           )}
         </View>
-        <IconButton variant="ghost" icon="close" label={t('common.close')} onPress={onClose} />
+        {isCompact ? (
+          children
+        ) : (
+          <View className="-mr-2">
+            <IconButton variant="ghost" icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+        )}
       </View>
-      {children}
+      {!isCompact && children}
     </View>
   );
 }

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useItems } from '@/packages/api/queries/items';
-import type { Item, ItemType } from '@/packages/api/types';
+import type { Item, ItemId, ItemType } from '@/packages/api/types';
 import { QueryView } from '@/packages/components/query-view';
 import { ScrollContent } from '@/packages/components/scroll-content';
 import { SegmentedControl } from '@/packages/components/ui/segmented-control';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 
 import { ItemSections } from './item-sections';
+import { useScrollToSelection } from './use-scroll-to-selection';
 
 function SectionsSkeleton(): ReactNode {
   return ['owned', 'locked'].map((section) => (
@@ -28,6 +29,10 @@ interface ItemBrowserProps<Type> {
   types: readonly Type[];
   selectedType: Type;
   onSelectType: (type: Type) => void;
+  /** The item whose detail panel is open. */
+  selectedItemId: ItemId | undefined;
+  /** Scrolls with the grids. */
+  header?: ReactNode;
   renderTile: (item: Item) => ReactNode;
 }
 
@@ -36,13 +41,25 @@ export function ItemBrowser<Type extends ItemType>({
   types,
   selectedType,
   onSelectType,
+  selectedItemId,
+  header,
   renderTile,
 }: ItemBrowserProps<Type>): ReactNode {
   const { t } = useTranslation();
   const itemsQuery = useItems();
+  const { scrollRef, selectedTileRef } = useScrollToSelection(selectedItemId);
+
+  function renderMeasuredTile(item: Item): ReactNode {
+    return (
+      <View ref={item.id === selectedItemId ? selectedTileRef : undefined} className="grow">
+        {renderTile(item)}
+      </View>
+    );
+  }
+
   return (
     <>
-      <View className="px-5 pb-1 pt-3">
+      <View className="px-5 pb-1">
         <SegmentedControl
           label={t('wardrobe.typeLabel')}
           options={types.map((type) => ({
@@ -53,12 +70,13 @@ export function ItemBrowser<Type extends ItemType>({
           onChange={onSelectType}
         />
       </View>
-      <ScrollContent key={selectedType}>
+      <ScrollContent key={selectedType} ref={scrollRef}>
+        {header}
         <QueryView query={itemsQuery} skeleton={<SectionsSkeleton />}>
           {(items) => (
             <ItemSections
               items={items.filter((item) => item.type === selectedType)}
-              renderTile={renderTile}
+              renderTile={renderMeasuredTile}
             />
           )}
         </QueryView>

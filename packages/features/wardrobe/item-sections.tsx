@@ -81,7 +81,7 @@ export function ItemSections({ items, renderTile }: ItemSectionsProps): ReactNod
             variant="secondary"
             size="compact"
             label={t('wardrobe.seePlans')}
-            onPress={() => navigation.navigate('Paywall')}
+            onPress={() => navigation.navigate('Paywall', { benefit: 'items' })}
           />
         }
         items={items.filter((item) => item.isLocked && item.proOnly)}

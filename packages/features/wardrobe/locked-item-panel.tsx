@@ -7,6 +7,7 @@ import type { Item } from '@/packages/api/types';
 import { Button } from '@/packages/components/ui/button';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { ProgressBar } from '@/packages/components/ui/progress-bar';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 
 import { DetailPanel } from './detail-panel';
 
@@ -19,14 +20,16 @@ interface LockedItemPanelProps {
 export function LockedItemPanel({ item, onClose }: LockedItemPanelProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const title = t(`items.names.${item.id}`);
+  const isCompact = useIsCompactHeight();
+  const panelProps = { title: t(`items.names.${item.id}`), isCompact, onClose };
 
   if (!item.unlockRule) {
     return (
-      <DetailPanel title={title} message={t('wardrobe.proMessage')} onClose={onClose}>
+      <DetailPanel {...panelProps} message={t('wardrobe.proMessage')}>
         <Button
+          size={isCompact ? 'compact' : 'regular'}
           label={t('wardrobe.unlockWithPro')}
-          onPress={() => navigation.navigate('Paywall')}
+          onPress={() => navigation.navigate('Paywall', { benefit: 'items', itemId: item.id })}
         />
       </DetailPanel>
     );
@@ -34,16 +37,14 @@ export function LockedItemPanel({ item, onClose }: LockedItemPanelProps): ReactN
 
   const { metric, progress, threshold } = item.unlockRule;
   return (
-    <DetailPanel
-      title={title}
-      message={t(`wardrobe.rules.${metric}`, { count: threshold })}
-      onClose={onClose}
-    >
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+    <DetailPanel {...panelProps} message={t(`wardrobe.rules.${metric}`, { count: threshold })}>
+      <View className={isCompact ? 'flex-col-reverse gap-1' : 'flex-row items-center gap-3'}>
+        <View className="min-w-20 grow">
           <ProgressBar fraction={progress / threshold} />
         </View>
-        <PixelText>{t('wardrobe.progress', { progress, threshold })}</PixelText>
+        <PixelText size={isCompact ? 'small' : 'medium'} className="text-right">
+          {t('wardrobe.progress', { progress, threshold })}
+        </PixelText>
       </View>
     </DetailPanel>
   );

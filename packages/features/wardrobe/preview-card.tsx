@@ -13,7 +13,7 @@ export function usePreviewScale(): number {
 }
 
 interface PreviewCardProps {
-  /** Chips and buttons, spread along the top edge. */
+  /** A row of chips and buttons over the picture. */
   overlay?: ReactNode;
   children: ReactNode;
 }
@@ -23,7 +23,7 @@ export function PreviewCard({ overlay, children }: PreviewCardProps): ReactNode 
   const season = useSeason();
   const skyPhase = useColorScheme() === 'dark' ? 'night' : 'day';
   return (
-    <View className="mx-5 overflow-hidden rounded-3xl">
+    <View className="overflow-hidden rounded-3xl">
       <Landscape
         season={season}
         skyPhase={skyPhase}
@@ -32,10 +32,7 @@ export function PreviewCard({ overlay, children }: PreviewCardProps): ReactNode 
       >
         {children}
       </Landscape>
-      <View
-        className="absolute inset-x-2 top-2 flex-row flex-wrap items-start justify-between gap-1"
-        style={{ pointerEvents: 'box-none' }}
-      >
+      <View pointerEvents="box-none" className="absolute inset-2 flex-row items-start">
         {overlay}
       </View>
     </View>

@@ -42,7 +42,7 @@ export function useSlimeEditor(): SlimeEditor {
       setChangeCount(changeCount + 1);
       setTrialItemId(isLocked && id !== trialItemId ? id : undefined);
       const isWorn = Object.values(slime).includes(id);
-      const isReplacedByTrial = isWorn && trialItem?.type === type;
+      const isReplacedByTrial = isWorn && trialItem !== undefined;
       if (!isLocked && !isReplacedByTrial) itemUpdate.mutate({ id, type, equipped: !isWorn });
     },
     endTrial: () => setTrialItemId(undefined),

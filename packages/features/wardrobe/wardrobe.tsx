@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Item, ItemType } from '@/packages/api/types';
 import { Chip } from '@/packages/components/ui/chip';
 import { IconButton } from '@/packages/components/ui/icon-button';
-import { isWearableType, WEARABLE_TYPES } from '@/packages/sprites/item-types';
+import { isWearableType, WEARABLE_TYPES, type WearableType } from '@/packages/sprites/item-types';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 import { SlimeColorPicker } from '@/packages/sprites/slime-color-picker';
 
@@ -31,6 +31,11 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
   function toggleColorPicker(): void {
     endTrial();
     setIsColorPickerOpen(!isColorPickerOpen);
+  }
+
+  function selectType(nextType: WearableType): void {
+    endTrial();
+    setType(nextType);
   }
 
   function selectItem(item: Item): void {
@@ -60,7 +65,7 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
   const overlay = (
     <>
       {trialItem && <Chip tone="warning" icon="lock-closed" label={t('wardrobe.tryingOn')} />}
-      <View className="ml-auto">
+      <View className="ml-auto self-end">
         <IconButton
           variant="overlay"
           icon="color-palette-outline"
@@ -73,13 +78,16 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
 
   return (
     <>
-      <PreviewCard overlay={overlay}>
-        <SlimePreview slime={previewSlime} changeCount={changeCount} />
-      </PreviewCard>
+      <View className="px-5 pb-3">
+        <PreviewCard overlay={overlay}>
+          <SlimePreview slime={previewSlime} changeCount={changeCount} />
+        </PreviewCard>
+      </View>
       <ItemBrowser
         types={WEARABLE_TYPES}
         selectedType={type}
-        onSelectType={setType}
+        onSelectType={selectType}
+        selectedItemId={trialItem?.id}
         renderTile={renderTile}
       />
       {trialItem && <LockedItemPanel item={trialItem} onClose={endTrial} />}

@@ -2,22 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { getSessionStatus, type SessionStatus } from '@/packages/api/queries/sessions';
 import type { AgentSession, GardenActionKind } from '@/packages/api/types';
 import { TOOL_NAMES } from '@/packages/lib/tool-names';
 import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
-
-import { describeAgentState } from '../descriptions';
 
 import type { Assignment } from './assignment';
 import { Character } from './character';
 
 export const AGENT_POSES = { active: 'work', waiting: 'wave', idle: 'nap', ended: 'nap' } as const;
 
-function getStateSprite({ state, reason }: AgentSession): SpriteName | undefined {
-  if (state === 'active') return undefined;
-  if (state !== 'waiting') return 'effect/sleep';
-  return reason === 'turn_finished' ? 'effect/turn-bubble' : 'effect/alert-bubble';
-}
+const STATUS_SPRITES: Partial<Record<SessionStatus, SpriteName>> = {
+  waiting: 'effect/alert-bubble',
+  turnFinished: 'effect/turn-bubble',
+  idle: 'effect/sleep',
+};
 
 interface AgentActorProps {
   session: AgentSession;
@@ -36,7 +35,8 @@ export function AgentActor({
   const { t } = useTranslation();
   const { tool, project, state } = session;
   const pose = AGENT_POSES[state];
-  const stateSprite = getStateSprite(session);
+  const status = getSessionStatus(session);
+  const statusSprite = STATUS_SPRITES[status];
 
   return (
     <Character
@@ -52,13 +52,13 @@ export function AgentActor({
         aria-label={t('garden.agent.label', {
           tool: TOOL_NAMES[tool],
           project: project || t('sessions.noProject'),
-          state: describeAgentState(t, session),
+          status: t(`sessions.status.${status}`),
         })}
         onPress={onPress}
         className="flex-1 items-center rounded-lg active:bg-white/30"
       >
-        {stateSprite && (
-          <Sprite name={stateSprite} style={{ position: 'absolute', bottom: '88%' }} />
+        {statusSprite && (
+          <Sprite name={statusSprite} style={{ position: 'absolute', bottom: '88%' }} />
         )}
       </Pressable>
     </Character>

@@ -7,18 +7,30 @@ import {
   type GardenActionKind,
   type TickSummary,
 } from '@/packages/api/types';
-import { Chip } from '@/packages/components/ui/chip';
-import type { IconName } from '@/packages/components/ui/icon';
+import { PixelText } from '@/packages/components/ui/pixel-text';
+import { Text } from '@/packages/components/ui/text';
+import { useFormatters } from '@/packages/lib/formatters';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 
 import { DetailsHeader } from '../panel/details-header';
+import { SpriteAnimation } from '../scene/scene-sprite';
 
-const ACTION_ICONS: Record<GardenActionKind, IconName> = {
-  plant: 'leaf',
-  water: 'water',
-  prune: 'cut',
-  harvest: 'basket',
-  build: 'hammer',
-};
+function ActionCount({ kind, count }: { kind: GardenActionKind; count: number }): ReactNode {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
+  const value = useFormatters().formatNumber(count);
+  const label = t(`garden.away.actions.${kind}`);
+
+  return (
+    <View accessible role="img" aria-label={`${value} ${label}`} className="grow">
+      <View className="min-h-7 flex-row items-center gap-0.5">
+        {!isCompact && <SpriteAnimation name={`equipment/${kind}`} scale={2} frameDuration={4} />}
+        <PixelText>{value}</PixelText>
+      </View>
+      <Text variant="footnote">{label}</Text>
+    </View>
+  );
+}
 
 interface AwaySummaryProps {
   summary: TickSummary;
@@ -28,6 +40,7 @@ interface AwaySummaryProps {
 export function AwaySummary({ summary, onClose }: AwaySummaryProps): ReactNode {
   const { t } = useTranslation();
   const { energyEarned, energySpent, actionCounts } = summary;
+  const actionKinds = gardenActionKindValues.filter((kind) => actionCounts[kind] > 0);
 
   return (
     <>
@@ -36,18 +49,13 @@ export function AwaySummary({ summary, onClose }: AwaySummaryProps): ReactNode {
         subtitle={t('garden.away.energy', { energyEarned, energySpent })}
         onClose={onClose}
       />
-      <View className="flex-row flex-wrap gap-1.5">
-        {gardenActionKindValues
-          .filter((kind) => actionCounts[kind] > 0)
-          .map((kind) => (
-            <Chip
-              key={kind}
-              tone="success"
-              icon={ACTION_ICONS[kind]}
-              label={t(`garden.away.${kind}`, { total: actionCounts[kind] })}
-            />
+      {actionKinds.length > 0 && (
+        <View className="flex-row flex-wrap gap-1">
+          {actionKinds.map((kind) => (
+            <ActionCount key={kind} kind={kind} count={actionCounts[kind]} />
           ))}
-      </View>
+        </View>
+      )}
     </>
   );
 }

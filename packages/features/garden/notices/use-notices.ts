@@ -1,18 +1,21 @@
 import { useState } from 'react';
 
 import type { TickTrigger } from '@/packages/api/queries/garden';
-import type { TickResult, TickSummary } from '@/packages/api/types';
+import { useNewItems } from '@/packages/api/queries/items';
+import type { Item, ItemId, TickResult, TickSummary } from '@/packages/api/types';
 
 /** A shorter absence, such as a look at another tab, gets the highlight and no card. */
 const MIN_AWAY_SECONDS = 10 * 60;
 
 export type Notice =
-  { type: 'sprout'; level: number; plantCount: number } | { type: 'away'; summary: TickSummary };
+  | { type: 'sprout'; level: number; plantCount: number }
+  | { type: 'away'; summary: TickSummary }
+  | { type: 'unlock'; items: Item[] };
 
 interface NoticeQueue {
   notice: Notice | undefined;
   addNotices: (result: TickResult, trigger: TickTrigger) => void;
-  dismissNotice: () => void;
+  closeNotice: () => void;
 }
 
 function createNotices({ garden, actions, summary }: TickResult, trigger: TickTrigger): Notice[] {
@@ -27,16 +30,26 @@ function createNotices({ garden, actions, summary }: TickResult, trigger: TickTr
   return notices;
 }
 
-/** Queues the cards that ticks call for. A new card replaces an older one of its type. */
+/**
+ * Queues the notices that ticks call for, and after them one for the newly unlocked items. A new
+ * notice replaces an older one of its type.
+ */
 export function useNotices(): NoticeQueue {
   const [queue, setQueue] = useState<Notice[]>([]);
+  const [announcedItemIds, setAnnouncedItemIds] = useState<ItemId[]>([]);
+  const items = useNewItems().filter(({ id }) => !announcedItemIds.includes(id));
+  const unlockNotice: Notice | undefined = items.length > 0 ? { type: 'unlock', items } : undefined;
+
   return {
-    notice: queue.at(0),
+    notice: queue.at(0) ?? unlockNotice,
     addNotices(result, trigger) {
       for (const notice of createNotices(result, trigger)) {
         setQueue((notices) => [...notices.filter(({ type }) => type !== notice.type), notice]);
       }
     },
-    dismissNotice: () => setQueue((notices) => notices.slice(1)),
+    closeNotice() {
+      if (queue.length > 0) setQueue(queue.slice(1));
+      else setAnnouncedItemIds([...announcedItemIds, ...items.map(({ id }) => id)]);
+    },
   };
 }

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getSessionStatus } from '@/packages/api/queries/sessions';
 import type { AgentSession } from '@/packages/api/types';
 import { Button } from '@/packages/components/ui/button';
 import { useFormatters } from '@/packages/lib/formatters';
 import { TOOL_NAMES } from '@/packages/lib/tool-names';
 
 import { AGENT_POSES } from '../actors/agent-actor';
-import { describeAgentState } from '../descriptions';
 import { SpriteAnimation } from '../scene/scene-sprite';
 
 import { DetailsHeader } from './details-header';
@@ -24,7 +24,7 @@ export function AgentDetails({ session, onClose }: AgentDetailsProps): ReactNode
   const navigation = useNavigation();
   const { id, tool, project, state, deviceName, activeMinutes } = session;
   const lines = [
-    [TOOL_NAMES[tool], describeAgentState(t, session)],
+    [TOOL_NAMES[tool], t(`sessions.status.${getSessionStatus(session)}`)],
     [deviceName, formatDuration(activeMinutes)],
   ];
 

@@ -8,12 +8,17 @@ import { Button } from '@/packages/components/ui/button';
 
 import { DetailsHeader } from './details-header';
 
-export function EmptyPlotDetails({ onClose }: { onClose: () => void }): ReactNode {
+interface EmptyPlotDetailsProps {
+  plotId: number;
+  onClose: () => void;
+}
+
+export function EmptyPlotDetails({ plotId, onClose }: EmptyPlotDetailsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   function openItemGrid(itemType: ItemType): void {
-    navigation.navigate('Decor', { itemType });
+    navigation.navigate('Decor', { itemType, plotId });
   }
 
   return (

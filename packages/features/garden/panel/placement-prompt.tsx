@@ -24,7 +24,8 @@ export function PlacementPrompt({
 }: PlacementPromptProps): ReactNode {
   const { t } = useTranslation();
   const { plantingCost, seedCount } = garden;
-  const title = t('garden.placement.title', { name: t(`items.names.${itemId}`) });
+  const isSeed = hasItemType(itemId, 'seed');
+  const title = t(isSeed ? 'garden.placement.seedTitle' : 'garden.placement.decorTitle');
   useAnnouncement(title);
 
   return (
@@ -36,7 +37,7 @@ export function PlacementPrompt({
             {title}
           </Text>
           <Text variant="caption">
-            {hasItemType(itemId, 'seed')
+            {isSeed
               ? t('garden.placement.seedCost', { plantingCost, count: seedCount })
               : t('garden.placement.decorHint')}
           </Text>

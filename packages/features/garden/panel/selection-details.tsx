@@ -40,5 +40,5 @@ export function SelectionDetails({
       <DecorDetails plotId={plot.id} itemId={plot.decorItemId} onMove={onMove} onClose={onClose} />
     );
   }
-  return <EmptyPlotDetails onClose={onClose} />;
+  return <EmptyPlotDetails plotId={plot.id} onClose={onClose} />;
 }

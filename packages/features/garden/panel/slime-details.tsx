@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Garden } from '@/packages/api/types';
 import { ProgressBar } from '@/packages/components/ui/progress-bar';
 import { StatRow, StatTile } from '@/packages/components/ui/stat-tile';
+import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
+
+import { SpriteAnimation } from '../scene/scene-sprite';
 
 import { DetailsHeader } from './details-header';
 
@@ -17,6 +21,7 @@ export function SlimeDetails({ garden, onClose }: SlimeDetailsProps): ReactNode 
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { sproutLevel, plantCount, nextSproutPlantCount, seedCount, harvestCount } = garden;
+  const creatureCount = garden.creatures.reduce((total, { count }) => total + count, 0);
 
   return (
     <>
@@ -44,6 +49,14 @@ export function SlimeDetails({ garden, onClose }: SlimeDetailsProps): ReactNode 
           label={t('garden.slime.harvests', { count: harvestCount })}
         />
       </StatRow>
+      <View className="flex-row items-center gap-2">
+        <SpriteAnimation name="creature/butterfly-0" frameDuration={2} />
+        <Text variant="caption" className="flex-1">
+          {creatureCount > 0
+            ? t('garden.slime.creatures', { count: creatureCount })
+            : t('garden.slime.noCreatures')}
+        </Text>
+      </View>
     </>
   );
 }

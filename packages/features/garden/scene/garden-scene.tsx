@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { AgentSession, Garden, Plot } from '@/packages/api/types';
+import type { AgentSession, Garden } from '@/packages/api/types';
 import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { AREA_HEIGHT, GARDEN_END_HEIGHT } from '@/packages/sprites/garden-layout';
 
@@ -11,7 +11,6 @@ import { Creatures } from '../actors/creatures';
 import { rewindPlots } from '../highlight/highlight-steps';
 import { ResultSparkles } from '../highlight/result-sparkles';
 import { getPendingSteps, type Highlight } from '../highlight/use-highlight';
-import { getContentSprite } from '../plot-sprites';
 import type { Selection } from '../selection';
 
 import { AreaShortcut } from './area-shortcut';
@@ -22,6 +21,7 @@ import { Particles } from './particles';
 import { PlotButtons } from './plot-buttons';
 import { SceneStatusBar } from './scene-status-bar';
 import { SceneryLayers } from './scenery-layers';
+import { useAutomaticScroll } from './use-automatic-scroll';
 import { useSceneViewport } from './use-scene-viewport';
 
 /** Art pixels between the status bar and the horizon. */
@@ -38,8 +38,9 @@ interface GardenSceneProps {
   sessions: AgentSession[];
   lighting: Lighting;
   highlight: Highlight | undefined;
-  selectedPlotId: number | undefined;
+  selection: Selection | undefined;
   isPlacing: boolean;
+  hasNotice: boolean;
   onSelect: (selection: Selection) => void;
 }
 
@@ -48,8 +49,9 @@ export function GardenScene({
   sessions,
   lighting,
   highlight,
-  selectedPlotId,
+  selection,
   isPlacing,
+  hasNotice,
   onSelect,
 }: GardenSceneProps): ReactNode {
   const { areas, season, weather } = garden;
@@ -62,20 +64,7 @@ export function GardenScene({
   const plots = rewindPlots(garden.plots, getPendingSteps(highlight));
 
   const activePlot = highlight?.steps[0].plot;
-  const followPlot = useEffectEvent((plot: Plot) => viewport.followRow(locatePlot(areas, plot).y));
-  useEffect(() => {
-    if (activePlot) followPlot(activePlot);
-  }, [activePlot]);
-
-  const revealTarget = useEffectEvent(() => {
-    const target =
-      plots.find(({ id }) => id === selectedPlotId) ??
-      plots.find((plot) => plot.areaIndex >= centerArea.index && !getContentSprite(plot));
-    if (target) viewport.revealRow(locatePlot(areas, target).y);
-  });
-  useEffect(() => {
-    if (isPlacing || selectedPlotId !== undefined) revealTarget();
-  }, [isPlacing, selectedPlotId]);
+  useAutomaticScroll(viewport, garden, { activePlot, selection, isPlacing, hasNotice });
 
   return (
     <View testID="garden-scene" className="flex-1">
@@ -101,7 +90,7 @@ export function GardenScene({
                 key={area.index}
                 area={area}
                 plots={plots}
-                selectedPlotId={selectedPlotId}
+                cursorPlotId={selection?.type === 'plot' ? selection.plotId : activePlot?.id}
                 isPlacing={isPlacing}
                 onSelect={onSelect}
               />

@@ -18,7 +18,7 @@ interface PlotButtonsProps {
   area: Area;
   /** Every plot of the garden. */
   plots: Plot[];
-  selectedPlotId: number | undefined;
+  cursorPlotId: number | undefined;
   /** Marks the empty plots. */
   isPlacing: boolean;
   onSelect: (selection: Selection) => void;
@@ -27,7 +27,7 @@ interface PlotButtonsProps {
 export const PlotButtons = memo(function PlotButtons({
   area,
   plots,
-  selectedPlotId,
+  cursorPlotId,
   isPlacing,
   onSelect,
 }: PlotButtonsProps): ReactNode {
@@ -45,7 +45,7 @@ export const PlotButtons = memo(function PlotButtons({
         className="items-center justify-end rounded-lg active:bg-white/30"
         style={getAnchoredStyle(getPlotPoint(layout, plot), BUTTON_SIZE)}
       >
-        {plot.id === selectedPlotId && (
+        {plot.id === cursorPlotId && (
           <Sprite
             name="effect/plot-cursor"
             style={{ position: 'absolute', bottom: toPoints(-1) }}

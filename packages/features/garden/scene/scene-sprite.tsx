@@ -17,6 +17,8 @@ interface SpriteAnimationProps {
   name: SpriteName;
   /** Without it, the animation takes part in the normal layout. */
   point?: Point;
+  /** Points per art pixel. */
+  scale?: number;
   frameCount?: number;
   /** Clock frames for which each frame shows. */
   frameDuration?: number;
@@ -27,12 +29,13 @@ interface SpriteAnimationProps {
 export function SpriteAnimation({
   name,
   point,
+  scale,
   frameCount = 2,
   frameDuration = 1,
   phase = 0,
 }: SpriteAnimationProps): ReactNode {
   const { elapsedFrames } = useSceneClock();
-  const strip = getSpriteSize(name);
+  const strip = getSpriteSize(name, scale);
   const frameWidth = strip.width / frameCount;
   const size = { width: frameWidth, height: strip.height };
 
@@ -46,7 +49,7 @@ export function SpriteAnimation({
   return (
     <View className="overflow-hidden" style={point ? getAnchoredStyle(point, size) : size}>
       <Animated.View style={[strip, stripStyle]}>
-        <Sprite name={name} />
+        <Sprite name={name} scale={scale} />
       </Animated.View>
     </View>
   );

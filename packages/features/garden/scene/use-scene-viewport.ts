@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
 
@@ -12,12 +13,15 @@ const AREA_HEIGHT_POINTS = toPoints(AREA_HEIGHT);
 const OFFSET_STEP = 96;
 /** Points beyond each edge of the viewport in which areas are mounted. */
 const OVERSCAN = 240;
-/** Points from the viewport's edges within which a row counts as out of view. */
-const REVEAL_MARGIN = 110;
+/** Points below the status bar within which the header covers what stands on a row. */
+const TOP_MARGIN = 124;
+/** Points above the viewport's bottom edge that the panel and the Skip button cover. */
+const BOTTOM_MARGIN = 88;
 const FOLLOW_DELAY_AFTER_DRAG_MS = 15_000;
 
-interface SceneViewport {
+export interface SceneViewport {
   width: number;
+  height: number;
   isScrolled: boolean;
   firstAreaIndex: number;
   lastAreaIndex: number;
@@ -27,58 +31,78 @@ interface SceneViewport {
   scrollToRow: (y: number) => void;
   /** Centers the scene row `y` unless it is in view. */
   revealRow: (y: number) => void;
+  /** Scrolls the scene row `y` out of the bottom `coveredHeight` points of the viewport. */
+  revealRowAbove: (y: number, coveredHeight: number) => void;
   /** Like `revealRow`, but does nothing shortly after the user has scrolled. */
   followRow: (y: number) => void;
 }
 
 export function useSceneViewport(skyHeight: number, areaCount: number): SceneViewport {
   const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [{ width, height }, setSize] = useState({ width: 0, height: windowSize.height / 2 });
-  const [offset, setOffset] = useState(0);
+  const [steppedOffset, setSteppedOffset] = useState(0);
+  const offsetRef = useRef(0);
   const scrollRef = useRef<ScrollView>(null);
-  const lastDragTimeMs = useRef(0);
+  const lastDragTimeMsRef = useRef(0);
   useScrollToTop(scrollRef);
+
+  const visibleTop = insets.top + TOP_MARGIN;
+  const visibleBottom = height - BOTTOM_MARGIN;
 
   function getAreaIndex(contentY: number): number {
     const index = Math.floor((contentY - skyHeight) / AREA_HEIGHT_POINTS);
     return Math.min(Math.max(index, 0), areaCount - 1);
   }
 
-  function scrollToRow(y: number): void {
-    const targetOffset = Math.max(0, Math.round(skyHeight + toPoints(y) - height / 2));
+  function getViewportY(y: number): number {
+    return skyHeight + toPoints(y) - offsetRef.current;
+  }
+
+  function scrollToRow(y: number, viewportY = (visibleTop + visibleBottom) / 2): void {
+    const isMeasured = width > 0;
+    if (!isMeasured) return;
+    const targetOffset = Math.max(0, Math.round(skyHeight + toPoints(y) - viewportY));
     // An animation over a long distance would mount every area on the way.
-    const isNear = Math.abs(targetOffset - offset) < 2 * AREA_HEIGHT_POINTS;
+    const isNear = Math.abs(targetOffset - offsetRef.current) < 2 * AREA_HEIGHT_POINTS;
     scrollRef.current?.scrollTo({ y: targetOffset, animated: isNear && !isMotionReduced });
   }
 
   function revealRow(y: number): void {
-    const viewportY = skyHeight + toPoints(y) - offset;
-    const isInView = viewportY > REVEAL_MARGIN && viewportY < height - REVEAL_MARGIN;
-    if (!isInView) scrollToRow(y);
+    const viewportY = getViewportY(y);
+    if (viewportY < visibleTop || viewportY > visibleBottom) scrollToRow(y);
+  }
+
+  function revealRowAbove(y: number, coveredHeight: number): void {
+    if (getViewportY(y) > height - coveredHeight) scrollToRow(y, height - coveredHeight);
   }
 
   function followRow(y: number): void {
-    if (Date.now() - lastDragTimeMs.current > FOLLOW_DELAY_AFTER_DRAG_MS) revealRow(y);
+    if (Date.now() - lastDragTimeMsRef.current > FOLLOW_DELAY_AFTER_DRAG_MS) revealRow(y);
   }
 
   return {
     width,
-    isScrolled: offset > 0,
-    firstAreaIndex: getAreaIndex(offset - OVERSCAN),
-    lastAreaIndex: getAreaIndex(offset + height + OVERSCAN),
-    centerAreaIndex: getAreaIndex(offset + height / 2),
+    height,
+    isScrolled: steppedOffset > 0,
+    firstAreaIndex: getAreaIndex(steppedOffset - OVERSCAN),
+    lastAreaIndex: getAreaIndex(steppedOffset + height + OVERSCAN),
+    centerAreaIndex: getAreaIndex(steppedOffset + height / 2),
     scrollToRow,
     revealRow,
+    revealRowAbove,
     followRow,
     scrollViewProps: {
       ref: scrollRef,
       scrollEventThrottle: 32,
       onLayout: ({ nativeEvent }) => setSize(nativeEvent.layout),
-      onScroll: ({ nativeEvent }) =>
-        setOffset(Math.round(nativeEvent.contentOffset.y / OFFSET_STEP) * OFFSET_STEP),
+      onScroll({ nativeEvent: { contentOffset } }) {
+        offsetRef.current = contentOffset.y;
+        setSteppedOffset(Math.round(contentOffset.y / OFFSET_STEP) * OFFSET_STEP);
+      },
       onScrollBeginDrag() {
-        lastDragTimeMs.current = Date.now();
+        lastDragTimeMsRef.current = Date.now();
       },
     },
   };

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Garden } from '@/packages/api/types';
+import { OfflineBanner } from '@/packages/components/offline-banner';
+import { IconButton } from '@/packages/components/ui/icon-button';
+
+import { ItemScreenButton } from './item-screen-button';
+import { StreakChip, WeatherChip } from './status-chips';
+
+interface GardenHeaderProps {
+  /** Absent until the garden has loaded. */
+  garden: Garden | undefined;
+  isNight: boolean;
+}
+
+export function GardenHeader({ garden, isNight }: GardenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-2.5 z-10 gap-2"
+      style={{ top: insets.top + 8 }}
+    >
+      <View pointerEvents="box-none" className="flex-row items-start gap-1">
+        <View pointerEvents="none" className="flex-1 flex-row flex-wrap gap-1">
+          <StreakChip />
+          {garden && <WeatherChip garden={garden} isNight={isNight} />}
+        </View>
+        <ItemScreenButton screenName="Wardrobe" icon="shirt-outline" label={t('garden.wardrobe')} />
+        <ItemScreenButton screenName="Decor" icon="hammer-outline" label={t('garden.decor')} />
+        <IconButton
+          variant="overlay"
+          icon="settings-outline"
+          label={t('common.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+      <OfflineBanner />
+    </View>
+  );
+}
