@@ -11,14 +11,23 @@ import (
 	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/activity"
+	"github.com/mossbit/mossbit/apps/server/internal/calendar"
 	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/slime"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
+type teamWithWeekMinutes struct {
+	Team
+	WeekMinutes int
+}
+
+// teamDetail loads in the same number of queries for any team size.
 type teamDetail struct {
-	teamStats
-	team Team
+	team    teamWithWeekMinutes
+	members []memberProfile
+	slimes  map[uuid.UUID]openapi.Slime
 	// currentRuns holds each member's runs that end yesterday or later.
 	currentRuns map[uuid.UUID][]activity.StreakRun
 	visibleRuns []activity.StreakRun
@@ -34,35 +43,36 @@ func (s *Service) Get(ctx context.Context, viewer user.User, teamID uuid.UUID) (
 	if err != nil {
 		return openapi.Team{}, fmt.Errorf("read team: %w", err)
 	}
-	today := viewer.Today(now)
 	return openapi.Team{
 		ID:           detail.team.ID,
 		Name:         detail.team.Name,
 		OwnerID:      detail.team.OwnerID,
 		InviteCode:   detail.team.InviteCode,
 		CreatedAt:    detail.team.CreatedAt,
-		Season:       today.Season(),
-		TodayMinutes: detail.counts.sumTodayMinutes(now, detail.members...),
-		WeekMinutes:  detail.counts.sumTotals(today.StartOfWeek(), today.EndOfWeek(), detail.members...).Minutes,
+		Season:       viewer.Today(now).Season(),
+		TodayMinutes: sumTodayMinutes(detail.members, now),
+		WeekMinutes:  detail.team.WeekMinutes,
 		Streak:       detail.calculateTeamStreak(now),
 		Members:      detail.buildMembers(now),
 	}, nil
 }
 
 func loadTeamDetail(db *gorm.DB, viewer user.User, teamID uuid.UUID, now time.Time) (detail teamDetail, err error) {
-	if detail.team, err = takeTeam(db.Where("id = ?", teamID), errTeamNotFound); err != nil {
+	if detail.members, err = listMemberProfiles(db.Where("team_id = ?", teamID), now); err != nil {
 		return teamDetail{}, err
 	}
-	members, err := listVisibleMembers(db, teamID, viewer.ID)
-	if err != nil {
+	memberIDs := collectUserIDs(detail.members)
+	if !slices.Contains(memberIDs, viewer.ID) {
+		return teamDetail{}, errTeamNotFound
+	}
+	if detail.team, err = loadTeamWithWeekMinutes(db, teamID, viewer.Today(now)); err != nil {
 		return teamDetail{}, err
 	}
-	earliestDate, latestDate := getCurrentDateRange(members, now)
-	if detail.teamStats, err = loadTeamStats(db, members, earliestDate.StartOfWeek(), latestDate.EndOfWeek(), now); err != nil {
+	if detail.slimes, err = slime.Load(db, memberIDs, now); err != nil {
 		return teamDetail{}, err
 	}
-	memberIDs := collectUserIDs(members)
-	if detail.currentRuns, err = activity.ListStreakRuns(db, memberIDs, earliestDate.AddDays(-1)); err != nil {
+	earliestYesterday := findEarliestCurrentDate(detail.members, now).AddDays(-1)
+	if detail.currentRuns, err = activity.ListStreakRuns(db, memberIDs, earliestYesterday); err != nil {
 		return teamDetail{}, err
 	}
 	if detail.visibleRuns, err = listVisibleRuns(db, teamID); err != nil {
@@ -72,26 +82,16 @@ func loadTeamDetail(db *gorm.DB, viewer user.User, teamID uuid.UUID, now time.Ti
 	return detail, err
 }
 
-// listVisibleRuns returns the members' streak runs from their first visible dates on. Of the runs
-// that start on one date it returns only the longest, so more members add no rows.
-func listVisibleRuns(db *gorm.DB, teamID uuid.UUID) ([]activity.StreakRun, error) {
-	var runs []activity.StreakRun
-	err := db.Raw(`
-		SELECT GREATEST(start_date, first_visible_date) AS start_date, max(end_date) AS end_date
-		FROM team_members JOIN streak_runs USING (user_id)
-		WHERE team_id = ? AND end_date >= first_visible_date
-		GROUP BY 1`, teamID).Find(&runs).Error
-	if err != nil {
-		return nil, fmt.Errorf("list the members' streak runs: %w", err)
-	}
-	return runs, nil
+func loadTeamWithWeekMinutes(db *gorm.DB, teamID uuid.UUID, today calendar.Date) (team teamWithWeekMinutes, err error) {
+	weekMinutes := selectVisibleDays(db, teamID, today.StartOfWeek(), today.EndOfWeek()).Select("coalesce(sum(minutes), 0)")
+	err = db.Table("teams").Select("teams.*, (?) AS week_minutes", weekMinutes).Where("id = ?", teamID).Take(&team).Error
+	return team, err
 }
 
 // calculateTeamStreak counts the consecutive dates on which any member met the streak goal.
 // A date breaks the streak only once it has ended in every member's time zone.
 func (d teamDetail) calculateTeamStreak(now time.Time) int {
-	earliestDate, _ := getCurrentDateRange(d.members, now)
-	return activity.CalculateStreak(activity.MergeStreakRuns(d.visibleRuns), earliestDate)
+	return activity.CalculateStreak(activity.MergeStreakRuns(d.visibleRuns), findEarliestCurrentDate(d.members, now))
 }
 
 func (d teamDetail) buildMembers(now time.Time) []openapi.TeamMember {
@@ -104,7 +104,7 @@ func (d teamDetail) buildMembers(now time.Time) []openapi.TeamMember {
 			DisplayName:    member.DisplayName,
 			Slime:          d.slimes[member.UserID],
 			JoinedAt:       member.JoinedAt,
-			TodayMinutes:   d.counts.sumTodayMinutes(now, member),
+			TodayMinutes:   member.getTodayMinutes(now),
 			Streak:         activity.CalculateStreak(d.currentRuns[member.UserID], member.TimeZone.DateAt(now)),
 			LastActiveAt:   member.LastActiveAt,
 			IsCodingNow:    member.isCodingNow(now),

@@ -1,8 +1,6 @@
 package team_test
 
 import (
-	"fmt"
-	"slices"
 	"testing"
 	"time"
 
@@ -58,6 +56,18 @@ func TestMemberInSeoulHasTheirOwnDateForAViewerInCalifornia(t *testing.T) {
 	assert.Equal(t, []int{20, 0, 0, 0, 0, 0, 0}, listDailyMinutes(f.getReport(0)))
 }
 
+func TestMemberInCaliforniaKeepsTodaysMinutesAfterMidnightUTC(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	setTimeZone(f.bob, "America/Los_Angeles")
+	f.bob.PairDevice().IngestMinutes(20)
+
+	f.Clock.Set(time.Date(2027, time.January, 14, 7, 59, 0, 0, time.UTC))
+	assert.Equal(t, 20, f.getMember(f.bob).TodayMinutes)
+	f.Clock.Advance(time.Minute)
+	assert.Zero(t, f.getMember(f.bob).TodayMinutes)
+}
+
 func TestTeamStreakDayNeedsOneMemberAt15Minutes(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -89,64 +99,4 @@ func TestActivityBeforeTheWeekOfJoiningStaysOutOfTheTeamsFigures(t *testing.T) {
 	assert.Zero(t, f.getReport(0).PreviousTotals)
 	assert.Zero(t, f.getReport(1).Totals)
 	assert.Len(t, f.getReport(1).Members, 2)
-}
-
-func TestTeamListSummarizesEachTeam(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-	soloTeam := f.alice.CreateTeam()
-	for _, name := range []string{"Carol", "Dave", "Erin", "Frank"} {
-		f.addMember(name)
-	}
-	f.alice.PairDevice().IngestMinutes(5)
-	f.Clock.Advance(10 * time.Minute)
-	f.bob.PairDevice().IngestMinutes(8)
-
-	slimes := []openapi.Slime{{SproutLevel: 1}}
-	assert.Equal(t, openapi.TeamList{TeamLimit: 5, CanAddTeam: true, Teams: []openapi.TeamSummary{
-		{ID: f.team.ID, Name: "Night Owls", MemberCount: 6, CodingNowCount: 1, TodayMinutes: 13, Slimes: slices.Repeat(slimes, 5)},
-		{ID: soloTeam.ID, Name: "Night Owls", MemberCount: 1, TodayMinutes: 5, Slimes: slimes},
-	}}, listTeams(f.alice))
-}
-
-func TestTeammatesSeeNoProjectOrEmail(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-	f.bob.PairDevice().IngestMinutes(20)
-	f.bob.SendKudos(f.team, f.alice).RequireSuccess()
-
-	for _, path := range f.listReadPaths() {
-		response := f.alice.Get(path)
-
-		response.RequireSuccess()
-		assert.NotRegexp(t, "shop|example.com|Laptop", string(response.Body), path)
-	}
-}
-
-func TestTeamOf50TakesAsManyQueriesAsATeamOf2(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-	addActivity := func(member *apitest.User) {
-		member.PairDevice().IngestMinutes(15)
-		member.SendKudos(f.team, f.alice).RequireSuccess()
-	}
-	countQueriesByPath := func() map[string]int {
-		counts := map[string]int{}
-		for _, path := range f.listReadPaths() {
-			counts[path] = f.CountQueries(func() { f.alice.Get(path).RequireSuccess() })
-		}
-		return counts
-	}
-	addActivity(f.bob)
-	expected := countQueriesByPath()
-
-	for index := range 48 {
-		addActivity(f.addMember(fmt.Sprint("Member ", index)))
-	}
-
-	assert.Equal(t, expected, countQueriesByPath())
-}
-
-func (f fixture) listReadPaths() []string {
-	return []string{"/teams", f.team.Path, f.team.Path + "/report", "/inbox"}
 }

@@ -42,14 +42,9 @@ func loadSummaries(db *gorm.DB, teams []Team, now time.Time) ([]openapi.TeamSumm
 	for i, team := range teams {
 		teamIDs[i] = team.ID
 	}
-	members, err := listMemberProfiles(db.Where("team_id IN ?", teamIDs))
+	members, err := listMemberProfiles(db.Where("team_id IN ?", teamIDs), now)
 	if err != nil || len(members) == 0 {
 		return []openapi.TeamSummary{}, err
-	}
-	earliestDate, latestDate := getCurrentDateRange(members, now)
-	counts, err := loadDailyCounts(db, members, earliestDate, latestDate)
-	if err != nil {
-		return nil, err
 	}
 
 	membersByTeam := map[uuid.UUID][]memberProfile{}
@@ -66,24 +61,24 @@ func loadSummaries(db *gorm.DB, teams []Team, now time.Time) ([]openapi.TeamSumm
 	}
 	summaries := make([]openapi.TeamSummary, len(teams))
 	for i, team := range teams {
-		summaries[i] = buildSummary(team, teamStats{members: membersByTeam[team.ID], counts: counts, slimes: slimes}, now)
+		summaries[i] = buildSummary(team, membersByTeam[team.ID], slimes, now)
 	}
 	return summaries, nil
 }
 
-func buildSummary(team Team, stats teamStats, now time.Time) openapi.TeamSummary {
+func buildSummary(team Team, members []memberProfile, slimes map[uuid.UUID]openapi.Slime, now time.Time) openapi.TeamSummary {
 	summary := openapi.TeamSummary{
 		ID:           team.ID,
 		Name:         team.Name,
-		MemberCount:  len(stats.members),
-		TodayMinutes: stats.counts.sumTodayMinutes(now, stats.members...),
+		MemberCount:  len(members),
+		TodayMinutes: sumTodayMinutes(members, now),
 	}
-	for i, member := range stats.members {
+	for i, member := range members {
 		if member.isCodingNow(now) {
 			summary.CodingNowCount++
 		}
 		if i < maxSlimesPerSummary {
-			summary.Slimes = append(summary.Slimes, stats.slimes[member.UserID])
+			summary.Slimes = append(summary.Slimes, slimes[member.UserID])
 		}
 	}
 	return summary

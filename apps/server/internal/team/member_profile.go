@@ -14,20 +14,24 @@ import (
 
 // memberProfile is a membership with the member's own values that team screens need.
 type memberProfile struct {
-	TeamID           uuid.UUID
-	UserID           uuid.UUID
-	JoinedAt         time.Time
-	FirstVisibleDate calendar.Date
-	DisplayName      string
-	TimeZone         calendar.TimeZone
-	LastActiveAt     *time.Time
+	TeamID       uuid.UUID
+	UserID       uuid.UUID
+	JoinedAt     time.Time
+	DisplayName  string
+	TimeZone     calendar.TimeZone
+	LastActiveAt *time.Time
+	// RecentMinutes is keyed by yyyy-mm-dd, and covers the current date of every time zone.
+	RecentMinutes map[string]int `gorm:"serializer:json"`
 }
 
 // listMemberProfiles returns the memberships that query selects, oldest first.
-func listMemberProfiles(query *gorm.DB) ([]memberProfile, error) {
+func listMemberProfiles(query *gorm.DB, now time.Time) ([]memberProfile, error) {
 	var members []memberProfile
 	err := query.Table("team_members").
-		Select("team_id, team_members.user_id, joined_at, first_visible_date, display_name, time_zone, last_active_at").
+		Select(`team_id, team_members.user_id, joined_at, display_name, time_zone, last_active_at, (
+			SELECT json_object_agg(date, minutes) FROM daily_stats
+			WHERE user_id = team_members.user_id AND date >= GREATEST(first_visible_date, ?)
+		) AS recent_minutes`, calendar.UTC.DateAt(now).AddDays(-1)).
 		Joins("JOIN users ON users.id = team_members.user_id").
 		Joins("LEFT JOIN lifetime_totals ON lifetime_totals.user_id = team_members.user_id").
 		Order("joined_at, team_members.id").Find(&members).Error
@@ -35,15 +39,6 @@ func listMemberProfiles(query *gorm.DB) ([]memberProfile, error) {
 		return nil, fmt.Errorf("list team members: %w", err)
 	}
 	return members, nil
-}
-
-// listVisibleMembers returns the members of a team of which viewerID is one.
-func listVisibleMembers(db *gorm.DB, teamID, viewerID uuid.UUID) ([]memberProfile, error) {
-	members, err := listMemberProfiles(db.Where("team_id = ?", teamID))
-	if err == nil && !slices.Contains(collectUserIDs(members), viewerID) {
-		return nil, errTeamNotFound
-	}
-	return members, err
 }
 
 func collectUserIDs(members []memberProfile) []uuid.UUID {
@@ -54,10 +49,17 @@ func collectUserIDs(members []memberProfile) []uuid.UUID {
 	return userIDs
 }
 
-func findFirstVisibleDate(members []memberProfile) calendar.Date {
-	return slices.MinFunc(members, func(a, b memberProfile) int {
-		return a.FirstVisibleDate.Compare(b.FirstVisibleDate)
-	}).FirstVisibleDate
+// getTodayMinutes returns the minutes on the current date of the member's own time zone.
+func (m memberProfile) getTodayMinutes(now time.Time) int {
+	return m.RecentMinutes[m.TimeZone.DateAt(now).String()]
+}
+
+func sumTodayMinutes(members []memberProfile, now time.Time) int {
+	minutes := 0
+	for _, member := range members {
+		minutes += member.getTodayMinutes(now)
+	}
+	return minutes
 }
 
 func (m memberProfile) isCodingNow(now time.Time) bool {
@@ -71,11 +73,10 @@ func (m memberProfile) getIdleStart() time.Time {
 	return *m.LastActiveAt
 }
 
-// getCurrentDateRange returns the earliest and the latest of the members' current dates.
-func getCurrentDateRange(members []memberProfile, now time.Time) (earliest, latest calendar.Date) {
+func findEarliestCurrentDate(members []memberProfile, now time.Time) calendar.Date {
 	dates := make([]calendar.Date, len(members))
 	for i, member := range members {
 		dates[i] = member.TimeZone.DateAt(now)
 	}
-	return slices.MinFunc(dates, calendar.Date.Compare), slices.MaxFunc(dates, calendar.Date.Compare)
+	return slices.MinFunc(dates, calendar.Date.Compare)
 }

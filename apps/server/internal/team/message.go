@@ -106,7 +106,7 @@ func storeMessage(tx *gorm.DB, sender user.User, message Message, now time.Time)
 }
 
 func checkMessage(tx *gorm.DB, sender user.User, message Message, now time.Time) error {
-	recipients, err := listMemberProfiles(tx.Where("team_id = ? AND team_members.user_id = ?", message.TeamID, message.ToUserID))
+	recipients, err := listMemberProfiles(tx.Where("team_id = ? AND team_members.user_id = ?", message.TeamID, message.ToUserID), now)
 	if err != nil {
 		return err
 	}

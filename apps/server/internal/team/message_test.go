@@ -123,9 +123,9 @@ func TestSecondNudgeOfADayIsRefused(t *testing.T) {
 	f.bob.PairDevice().Ingest(event)
 	f.alice.SendNudge(f.team, f.bob).RequireSuccess()
 
-	refusal := f.alice.SendNudge(f.team, f.bob).RequireError(409, openapi.ErrorCodeAlreadyNudged)
+	apiError := f.alice.SendNudge(f.team, f.bob).RequireError(409, openapi.ErrorCodeAlreadyNudged)
 
-	assert.Equal(t, "Already nudged today", refusal.Message)
+	assert.Equal(t, "Already nudged today", apiError.Message)
 	assert.Equal(t, new(openapi.ErrorCodeAlreadyNudged), f.getMember(f.bob).NudgeErrorCode)
 }
 

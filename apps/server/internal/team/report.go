@@ -1,7 +1,6 @@
 package team
 
 import (
-	"cmp"
 	"context"
 	"slices"
 	"time"
@@ -15,6 +14,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
 	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/slime"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
 
@@ -27,63 +27,68 @@ func (s *Service) GetReport(ctx context.Context, viewer user.User, teamID uuid.U
 }
 
 func loadReport(db *gorm.DB, viewer user.User, teamID uuid.UUID, weeksAgo int, now time.Time) (openapi.TeamReport, error) {
-	members, err := listVisibleMembers(db, teamID, viewer.ID)
+	today := viewer.Today(now)
+	monday := today.StartOfWeek().AddDays(-weeksAgo * calendar.DaysPerWeek)
+	previousMonday := monday.AddDays(-calendar.DaysPerWeek)
+	members, err := listMemberWeeks(db, teamID, monday)
 	if err != nil {
 		return openapi.TeamReport{}, err
+	}
+	if !slices.ContainsFunc(members, func(member memberWeek) bool { return member.UserID == viewer.ID }) {
+		return openapi.TeamReport{}, errTeamNotFound
 	}
 	isPro, err := billing.IsPro(db, viewer.ID, now)
 	if err != nil {
 		return openapi.TeamReport{}, err
 	}
-	today := viewer.Today(now)
-	isLocked := func(monday calendar.Date) bool { return !isPro && monday.Before(activity.GetFreeHistoryStart(today)) }
-	monday := today.StartOfWeek().AddDays(-weeksAgo * calendar.DaysPerWeek)
+	isLocked := func(weekStart calendar.Date) bool {
+		return !isPro && weekStart.Before(activity.GetFreeHistoryStart(today))
+	}
 	if isLocked(monday) {
 		return openapi.TeamReport{}, apperror.New(openapi.ErrorCodeHistoryLocked, "week of %s requires Pro", monday)
 	}
 
-	previousMonday := monday.AddDays(-calendar.DaysPerWeek)
-	stats, err := loadTeamStats(db, members, previousMonday, monday.EndOfWeek(), now)
+	totals, err := loadDailyTotals(db, teamID, previousMonday, monday.EndOfWeek())
+	if err != nil {
+		return openapi.TeamReport{}, err
+	}
+	reportMembers, err := loadReportMembers(db, members, monday, now)
 	if err != nil {
 		return openapi.TeamReport{}, err
 	}
 	lastElapsedDayIndex := min(today.DaysSince(monday), calendar.DaysPerWeek-1)
-	hasEarlierWeek := findFirstVisibleDate(members).Before(monday)
+	hasEarlierWeek := slices.ContainsFunc(members, func(member memberWeek) bool { return member.FirstVisibleDate.Before(monday) })
 	return openapi.TeamReport{
-		Days:                buildReportDays(stats, monday),
-		Totals:              stats.counts.sumTotals(monday, monday.EndOfWeek(), members...),
-		PreviousTotals:      stats.counts.sumTotals(previousMonday, previousMonday.AddDays(lastElapsedDayIndex), members...),
-		Members:             buildReportMembers(stats, monday),
+		Days:                totals.listMinutes(monday, monday.EndOfWeek()),
+		Totals:              totals.sumRange(monday, monday.EndOfWeek()),
+		PreviousTotals:      totals.sumRange(previousMonday, previousMonday.AddDays(lastElapsedDayIndex)),
+		Members:             reportMembers,
 		HasEarlierWeek:      hasEarlierWeek,
 		IsEarlierWeekLocked: hasEarlierWeek && isLocked(previousMonday),
 	}, nil
 }
 
-func buildReportDays(stats teamStats, monday calendar.Date) []openapi.DayMinutes {
-	var days []openapi.DayMinutes
-	for _, date := range calendar.ListDates(monday, monday.EndOfWeek()) {
-		totals := stats.counts.sumTotals(date, date, stats.members...)
-		days = append(days, openapi.DayMinutes{Date: date.ToAPI(), Minutes: totals.Minutes})
+// loadReportMembers adds each member's slime, and leaves out those who joined in a later week.
+func loadReportMembers(db *gorm.DB, members []memberWeek, monday calendar.Date, now time.Time) ([]openapi.TeamReportMember, error) {
+	memberIDs := make([]uuid.UUID, len(members))
+	for i, member := range members {
+		memberIDs[i] = member.UserID
 	}
-	return days
-}
-
-// buildReportMembers leaves out the members who joined in a later week.
-func buildReportMembers(stats teamStats, monday calendar.Date) []openapi.TeamReportMember {
-	members := []openapi.TeamReportMember{}
-	for _, member := range stats.members {
+	slimes, err := slime.Load(db, memberIDs, now)
+	if err != nil {
+		return nil, err
+	}
+	reportMembers := []openapi.TeamReportMember{}
+	for _, member := range members {
 		if member.FirstVisibleDate.After(monday) {
 			continue
 		}
-		members = append(members, openapi.TeamReportMember{
+		reportMembers = append(reportMembers, openapi.TeamReportMember{
 			UserID:      member.UserID,
 			DisplayName: member.DisplayName,
-			Slime:       stats.slimes[member.UserID],
-			Totals:      stats.counts.sumTotals(monday, monday.EndOfWeek(), member),
+			Slime:       slimes[member.UserID],
+			Totals:      member.TeamTotals,
 		})
 	}
-	slices.SortStableFunc(members, func(a, b openapi.TeamReportMember) int {
-		return cmp.Compare(b.Totals.Minutes, a.Totals.Minutes)
-	})
-	return members
+	return reportMembers, nil
 }
