@@ -20,7 +20,7 @@ var (
 	files embed.FS
 
 	pageNames   = []string{"join", "terms", "privacy", "delete-account"}
-	staticPaths = []string{"/static/join.js", "/static/logo.png", "/static/pages.css"}
+	staticPaths = []string{"/static/invite.png", "/static/join.js", "/static/logo.png", "/static/pages.css"}
 	// languages starts with the default.
 	languages       = []language.Tag{language.English, language.Korean, language.Japanese}
 	languageMatcher = language.NewMatcher(languages)

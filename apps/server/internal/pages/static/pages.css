@@ -104,6 +104,13 @@ footer a {
   text-decoration: none;
 }
 
+.banner {
+  display: block;
+  width: 100%;
+  height: auto;
+  margin: 20px 0 -12px;
+  border-radius: 20px;
+}
 .invite-card {
   margin: 24px 0;
   padding: 20px;
