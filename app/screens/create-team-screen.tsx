@@ -7,7 +7,7 @@ import { CreateTeamForm } from '@/packages/features/teams/list/add-team-forms';
 export function CreateTeamScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t('teams.create.title')}>
+    <StackScreen title={t('teams.create.title')} isRefreshable={false}>
       <CreateTeamForm />
     </StackScreen>
   );

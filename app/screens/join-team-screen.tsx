@@ -11,7 +11,7 @@ export function JoinTeamScreen(): ReactNode {
   const { t } = useTranslation();
   const code = useRoute<RouteProp<StackParamList, 'JoinTeam'>>().params?.code;
   return (
-    <StackScreen title={t('teams.join.title')}>
+    <StackScreen title={t('teams.join.title')} isRefreshable={false}>
       <JoinTeamForm key={code} initialCode={code} />
     </StackScreen>
   );

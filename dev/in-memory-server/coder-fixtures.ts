@@ -1,6 +1,6 @@
 import type { ItemId, Slime } from '@/packages/api/types';
 
-export interface Coder {
+interface Coder {
   userId: string;
   displayName: string;
   slime: Slime;

@@ -23,6 +23,7 @@ it.each([
   ['TeamDetail', 'Noor', { teamId: 'team-0' }],
   ['TeamReport', 'Each member’s share', { teamId: 'team-0' }],
   ['Inbox', '민서 sent you kudos', undefined],
+  ['LiveFeed', 'coding at the last update', undefined],
   ['Settings', 'MacBook Pro', undefined],
   ['BlockedUsers', 'Unblock', undefined],
 ])('opens an unvisited %s with "%s" after an offline start', async (name, expectedText, params) => {

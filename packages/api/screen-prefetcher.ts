@@ -10,6 +10,7 @@ import {
   createWeeklyRecapsQuery,
 } from './queries/activity';
 import { createDevicesQuery } from './queries/devices';
+import { createFeedQuery } from './queries/feed';
 import { createInboxQuery } from './queries/inbox';
 import { createBlockedUsersQuery } from './queries/moderation';
 import { createTeamQuery, createTeamReportQuery, createTeamsQuery } from './queries/teams';
@@ -36,6 +37,7 @@ export class ScreenPrefetcher {
     await this.fetchIfStale(createWeeklyRecapsQuery(this.api));
     await this.prefetchTeams();
     await this.fetchIfExpired(createInboxQuery(this.api));
+    await this.fetchIfExpired(createFeedQuery(this.api));
     await this.fetchIfExpired(createDevicesQuery(this.api));
     await this.fetchIfExpired(createBlockedUsersQuery(this.api));
     await this.fetchIfExpired(createForestQuery(this.api, addMonths(month, -1)));

@@ -1,11 +1,15 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/packages/platform/services';
 
 import { useApi } from '../auth-context';
-import { unwrapResponse } from '../client';
+import { unwrapResponse, type ApiClient } from '../client';
 import type { Feed } from '../types';
+
+export function createFeedQuery(api: ApiClient): UseQueryOptions<Feed> {
+  return { queryKey: ['feed'], queryFn: () => unwrapResponse(api.GET('/feed')) };
+}
 
 /** Fetches the feed and subscribes to `feed:update`, only while `isActive`. */
 export function useLiveFeed(isActive: boolean): UseQueryResult<Feed> {
@@ -24,10 +28,5 @@ export function useLiveFeed(isActive: boolean): UseQueryResult<Feed> {
     };
   }, [isActive, realtime]);
 
-  return useQuery({
-    queryKey: ['feed'],
-    queryFn: () => unwrapResponse(api.GET('/feed')),
-    enabled: isActive,
-    staleTime: 0,
-  });
+  return useQuery({ ...createFeedQuery(api), enabled: isActive, staleTime: 0 });
 }

@@ -21,7 +21,7 @@ export function ReportForm({ userId, onReported, onCancel }: ReportFormProps): R
   const { t } = useTranslation();
   const showToast = useShowToast();
   const reportUser = useReportUser(userId);
-  const [selectedReason, setSelectedReason] = useState<AbuseReason>('offensive_name');
+  const [selectedReason, setSelectedReason] = useState<AbuseReason | null>(null);
 
   function handleSuccess(): void {
     onReported();
@@ -45,7 +45,10 @@ export function ReportForm({ userId, onReported, onCancel }: ReportFormProps): R
       <Button
         label={t('feed.moderation.sendReport')}
         isLoading={reportUser.isPending}
-        onPress={() => reportUser.mutate(selectedReason, { onSuccess: handleSuccess })}
+        isDisabled={!selectedReason}
+        onPress={() =>
+          selectedReason && reportUser.mutate(selectedReason, { onSuccess: handleSuccess })
+        }
       />
       <Button variant="ghost" label={t('common.cancel')} onPress={onCancel} />
     </>

@@ -1,25 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '../ui/icon';
-import { ListGroup, ListRow } from '../ui/list-row';
-import { Sheet } from '../ui/sheet';
+import { useBlockedUsers } from '@/packages/api/queries/moderation';
+
+import { MenuSheet, type MenuAction } from '../menu-sheet';
 
 import { BlockConfirmation } from './block-confirmation';
 import { ReportForm } from './report-form';
 
-export interface UserAction {
-  title: string;
-  icon: IconName;
-  isDestructive?: boolean;
-  /** Replaces the sheet's content once the action is selected. `onCancel` restores the menu. */
-  renderContent: (onCancel: () => void) => ReactNode;
-}
-
 interface UserSheetProps {
   user: { userId: string; displayName: string };
   /** Listed after Report and Block. */
-  extraActions?: UserAction[];
+  extraActions?: MenuAction[];
   onClose: () => void;
   /** The user's details, shown above the actions. */
   children: ReactNode;
@@ -33,46 +25,34 @@ export function UserSheet({
   children,
 }: UserSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [selectedTitle, setSelectedTitle] = useState<string | null>(null);
+  const isBlocked = useBlockedUsers().data?.some(({ userId }) => userId === user.userId);
+  const name = user.displayName;
 
-  const actions: UserAction[] = [
+  const actions: MenuAction[] = [
     {
-      title: t('feed.moderation.report'),
+      label: t('feed.moderation.report'),
+      sheetTitle: t('feed.moderation.reportTitle', { name }),
       icon: 'flag-outline',
-      renderContent: (onCancel) => (
-        <ReportForm userId={user.userId} onReported={onClose} onCancel={onCancel} />
+      renderContent: (showMenu) => (
+        <ReportForm userId={user.userId} onReported={onClose} onCancel={showMenu} />
       ),
     },
     {
-      title: t('feed.moderation.block'),
+      label: t('feed.moderation.block'),
+      sheetTitle: t('feed.moderation.blockTitle', { name }),
       icon: 'ban-outline',
       isDestructive: true,
-      renderContent: (onCancel) => (
-        <BlockConfirmation user={user} onBlocked={onClose} onCancel={onCancel} />
+      isHidden: isBlocked,
+      renderContent: (showMenu) => (
+        <BlockConfirmation user={user} onBlocked={onClose} onCancel={showMenu} />
       ),
     },
     ...extraActions,
   ];
-  const selectedAction = actions.find(({ title }) => title === selectedTitle);
 
   return (
-    <Sheet title={user.displayName} onClose={onClose}>
-      {selectedAction?.renderContent(() => setSelectedTitle(null)) ?? (
-        <>
-          {children}
-          <ListGroup>
-            {actions.map(({ title, icon, isDestructive }) => (
-              <ListRow
-                key={title}
-                title={title}
-                icon={icon}
-                isDestructive={isDestructive}
-                onPress={() => setSelectedTitle(title)}
-              />
-            ))}
-          </ListGroup>
-        </>
-      )}
-    </Sheet>
+    <MenuSheet title={name} actions={actions} onClose={onClose}>
+      {children}
+    </MenuSheet>
   );
 }

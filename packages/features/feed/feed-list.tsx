@@ -10,80 +10,61 @@ import { EmptyState } from '@/packages/components/empty-state';
 import { ListContent } from '@/packages/components/list-content';
 import { UserSheet } from '@/packages/components/moderation/user-sheet';
 import { QueryView } from '@/packages/components/query-view';
-import { RowSkeletons } from '@/packages/components/row-skeletons';
-import { Card } from '@/packages/components/ui/card';
-import { Icon } from '@/packages/components/ui/icon';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 
+import { CoderCard } from './coder-card';
 import { FeedHeader } from './feed-header';
-import { FeedRow } from './feed-row';
+
+/** Each card animates and holds about 20 images, so few are mounted beyond the visible ones. */
+const RENDER_LIMITS = { initialNumToRender: 5, windowSize: 5 };
 
 export function FeedList(): ReactNode {
-  const { t } = useTranslation();
-  const user = useUser();
+  const userId = useUser().id;
   const feedQuery = useLiveFeed(useIsFocused());
+  const columnCount = useIsCompactWidth() ? 1 : 2;
   const [selectedEntry, setSelectedEntry] = useState<FeedEntry | null>(null);
+  const feed = feedQuery.data;
 
   return (
     <>
       <ListContent
-        data={feedQuery.data?.entries}
-        keyExtractor={({ userId }) => userId}
-        renderItem={({ item }) => (
-          <SelectableRow entry={item} isOwn={item.userId === user.id} onSelect={setSelectedEntry} />
-        )}
-        ListHeaderComponent={<FeedHeader feed={feedQuery.data} />}
-        ListFooterComponent={feedQuery.data && <UnlistedCount feed={feedQuery.data} />}
-        ListEmptyComponent={
-          <QueryView
-            query={feedQuery}
-            skeleton={
-              <>
-                <Skeleton className="mt-1 h-[138px]" />
-                <RowSkeletons rowCount={6} />
-              </>
-            }
+        {...RENDER_LIMITS}
+        key={columnCount}
+        numColumns={columnCount}
+        data={feed?.entries}
+        keyExtractor={(entry) => entry.userId}
+        renderItem={({ item, index }) => (
+          <Pressable
+            role="button"
+            disabled={item.userId === userId}
+            onPress={() => setSelectedEntry(item)}
+            className={`pb-2 active:opacity-70 ${getColumnClasses(index, columnCount)}`}
           >
-            {() => (
-              <EmptyState
-                slime={{ ...user.slime, eyes: 'eyes_sleepy' }}
-                title={t('feed.emptyTitle')}
-                message={t('feed.emptyMessage')}
-              />
-            )}
+            <CoderCard entry={item} scale={2} />
+          </Pressable>
+        )}
+        ListHeaderComponent={<FeedHeader feedQuery={feedQuery} />}
+        ListFooterComponent={feed && <UnlistedCount feed={feed} />}
+        ListEmptyComponent={
+          <QueryView query={feedQuery} skeleton={<FeedSkeleton />}>
+            {() => <EmptyFeed />}
           </QueryView>
         }
       />
       {selectedEntry && (
         <UserSheet user={selectedEntry} onClose={() => setSelectedEntry(null)}>
-          <Card className="flex-row py-1 pl-2">
-            <FeedRow entry={selectedEntry} />
-          </Card>
+          <CoderCard entry={selectedEntry} scale={3} />
         </UserSheet>
       )}
     </>
   );
 }
 
-interface SelectableRowProps {
-  entry: FeedEntry;
-  isOwn: boolean;
-  onSelect: (entry: FeedEntry) => void;
-}
-
-function SelectableRow({ entry, isOwn, onSelect }: SelectableRowProps): ReactNode {
-  return (
-    <Pressable
-      role="button"
-      disabled={isOwn}
-      onPress={() => onSelect(entry)}
-      className="flex-row items-center active:opacity-60"
-    >
-      <FeedRow entry={entry} />
-      <View className="w-6 items-end">{!isOwn && <Icon name="ellipsis-vertical" size={16} />}</View>
-    </Pressable>
-  );
+function getColumnClasses(index: number, columnCount: number): string {
+  if (columnCount === 1) return 'w-full';
+  return index % 2 === 0 ? 'w-1/2 pr-1' : 'w-1/2 pl-1';
 }
 
 function UnlistedCount({ feed }: { feed: Feed }): ReactNode {
@@ -92,8 +73,28 @@ function UnlistedCount({ feed }: { feed: Feed }): ReactNode {
 
   if (unlistedCount <= 0) return null;
   return (
-    <Text variant="caption" className="pt-3 text-center">
+    <Text variant="caption" className="pt-2 text-center">
       {t('feed.moreCount', { value: unlistedCount })}
     </Text>
   );
+}
+
+function EmptyFeed(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      slime={{ ...useUser().slime, eyes: 'eyes_sleepy' }}
+      title={t('feed.emptyTitle')}
+      message={t('feed.emptyMessage')}
+    />
+  );
+}
+
+function FeedSkeleton(): ReactNode {
+  return Array.from({ length: 3 }, (_, rowIndex) => (
+    <View key={rowIndex} className="flex-row gap-2">
+      <Skeleton className="h-40 flex-1" />
+      <Skeleton className="h-40 flex-1" />
+    </View>
+  ));
 }

@@ -16,7 +16,7 @@ export function InviteCard({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const showToast = useShowToast();
-  const shareInvite = useShareInvite();
+  const shareInvite = useShareInvite(team);
 
   async function copyCode(): Promise<void> {
     if (await clipboard.copyText(team.inviteCode)) showToast(t('teams.invite.copied'));
@@ -34,11 +34,7 @@ export function InviteCard({ team }: { team: Team }): ReactNode {
         </View>
         <IconButton icon="copy-outline" label={t('teams.invite.copy')} onPress={copyCode} />
       </View>
-      <Button
-        icon="share-outline"
-        label={t('teams.invite.share')}
-        onPress={() => shareInvite(team)}
-      />
+      <Button icon="share-outline" label={t('teams.invite.share')} onPress={shareInvite} />
     </Card>
   );
 }

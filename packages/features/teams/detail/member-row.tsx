@@ -9,6 +9,7 @@ import { Chip } from '@/packages/components/ui/chip';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 import { Sprite } from '@/packages/sprites/sprite';
 
@@ -28,19 +29,22 @@ interface MemberRowProps {
 export function MemberRow({ team, member, outgoingMessages, onPress }: MemberRowProps): ReactNode {
   const { t } = useTranslation();
   const isSelf = member.userId === useUser().id;
+  const isCompactWidth = useIsCompactWidth();
 
   return (
-    <View className="py-1.5">
-      <View className="flex-row items-center gap-2">
+    <View className="py-1">
+      <View className="flex-row items-center gap-1">
         <Pressable
           role="button"
           disabled={isSelf}
           onPress={onPress}
           className="flex-1 flex-row items-center gap-2 active:opacity-60"
         >
-          <View className="pb-2">
-            <SlimeAvatar slime={member.slime} scale={1.5} />
-          </View>
+          {!isCompactWidth && (
+            <View className="pb-2">
+              <SlimeAvatar slime={member.slime} scale={1.5} />
+            </View>
+          )}
           <MemberSummary member={member} isOwner={member.userId === team.ownerId} />
         </Pressable>
         {isSelf ? (
@@ -77,9 +81,6 @@ function MemberSummary({ member, isOwner }: { member: TeamMember; isOwner: boole
             <Sprite name="glyph/star" scale={1.5} />
           </View>
         )}
-      </View>
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <PixelText size="small">{formatDuration(member.todayMinutes)}</PixelText>
         {member.streak > 0 && (
           <View
             role="img"
@@ -90,6 +91,9 @@ function MemberSummary({ member, isOwner }: { member: TeamMember; isOwner: boole
             <PixelText size="small">{member.streak}</PixelText>
           </View>
         )}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <PixelText size="small">{formatDuration(member.todayMinutes)}</PixelText>
         <MemberStatus member={member} />
       </View>
     </View>

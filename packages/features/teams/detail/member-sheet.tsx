@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useUser } from '@/packages/api/queries/user';
 import type { Team, TeamMember } from '@/packages/api/types';
-import { UserSheet, type UserAction } from '@/packages/components/moderation/user-sheet';
-import { Banner } from '@/packages/components/ui/banner';
-import { Card } from '@/packages/components/ui/card';
-import { StatRow, StatTile } from '@/packages/components/ui/stat-tile';
+import type { MenuAction } from '@/packages/components/menu-sheet';
+import { UserSheet } from '@/packages/components/moderation/user-sheet';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
 import { useNow } from '@/packages/lib/use-now';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 import { Landscape } from '@/packages/sprites/landscape';
+import { getSkyPhaseForId } from '@/packages/sprites/sky-phase-for-id';
 
-import { getTeamSkyPhase } from '../sky-phase';
-
+import { MemberMessaging } from './member-messaging';
 import { MemberRemoval } from './member-removal';
+import { SceneCard } from './scene-card';
 
 interface MemberSheetProps {
   team: Team;
@@ -25,21 +24,23 @@ interface MemberSheetProps {
 
 export function MemberSheet({ team, member, onClose }: MemberSheetProps): ReactNode {
   const { t } = useTranslation();
-  const canRemove = team.ownerId === useUser().id;
+  const isOwner = team.ownerId === useUser().id;
 
-  const removeAction: UserAction = {
-    title: t('teams.remove.title'),
+  const removeAction: MenuAction = {
+    label: t('teams.remove.action'),
+    sheetTitle: t('teams.remove.title', { name: member.displayName }),
     icon: 'person-remove-outline',
     isDestructive: true,
-    renderContent: (onCancel) => (
-      <MemberRemoval teamId={team.id} member={member} onFinish={onClose} onCancel={onCancel} />
+    isHidden: !isOwner,
+    renderContent: (showMenu) => (
+      <MemberRemoval teamId={team.id} member={member} onFinish={onClose} onCancel={showMenu} />
     ),
   };
 
   return (
-    <UserSheet user={member} extraActions={canRemove ? [removeAction] : []} onClose={onClose}>
+    <UserSheet user={member} extraActions={[removeAction]} onClose={onClose}>
       <MemberProfile team={team} member={member} />
-      <UnavailableReasons member={member} />
+      <MemberMessaging teamId={team.id} recipient={member} onSent={onClose} />
     </UserSheet>
   );
 }
@@ -57,28 +58,17 @@ function MemberProfile({ team, member }: { team: Team; member: TeamMember }): Re
 
   return (
     <>
-      <Card className="overflow-hidden p-0">
-        <Landscape season={team.season} skyPhase={getTeamSkyPhase(team.id)} height={120}>
+      <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+      <SceneCard
+        stats={[
+          { value: formatDuration(member.todayMinutes), label: t('teams.today') },
+          { value: t('teams.dayCount', { count: member.streak }), label: t('teams.streak') },
+        ]}
+      >
+        <Landscape season={team.season} skyPhase={getSkyPhaseForId(team.id)} height={132}>
           <AnimatedSlime slime={member.slime} />
         </Landscape>
-        <Text variant="caption" className="px-4 py-2.5 text-center">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-      </Card>
-      <StatRow>
-        <StatTile value={formatDuration(member.todayMinutes)} label={t('teams.today')} />
-        <StatTile value={t('teams.dayCount', { count: member.streak })} label={t('teams.streak')} />
-      </StatRow>
+      </SceneCard>
     </>
-  );
-}
-
-function UnavailableReasons({ member }: { member: TeamMember }): ReactNode {
-  const { t } = useTranslation();
-  // A block is the reason for both kinds.
-  const reasonCodes = new Set([member.kudosErrorCode, member.nudgeErrorCode]);
-  return [...reasonCodes].map(
-    (code) =>
-      code && <Banner key={code} icon="information-circle-outline" message={t(`errors.${code}`)} />,
   );
 }

@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getErrorCode } from '@/packages/api/api-error';
 import { useUser } from '@/packages/api/queries/user';
@@ -13,10 +12,10 @@ import { RowSkeletons } from '@/packages/components/row-skeletons';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 
 import { useRecentMessages } from '../messages/use-recent-messages';
+import { TeamsTabButton } from '../teams-tab-button';
 
 import { MemberRow } from './member-row';
 import { MemberSheet } from './member-sheet';
-import { TeamControls } from './team-controls';
 import { TeamHeader } from './team-header';
 
 /** A cached team outlives the membership, whose end shows only as `not_found` on a refetch. */
@@ -47,7 +46,6 @@ export function TeamDetail({ teamQuery }: { teamQuery: UseQueryResult<Team> }): 
           ))
         }
         ListHeaderComponent={team && <TeamHeader team={team} />}
-        ListFooterComponent={team && <TeamControls team={team} />}
         ListEmptyComponent={
           <QueryView query={teamQuery} skeleton={<TeamSkeleton />}>
             {() => null}
@@ -68,18 +66,16 @@ function MembershipEnded(): ReactNode {
       slime={useUser().slime}
       title={t('teams.detail.removedTitle')}
       message={t('teams.detail.removedMessage')}
-    />
+    >
+      <TeamsTabButton />
+    </EmptyState>
   );
 }
 
 function TeamSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton className="h-[156px]" />
-      <View className="flex-row gap-2">
-        <Skeleton className="h-16 flex-1" />
-        <Skeleton className="h-16 flex-1" />
-      </View>
+      <Skeleton className="h-56" />
       <Skeleton className="mb-3 h-16" />
       <RowSkeletons rowCount={4} />
     </>

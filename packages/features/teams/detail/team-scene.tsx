@@ -6,11 +6,14 @@ import type { OutgoingMessage } from '@/packages/api/queries/team-messages';
 import type { Team, TeamMember } from '@/packages/api/types';
 import { Chip } from '@/packages/components/ui/chip';
 import { GroupScene, type GroupMember } from '@/packages/sprites/group-scene';
+import { getSkyPhaseForId } from '@/packages/sprites/sky-phase-for-id';
 import { Sprite } from '@/packages/sprites/sprite';
 
 import { MESSAGE_GLYPHS } from '../messages/message-symbols';
 import { useRecentMessages } from '../messages/use-recent-messages';
-import { getTeamSkyPhase } from '../sky-phase';
+
+/** Two rows. A larger team's other members are shown as a count. */
+const MAX_SLIME_COUNT = 11;
 
 /** A slime hops at each message and shows the last one. An idle member's slime sleeps. */
 function createGroupMember(member: TeamMember, messages: OutgoingMessage[]): GroupMember {
@@ -24,16 +27,22 @@ function createGroupMember(member: TeamMember, messages: OutgoingMessage[]): Gro
 export function TeamScene({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
   const getRecentMessages = useRecentMessages();
-  const members = team.members.map((member) =>
-    createGroupMember(member, getRecentMessages(member.userId)),
-  );
+  const members = team.members
+    .slice(0, MAX_SLIME_COUNT)
+    .map((member) => createGroupMember(member, getRecentMessages(member.userId)));
+  const hiddenCount = team.members.length - members.length;
 
   return (
     <View>
       <View accessible role="img" aria-label={t('teams.detail.scene', { name: team.name })}>
-        <GroupScene season={team.season} skyPhase={getTeamSkyPhase(team.id)} members={members} />
+        <GroupScene
+          season={team.season}
+          skyPhase={getSkyPhaseForId(team.id)}
+          members={members}
+          className="rounded-none"
+        />
       </View>
-      <View className="absolute inset-x-2.5 top-2.5 items-start">
+      <View className="absolute inset-x-2.5 top-2.5 flex-row flex-wrap items-start justify-between gap-1">
         <Chip
           tone="warning"
           leading={<Sprite name="glyph/flame" scale={1.5} />}
@@ -43,6 +52,9 @@ export function TeamScene({ team }: { team: Team }): ReactNode {
               : t('teams.noTeamStreak')
           }
         />
+        {hiddenCount > 0 && (
+          <Chip icon="people" label={t('teams.detail.moreCount', { value: hiddenCount })} />
+        )}
       </View>
     </View>
   );

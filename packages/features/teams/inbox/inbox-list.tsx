@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,14 +9,16 @@ import { ListContent } from '@/packages/components/list-content';
 import { UserSheet } from '@/packages/components/moderation/user-sheet';
 import { QueryView } from '@/packages/components/query-view';
 import { RowSkeletons } from '@/packages/components/row-skeletons';
-import { Button } from '@/packages/components/ui/button';
 import { Card } from '@/packages/components/ui/card';
 import { Skeleton } from '@/packages/components/ui/skeleton';
+import { Text } from '@/packages/components/ui/text';
 
 import { useRecentMessages } from '../messages/use-recent-messages';
+import { TeamsTabButton } from '../teams-tab-button';
 
 import { groupMessages, type MessageGroup } from './group-messages';
-import { InboxRow, MessageSummary } from './inbox-row';
+import { InboxRow } from './inbox-row';
+import { MessageSummary } from './message-summary';
 import { SenderScene } from './sender-scene';
 import { useNewMessageIds } from './use-new-message-ids';
 
@@ -29,26 +30,35 @@ const SKELETON = (
 );
 
 export function InboxList(): ReactNode {
+  const { t } = useTranslation();
   const inboxQuery = useInbox();
   const teams = useTeams().data?.teams;
   const getRecentMessages = useRecentMessages();
   const [selectedGroup, setSelectedGroup] = useState<MessageGroup | null>(null);
   const messages = inboxQuery.data?.messages ?? [];
   const newIds = useNewMessageIds(messages);
+  const groups = groupMessages(messages);
+  const sectionNames = groups.map(({ message }) => (newIds.has(message.id) ? 'new' : 'earlier'));
 
   return (
     <>
       <ListContent
-        data={groupMessages(messages)}
+        data={groups}
         keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => (
-          <InboxRow
-            group={item}
-            isNew={newIds.has(item.message.id)}
-            replyTeamId={teams?.find(({ id }) => id === item.message.teamId)?.id}
-            outgoingMessages={getRecentMessages(item.message.fromUserId)}
-            onPress={() => setSelectedGroup(item)}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {sectionNames[index] !== sectionNames[index - 1] && (
+              <Text role="heading" variant="subheading" className="pb-1 pt-4">
+                {t(`teams.inbox.${sectionNames[index]}`)}
+              </Text>
+            )}
+            <InboxRow
+              group={item}
+              replyTeamId={teams?.find(({ id }) => id === item.message.teamId)?.id}
+              outgoingMessages={getRecentMessages(item.message.fromUserId)}
+              onPress={() => setSelectedGroup(item)}
+            />
+          </>
         )}
         ListHeaderComponent={<SenderScene messages={messages} />}
         ListEmptyComponent={
@@ -77,18 +87,13 @@ function SenderSheet({ group, onClose }: { group: MessageGroup; onClose: () => v
 
 function EmptyInbox(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <EmptyState
       slime={{ ...useUser().slime, weapon: 'weapon_heart_wand' }}
       title={t('teams.inbox.emptyTitle')}
       message={t('teams.inbox.emptyMessage')}
     >
-      <Button
-        variant="secondary"
-        label={t('teams.inbox.emptyAction')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Teams' }, { pop: true })}
-      />
+      <TeamsTabButton />
     </EmptyState>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { useSeason } from '@/packages/api/queries/garden';
 import type { TeamMessage } from '@/packages/api/types';
 import { GroupScene } from '@/packages/sprites/group-scene';
 
 import { MESSAGE_GLYPHS } from '../messages/message-symbols';
 import { useRecentMessages } from '../messages/use-recent-messages';
-import { useSeason } from '../use-season';
 
 const MAX_SENDER_COUNT = 3;
 
@@ -26,9 +25,5 @@ export function SenderScene({ messages }: { messages: TeamMessage[] }): ReactNod
     }));
 
   if (members.length === 0) return null;
-  return (
-    <View className="pb-3">
-      <GroupScene season={season} skyPhase="dawn" members={members} />
-    </View>
-  );
+  return <GroupScene season={season} skyPhase="dawn" members={members} />;
 }

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { clearInitialURL } from 'expo-linking';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type TextInputProps } from 'react-native';
@@ -34,6 +35,11 @@ export function CreateTeamForm(): ReactNode {
 }
 
 export function JoinTeamForm({ initialCode }: { initialCode?: string }): ReactNode {
+  // Otherwise the link that opened this form would open it again for the next user who signs in.
+  useEffect(() => {
+    clearInitialURL();
+  }, []);
+
   return (
     <AddTeamForm
       mode="join"
@@ -68,7 +74,7 @@ function AddTeamForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasScene = useWindowDimensions().height >= MIN_SCENE_WINDOW_HEIGHT;
-  const { control, handleSubmit } = useForm({ defaultValues: { text: initialText } });
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: { text: initialText } });
   const { fieldMessage, bannerError } = splitFormError(mutation.error, FIELD_ERROR_CODES);
   const isAtLimit = getErrorCode(bannerError) === 'team_limit_reached';
 
@@ -78,7 +84,7 @@ function AddTeamForm({
   }
 
   const submitForm = handleSubmit(({ text }) => {
-    if (!mutation.isPending) mutation.mutate(parseText(text), { onSuccess: openTeam });
+    if (!mutation.isPending) mutation.mutate(text, { onSuccess: openTeam });
   });
 
   return (
@@ -94,6 +100,7 @@ function AddTeamForm({
         errorMessage={fieldMessage}
         autoCorrect={false}
         enterKeyHint="go"
+        onChangeText={(text) => setValue('text', parseText(text))}
         onSubmitEditing={submitForm}
         {...inputProps}
       />

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 
-import { HttpError } from '@/dev/in-memory-server/handler-types';
 import { fillField, pressButton } from '@/dev/testing/actions';
 import { createTestContext, renderApp, renderScreen } from '@/dev/testing/render-app';
 
@@ -62,16 +61,23 @@ it('fills in the code of an invite link', async () => {
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('M5GW6TYF');
 });
 
+it('clears an invite link once it has opened the form', async () => {
+  jest.mocked(getLinkingURL).mockReturnValueOnce('mossbit://join/M5GW6TYF');
+  jest.mocked(clearInitialURL).mockClear();
+
+  renderApp();
+  await screen.findByLabelText('Invite code');
+
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   [false, 'Add more teams with Pro'],
   [true, 'You’ve reached your team limit. Leave a team to add another.'],
 ])('explains the team limit when isPro is %s', async (isPro, expectedText) => {
-  const handlers = {
-    'POST /teams/join': () => Promise.reject(new HttpError(409, 'team_limit_reached')),
-  };
-  renderScreen('JoinTeam', createTestContext({ handlers, user: { isPro } }), {
-    code: 'M5GW6TYF',
-  });
+  const context = createTestContext({ user: { isPro } });
+  context.server.failRoute('POST /teams/join', 409, 'team_limit_reached');
+  renderScreen('JoinTeam', context, { code: 'M5GW6TYF' });
 
   await pressButton('Join team');
 

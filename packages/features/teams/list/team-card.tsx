@@ -6,13 +6,12 @@ import { Pressable, View } from 'react-native';
 import { useIsDataCurrent } from '@/packages/api/connection-status';
 import type { Season, TeamSummary } from '@/packages/api/types';
 import { LiveDot } from '@/packages/components/live-dot';
-import { PixelText } from '@/packages/components/ui/pixel-text';
+import { SceneLabel } from '@/packages/components/scene-label';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
 import { Landscape } from '@/packages/sprites/landscape';
+import { getSkyPhaseForId } from '@/packages/sprites/sky-phase-for-id';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
-
-import { getTeamSkyPhase } from '../sky-phase';
 
 export function TeamCard({ team, season }: { team: TeamSummary; season: Season }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +25,7 @@ export function TeamCard({ team, season }: { team: TeamSummary; season: Season }
       onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })}
       className="overflow-hidden rounded-3xl bg-surface active:opacity-70"
     >
-      <Landscape season={season} skyPhase={getTeamSkyPhase(team.id)} height={88} scale={2}>
+      <Landscape season={season} skyPhase={getSkyPhaseForId(team.id)} height={108} scale={2}>
         {team.slimes.map((slime, index) => (
           <View key={index} className="-mx-2">
             <SlimeAvatar slime={slime} scale={2} />
@@ -34,27 +33,22 @@ export function TeamCard({ team, season }: { team: TeamSummary; season: Season }
         ))}
       </Landscape>
       <View className="gap-0.5 px-4 py-3">
-        <View className="flex-row items-center gap-3">
-          <Text variant="subheading" className="flex-1">
-            {team.name}
-          </Text>
-          <PixelText>{formatDuration(team.todayMinutes)}</PixelText>
-        </View>
-        <View className="flex-row gap-3">
-          <View className="flex-1 flex-row flex-wrap gap-x-3">
-            <Text variant="caption">{t('teams.memberCount', { count: team.memberCount })}</Text>
-            {isDataCurrent && team.codingNowCount > 0 && (
-              <View className="flex-row items-center gap-1.5">
-                <LiveDot />
-                <Text variant="caption" className="text-success">
-                  {t('teams.codingNowCount', { value: team.codingNowCount })}
-                </Text>
-              </View>
-            )}
-          </View>
-          <Text variant="caption">{t('teams.today')}</Text>
+        <Text variant="subheading">{team.name}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <Text variant="caption">{t('teams.memberCount', { count: team.memberCount })}</Text>
+          {isDataCurrent && team.codingNowCount > 0 && (
+            <View className="flex-row items-center gap-1">
+              <LiveDot />
+              <Text variant="caption" className="text-success">
+                {t('teams.codingNowCount', { value: team.codingNowCount })}
+              </Text>
+            </View>
+          )}
         </View>
       </View>
+      <SceneLabel
+        text={t('teams.todayDuration', { duration: formatDuration(team.todayMinutes) })}
+      />
     </Pressable>
   );
 }

@@ -19,7 +19,7 @@ export function TeamLimitNotice(): ReactNode {
       leading={<Sprite name="glyph/crown" />}
       title={t('teams.limit.title')}
       description={t('teams.limit.description')}
-      onPress={() => navigation.navigate('Paywall')}
+      onPress={() => navigation.navigate('Paywall', { benefit: 'teams' })}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSeason } from '@/packages/api/queries/garden';
 import { useTeams } from '@/packages/api/queries/teams';
 import type { TeamList } from '@/packages/api/types';
 import { QueryView } from '@/packages/components/query-view';
@@ -11,9 +12,7 @@ import { Section } from '@/packages/components/ui/section';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 
-import { useSeason } from '../use-season';
-
-import { InvitationScene } from './invitation-scene';
+import { EmptyTeams } from './empty-teams';
 import { TeamCard } from './team-card';
 import { TeamLimitNotice } from './team-limit-notice';
 
@@ -23,13 +22,15 @@ export function TeamOverview(): ReactNode {
       query={useTeams()}
       skeleton={
         <>
-          <Skeleton className="mt-2 h-5 w-28" />
-          <Skeleton className="h-40" />
-          <Skeleton className="h-40" />
+          <Skeleton className="mb-3 mt-5 h-5 w-28" />
+          <Skeleton className="h-44" />
+          <Skeleton className="h-44" />
         </>
       }
     >
-      {(teamList) => (teamList.teams.length > 0 ? <TeamCards teamList={teamList} /> : <NoTeams />)}
+      {(teamList) =>
+        teamList.teams.length > 0 ? <TeamCards teamList={teamList} /> : <EmptyTeams />
+      }
     </QueryView>
   );
 }
@@ -71,33 +72,6 @@ function AddTeamButtons(): ReactNode {
         label={t('teams.join.action')}
         onPress={() => navigation.navigate('JoinTeam')}
       />
-    </View>
-  );
-}
-
-function NoTeams(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <View className="grow justify-center gap-2">
-      <InvitationScene skyPhase="day" />
-      <Text role="heading" variant="heading" className="mt-1 text-center">
-        {t('teams.empty.title')}
-      </Text>
-      <Text className="mb-1 text-center text-muted">{t('teams.empty.message')}</Text>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          className="grow px-3"
-          label={t('teams.create.title')}
-          onPress={() => navigation.navigate('CreateTeam')}
-        />
-        <Button
-          variant="secondary"
-          className="grow px-3"
-          label={t('teams.join.title')}
-          onPress={() => navigation.navigate('JoinTeam')}
-        />
-      </View>
     </View>
   );
 }

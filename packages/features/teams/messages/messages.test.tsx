@@ -37,6 +37,16 @@ describe('online', () => {
     ]);
   });
 
+  it("sends a nudge from the member's sheet, which closes", async () => {
+    await renderTeam();
+    await pressButton(/^Noor/);
+
+    await pressButton('Nudge');
+
+    expect(await screen.findByText('You nudged Noor')).toBeVisible();
+    expect(screen.queryByText('Block')).toBeNull();
+  });
+
   it('refuses a second nudge with "Already nudged today"', async () => {
     const { server } = await renderTeam();
     await pressButton('Nudge Noor');
@@ -156,8 +166,8 @@ describe('offline queue', () => {
 
 describe('a rejection at replay', () => {
   async function replayRejectedNudge() {
-    const handlers = { [NUDGE_ROUTE]: () => Promise.reject(new HttpError(409, 'already_nudged')) };
-    const context = await renderTeam(createTestContext({ handlers }));
+    const context = await renderTeam();
+    context.server.failRoute(NUDGE_ROUTE, 409, 'already_nudged');
     await setOnline(context, false);
     await pressButton('Nudge Noor');
     await restartApp(context);
@@ -174,10 +184,8 @@ describe('a rejection at replay', () => {
   });
 
   it('is shown once for repeated kudos to one teammate', async () => {
-    const handlers = {
-      [KUDOS_ROUTE]: () => Promise.reject(new HttpError(409, 'kudos_limit_reached')),
-    };
-    const context = await renderTeam(createTestContext({ handlers }));
+    const context = await renderTeam();
+    context.server.failRoute(KUDOS_ROUTE, 409, 'kudos_limit_reached');
     await setOnline(context, false);
     await pressButton('Send kudos to Sam');
     await pressButton('Send kudos to Sam');

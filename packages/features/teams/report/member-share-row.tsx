@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { TeamReportMember } from '@/packages/api/types';
+import type { TeamReport, TeamReportMember } from '@/packages/api/types';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { ProgressBar } from '@/packages/components/ui/progress-bar';
 import { Text } from '@/packages/components/ui/text';
@@ -11,14 +11,15 @@ import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 
 interface MemberShareRowProps {
   member: TeamReportMember;
-  teamMinutes: number;
+  report: TeamReport;
 }
 
-export function MemberShareRow({ member, teamMinutes }: MemberShareRowProps): ReactNode {
+/** The bar is relative to the first member's minutes, since every share of a large team is small. */
+export function MemberShareRow({ member, report }: MemberShareRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { minutes, commits } = member.totals;
-  const fraction = teamMinutes > 0 ? minutes / teamMinutes : 0;
+  const percent = Math.round((minutes / Math.max(report.totals.minutes, 1)) * 100);
 
   return (
     <View accessible className="flex-row items-center gap-2 py-2">
@@ -26,16 +27,14 @@ export function MemberShareRow({ member, teamMinutes }: MemberShareRowProps): Re
         <SlimeAvatar slime={member.slime} scale={1.5} />
       </View>
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="label" numberOfLines={1} className="grow basis-2/5">
             {member.displayName}
           </Text>
-          <PixelText>{Math.round(fraction * 100)}%</PixelText>
+          <PixelText>{formatDuration(minutes)}</PixelText>
         </View>
-        <ProgressBar fraction={fraction} />
-        <Text variant="caption">
-          {formatDuration(minutes)} · {t('teams.report.commitCount', { count: commits })}
-        </Text>
+        <ProgressBar fraction={minutes / Math.max(report.members[0].totals.minutes, 1)} />
+        <Text variant="caption">{t('teams.report.share', { percent, count: commits })}</Text>
       </View>
     </View>
   );

@@ -2,15 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useSeason } from '@/packages/api/queries/garden';
 import type { TeamReportMember } from '@/packages/api/types';
 import { SoilColumn } from '@/packages/components/soil-column';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 import { Landscape } from '@/packages/sprites/landscape';
+import { getSkyPhaseForId } from '@/packages/sprites/sky-phase-for-id';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
-
-import { getTeamSkyPhase } from '../sky-phase';
-import { useSeason } from '../use-season';
 
 const SCENE_HEIGHT = 174;
 /** From left to right. */
@@ -34,7 +33,7 @@ export function PodiumScene({ teamId, members }: PodiumSceneProps): ReactNode {
 
   return (
     <View aria-hidden>
-      <Landscape season={season} skyPhase={getTeamSkyPhase(teamId)} height={SCENE_HEIGHT}>
+      <Landscape season={season} skyPhase={getSkyPhaseForId(teamId)} height={SCENE_HEIGHT}>
         {activeMembers.length === 0 &&
           members
             .slice(0, COLUMNS.length)

@@ -41,10 +41,7 @@ export function WeeklyReport({ teamId }: { teamId: string }): ReactNode {
     <ListContent
       data={report?.members}
       keyExtractor={({ userId }) => userId}
-      renderItem={
-        report &&
-        (({ item }) => <MemberShareRow member={item} teamMinutes={report.totals.minutes} />)
-      }
+      renderItem={report && (({ item }) => <MemberShareRow member={item} report={report} />)}
       ListHeaderComponent={
         <View className="gap-3 pb-2">
           <View className="rounded-2xl bg-surface">
@@ -81,7 +78,7 @@ function LockedWeeksCard(): ReactNode {
       leading={<Sprite name="glyph/lock" />}
       title={t('teams.report.lockedTitle')}
       description={t('teams.report.lockedDescription')}
-      onPress={() => navigation.navigate('Paywall')}
+      onPress={() => navigation.navigate('Paywall', { benefit: 'history' })}
     />
   );
 }

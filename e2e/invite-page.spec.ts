@@ -1,0 +1,45 @@
+import { expect, test } from '@playwright/test';
+
+import { SERVER_URL } from './support/addresses';
+import { TestUser } from './support/server';
+
+test("a team's invite page shows the code and links to the app", async ({ page }) => {
+  const owner = await TestUser.create();
+  const { inviteCode, inviteUrl } = await owner.callApi('POST /teams', { name: 'Moss Lab' });
+
+  await page.goto(inviteUrl);
+
+  await expect(page.getByText(inviteCode)).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Open in Mossbit' })).toHaveAttribute(
+    'href',
+    `mossbit://join/${inviteCode}`,
+  );
+});
+
+test('no request of the invite page holds the code', async ({ page }) => {
+  const requests = [];
+  page.on('request', (request) => requests.push([request.url(), request.headers()]));
+
+  await page.goto(`${SERVER_URL}/join#H4TK9WQE`);
+
+  await expect(page.getByText('H4TK9WQE')).toBeVisible();
+  expect(JSON.stringify(requests)).not.toContain('H4TK9WQE');
+});
+
+test('the invite page keeps a lowercase code across a change of language', async ({ page }) => {
+  await page.goto(`${SERVER_URL}/join#h4tk9wqe`);
+
+  await page.getByRole('link', { name: '한국어' }).click();
+
+  await expect(page.getByRole('link', { name: 'Mossbit에서 열기' })).toBeVisible();
+  await expect(page.getByText('H4TK9WQE', { exact: true })).toBeVisible();
+});
+
+for (const fragment of ['', 'H4TK9WQ', 'H4TK9WQE/settings', 'H4TK9WQ0']) {
+  test(`the invite page refuses the code "${fragment}"`, async ({ page }) => {
+    await page.goto(`${SERVER_URL}/join#${fragment}`);
+
+    await expect(page.getByText('We couldn’t read the code in this link.')).toBeVisible();
+    await expect(page.getByText('Open in Mossbit')).toBeHidden();
+  });
+}
