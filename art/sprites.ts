@@ -1,5 +1,6 @@
 import { gardenSprites } from './garden';
 import { glyphSprites } from './glyphs';
+import { islandSprites } from './islands';
 import { landscapeSprites } from './landscape';
 import type { SpriteSet } from './lib';
 import { slimeSprites } from './slime';
@@ -9,6 +10,7 @@ import { wordmarkSprites } from './wordmark';
 export const allSprites: SpriteSet = {
   ...gardenSprites,
   ...glyphSprites,
+  ...islandSprites,
   ...landscapeSprites,
   ...slimeSprites,
   ...treeSprites,

@@ -41,6 +41,11 @@ export function applyLight(source: Raster, light: Color): Raster {
   return mapPixels(source, (color) => multiplyColors(color, light));
 }
 
+/** Keeps the pixels of `source` at which `mask` is not transparent. */
+export function applyMask(source: Raster, mask: Raster): Raster {
+  return mapPixels(mask, (_color, x, y) => source.getPixel(x, y));
+}
+
 /** Swaps left and right. */
 export function mirrorRaster(source: Raster): Raster {
   const result = new Raster(source.width, source.height);
