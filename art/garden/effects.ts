@@ -88,7 +88,7 @@ const SMOKE_HEIGHT = 20;
 function drawSmokeFrame(frameIndex: number): Raster {
   const frame = new Raster(14, SMOKE_HEIGHT);
   for (let rise = frameIndex; rise < SMOKE_HEIGHT - 3; rise += SMOKE_FRAME_COUNT) {
-    const radius = 1.3 + rise / 10;
+    const radius = rise < SMOKE_HEIGHT / 2 ? 2 : 3;
     const center = { x: 7 + Math.round(rise ** 2 / 70), y: SMOKE_HEIGHT - 1 - rise };
     fillEllipse(
       frame,

@@ -31,8 +31,9 @@ export const PARTICLE_TILE_SIZE = 96;
 export const PLOT_WIDTH = 16;
 export const PLOT_HEIGHT = 20;
 
-/** Variant 1 mirrors the positions of variant 0 and has other colors. */
-export type AreaVariant = 0 | 1;
+/** Each variant of a theme has its own scenery. Variant 1 also mirrors the positions. */
+export const AREA_VARIANTS = [0, 1, 2] as const;
+export type AreaVariant = (typeof AREA_VARIANTS)[number];
 
 function createRow(y: number, columns: number[]): Point[] {
   return columns.map((x) => ({ x, y }));
@@ -146,7 +147,7 @@ const AREA_LAYOUTS: Record<AreaTheme, AreaLayout> = {
 };
 
 export function mirrorX(x: number, variant: AreaVariant): number {
-  return variant === 0 ? x : -x;
+  return variant === 1 ? -x : x;
 }
 
 export function mapLayoutPoints(layout: AreaLayout, mapPoint: (point: Point) => Point): AreaLayout {

@@ -14,6 +14,14 @@ import type { GridSource } from '../outlined-grid';
 import { drawProp } from '../scenery/prop-effects';
 import type { SeasonPalette } from '../seasons';
 
+const RANDOM_SEEDS: Record<AreaTheme, number> = {
+  cottage: 198,
+  pond: 224,
+  orchard: 220,
+  windmill: 238,
+  tea_house: 232,
+};
+
 interface StandingObject extends Point {
   raster: Raster;
 }
@@ -35,7 +43,7 @@ export class AreaCanvas {
     readonly palette: SeasonPalette,
   ) {
     this.layout = getAreaLayout(theme, 0);
-    this.random = createRandom(theme.charCodeAt(0) * 2 + variant);
+    this.random = createRandom(RANDOM_SEEDS[theme] + variant);
   }
 
   /** Converts area coordinates to a position on `ground`. */

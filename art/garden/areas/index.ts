@@ -1,5 +1,5 @@
 import { type AreaTheme, areaThemeValues } from '@/packages/api/types';
-import type { AreaVariant } from '@/packages/sprites/garden-layout';
+import { AREA_VARIANTS, type AreaVariant } from '@/packages/sprites/garden-layout';
 
 import { Raster, type SpriteSet } from '../../lib';
 import { SEASON_PALETTES, type SeasonPalette } from '../seasons';
@@ -23,7 +23,6 @@ const THEME_RENDERERS: Record<AreaTheme, (canvas: AreaCanvas) => void> = {
 };
 
 const REPEATING_THEMES = areaThemeValues.filter((theme) => theme !== 'cottage');
-const VARIANTS: AreaVariant[] = [0, 1];
 
 function drawArea(theme: AreaTheme, variant: AreaVariant, palette: SeasonPalette): Raster {
   const canvas = new AreaCanvas(theme, variant, palette);
@@ -39,7 +38,7 @@ export const areaSprites: SpriteSet = Object.fromEntries(
     [`area/woodland-${season}`, drawWoodland(palette)] as const,
     [`area/end-${season}`, drawGardenEnd(palette)] as const,
     ...REPEATING_THEMES.flatMap((theme) =>
-      VARIANTS.map(
+      AREA_VARIANTS.map(
         (variant) =>
           [`area/${theme}-${variant}-${season}`, drawArea(theme, variant, palette)] as const,
       ),

@@ -1,10 +1,15 @@
 import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
 
-import { Raster } from '../../lib';
+import { type Ramp, Raster } from '../../lib';
 import { drawGrid, RAMPS } from '../../palette';
 import { lantern } from '../decor/furniture';
 import { drawFruitStall } from '../landmarks/fruit-stall';
-import { drawFlowerArch, STONE_WALL_TILE } from '../scenery/boundaries';
+import {
+  BRICK_WALL_TILE,
+  drawFlowerArch,
+  PICKET_FENCE_TILE,
+  STONE_WALL_TILE,
+} from '../scenery/boundaries';
 import { addTrunk, drawCanopy, scatterDetails } from '../scenery/foliage';
 import { FRUIT_BASKET_GRID, ladder } from '../scenery/props';
 
@@ -12,8 +17,11 @@ import { AreaCanvas } from './area-canvas';
 import { drawPaving, tracePath } from './paths';
 import { addBoundary, drawFence } from './planting';
 
-const FRUIT_RAMPS = [RAMPS.scarlet, RAMPS.orange];
-const AWNING_RAMPS = [RAMPS.scarlet, RAMPS.patina];
+const VARIANT_STYLES = [
+  { surface: 'dirt', fenceTile: STONE_WALL_TILE, fruit: RAMPS.scarlet, awning: RAMPS.scarlet },
+  { surface: 'cobbles', fenceTile: PICKET_FENCE_TILE, fruit: RAMPS.orange, awning: RAMPS.patina },
+  { surface: 'dirt', fenceTile: BRICK_WALL_TILE, fruit: RAMPS.purple, awning: RAMPS.gold },
+] as const;
 const TREE_POINTS = [
   { x: -44, y: 50 },
   { x: 17, y: 47 },
@@ -27,17 +35,16 @@ const FRUIT_GRID = `
   .bb.
 `;
 
-function drawFruitTree({ palette, random, variant }: AreaCanvas): Raster {
+function drawFruitTree({ palette, random }: AreaCanvas, fruit: Ramp): Raster {
   const canopy = drawCanopy(28, 24, palette.hedge, random);
-  return addTrunk(
-    scatterDetails(canopy, 7, random, () => drawGrid(FRUIT_GRID, FRUIT_RAMPS[variant])),
-  );
+  return addTrunk(scatterDetails(canopy, 7, random, () => drawGrid(FRUIT_GRID, fruit)));
 }
 
 export function drawOrchardArea(canvas: AreaCanvas): void {
   const { layout, palette, random, variant } = canvas;
   const { landmark, pathX } = layout;
-  drawPaving(canvas, 'dirt', [
+  const { surface, fenceTile, fruit, awning } = VARIANT_STYLES[variant];
+  drawPaving(canvas, surface, [
     ...tracePath([
       { x: 0, y: 0 },
       { x: 0, y: 30 },
@@ -51,12 +58,12 @@ export function drawOrchardArea(canvas: AreaCanvas): void {
     { x: landmark.x - 2, y: landmark.y - 4, radiusX: 23, radiusY: 10 },
   ]);
 
-  addBoundary(canvas, drawFence(canvas, STONE_WALL_TILE), drawFlowerArch(palette, random));
-  for (const point of TREE_POINTS) canvas.addObject(drawFruitTree(canvas), point);
+  addBoundary(canvas, drawFence(canvas, fenceTile), drawFlowerArch(palette, random));
+  for (const point of TREE_POINTS) canvas.addObject(drawFruitTree(canvas, fruit), point);
   canvas.addProp(ladder, { x: 8, y: 49 });
-  const basket = { grid: FRUIT_BASKET_GRID, primary: FRUIT_RAMPS[variant] };
+  const basket = { grid: FRUIT_BASKET_GRID, primary: fruit };
   canvas.addProp(basket, { x: 32, y: 50 });
   canvas.addProp(basket, { x: 12, y: 126 });
-  canvas.addObject(drawFruitStall(AWNING_RAMPS[variant], palette), landmark);
+  canvas.addObject(drawFruitStall(awning, palette), landmark);
   for (const lamp of layout.lamps) canvas.addProp(lantern, lamp);
 }

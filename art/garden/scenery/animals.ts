@@ -1,7 +1,7 @@
 import { RAMPS } from '../../palette';
 import { drawOutlinedGrid, drawShadowedGrid } from '../outlined-grid';
 
-const { cream, orange, scarlet } = RAMPS;
+const { blossom, charcoal, cream, maple, orange, scarlet, white } = RAMPS;
 
 export const cat = drawShadowedGrid({
   primary: orange,
@@ -90,7 +90,7 @@ export const hedgehog = drawShadowedGrid({
 });
 
 export const fox = drawShadowedGrid({
-  primary: RAMPS.maple,
+  primary: maple,
   grid: `
     d...c........
     dd.cc........
@@ -99,5 +99,79 @@ export const fox = drawShadowedGrid({
     wwcwwccccbbb.
     .wkwwwNdccbb.
     ...wwNdcccb..
+  `,
+});
+
+export const swan = drawOutlinedGrid({
+  primary: white,
+  secondary: orange,
+  grid: `
+    ..ee.......
+    CCke.......
+    ...e..ee..e
+    ..ed.eeeeed
+    .ed.eeddedc
+    .eeeedcddcb
+    ..ddddcccb.
+  `,
+});
+
+export const sheep = drawShadowedGrid({
+  primary: cream,
+  secondary: charcoal,
+  grid: `
+    .eee.eeded.
+    CeedCeeeeed
+    .DDCeedeedc
+    .wCweeeedcc
+    .CCCdeddccb
+    ..Bcdcccbb.
+    ...B.B..B..
+  `,
+});
+
+export const pig = drawShadowedGrid({
+  primary: blossom,
+  grid: `
+    .c..c......
+    .dddcdedc.c
+    .kdkcddddcb
+    cbcbcdddcc.
+    .cccccccbb.
+    ..cb...cb..
+  `,
+});
+
+export const panda = drawShadowedGrid({
+  primary: white,
+  secondary: charcoal,
+  grid: `
+    .CC....CB.
+    .CeeeeedB.
+    .eeeeeedd.
+    eeCCeeCCdc
+    eeCweewCdc
+    .eeeBBddc.
+    .CCddddCB.
+    CDCeeedCCB
+    .CeeeeddB.
+    DCCeddcDCB
+    CCB....CBB
+  `,
+});
+
+export const snowMonkey = drawOutlinedGrid({
+  primary: cream,
+  secondary: scarlet,
+  grid: `
+    ....wwwwN....
+    ...cOOOOOb...
+    ..cccccccbb..
+    ..cDDDcDDDb..
+    .DcDkDDDkDbC.
+    ..cDDEEEDDb..
+    ..ccDEBEDbb..
+    .cccccccbbbb.
+    WccccddcbbbbW
   `,
 });

@@ -46,6 +46,21 @@ export const STONE_WALL_TILE = drawGrid(`
   mmmmmmmmmmmm
 `);
 
+export const BRICK_WALL_TILE = drawGrid(
+  `
+  mmmmmmmmmm
+  NNNNONNNNO
+  oooonoooon
+  bbbbabbbba
+  ddcbdddcbd
+  ccbbcccbbc
+  dbdddcbddc
+  cbcccbbccb
+  aaaaaaaaaa
+  `,
+  RAMPS.brick,
+);
+
 export const BAMBOO_FENCE_TILE = drawGrid(
   `
   .aa...

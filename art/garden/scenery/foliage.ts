@@ -107,8 +107,9 @@ export function drawHedge(width: number, ramp: Ramp, random: Random): Raster {
     { y: 8.5, brightnessOffset: -0.55 },
   ];
   for (const { y, brightnessOffset } of rows) {
-    for (let x = 5; x <= width - 5; x += pickInteger(random, 3, 5)) {
-      drawShadedBlob(hedge, { x, y, radiusX: 4, radiusY: 3.5 }, ramp, { random, brightnessOffset });
+    for (let x = 5; x < width; x += pickInteger(random, 3, 5)) {
+      const blob = { x: Math.min(x, width - 5), y, radiusX: 4, radiusY: 3.5 };
+      drawShadedBlob(hedge, blob, ramp, { random, brightnessOffset });
     }
   }
   return addGroundShadow(addOutline(hedge, ramp.outline), width);

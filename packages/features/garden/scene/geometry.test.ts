@@ -30,8 +30,8 @@ describe.each(areaThemeValues)('the %s layout', (theme) => {
   });
 });
 
-it('alternates the variant each time that a theme repeats', () => {
-  const variants = [1, 5, 9, 13].map((index) => getAreaVariant({ index, theme: 'pond' }));
+it('selects the next variant each time that a theme repeats', () => {
+  const variants = [0, 1, 5, 9, 13].map((index) => getAreaVariant({ index, theme: 'pond' }));
 
-  expect(variants).toEqual([0, 1, 0, 1]);
+  expect(variants).toEqual([0, 0, 1, 2, 0]);
 });

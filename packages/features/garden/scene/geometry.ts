@@ -2,6 +2,7 @@
 import type { Area, Plot } from '@/packages/api/types';
 import {
   AREA_HEIGHT,
+  AREA_VARIANTS,
   AREA_WIDTH,
   getAreaLayout,
   mapLayoutPoints,
@@ -20,7 +21,8 @@ export function toPoints(artPixels: number): number {
 }
 
 export function getAreaVariant({ index }: Area): AreaVariant {
-  return Math.floor((index - 1) / AREAS_PER_VARIANT) % 2 === 1 ? 1 : 0;
+  const repeatCount = Math.floor(Math.max(index - 1, 0) / AREAS_PER_VARIANT);
+  return AREA_VARIANTS[repeatCount % AREA_VARIANTS.length];
 }
 
 /** Returns the layout of `area` in scene coordinates. */
