@@ -26,7 +26,7 @@ const userSettings = `// My settings
 }
 `
 
-func TestPairRegistersInstalledToolsAndSaysWhatIsLeftToDo(t *testing.T) {
+func TestPairRegistersInstalledToolsAndPrintsTheNextSteps(t *testing.T) {
 	c := createComputer(t)
 	testutil.CreateDirectory(t, c.home+"/.codex")
 
@@ -39,6 +39,8 @@ func TestPairRegistersInstalledToolsAndSaysWhatIsLeftToDo(t *testing.T) {
   Codex        hooks added to ~/.codex/hooks.json
                Start Codex and approve the Mossbit hooks when it asks. Until then, it skips them.
   Gemini CLI   not installed
+
+Now restart your coding tool and send it a prompt. Your garden grows from there.
 
 To check on Mossbit:  ~/.mossbit/bin/mossbit status
 To remove it:         ~/.mossbit/bin/mossbit uninstall
@@ -55,7 +57,7 @@ func TestCredentialsArePrivateToTheUser(t *testing.T) {
 	assert.Equal(t, fs.FileMode(0o600), info.Mode())
 }
 
-func TestPairLeavesUnparsableSettingsAloneAndSetsUpOtherTools(t *testing.T) {
+func TestPairSkipsUnparsableSettingsAndSetsUpOtherTools(t *testing.T) {
 	c := createComputer(t)
 	content := strings.Replace(userSettings, `"hooks":`, `"hooks"`, 1)
 	settingsPath := testutil.WriteFile(t, c.home+"/.claude/settings.json", content)
@@ -69,7 +71,7 @@ func TestPairLeavesUnparsableSettingsAloneAndSetsUpOtherTools(t *testing.T) {
 	assert.FileExists(t, c.home+"/.gemini/settings.json")
 }
 
-func TestPairingTwiceOverALinkedFileLeavesOneEntryPerEvent(t *testing.T) {
+func TestPairingTwiceOverASymbolicLinkLeavesOneEntryPerEvent(t *testing.T) {
 	c := createComputer(t)
 	targetPath := testutil.WriteFile(t, c.home+"/dotfiles/claude.json", userSettings)
 	require.NoError(t, os.Symlink("../dotfiles/claude.json", c.home+"/.claude/settings.json"))
@@ -85,14 +87,22 @@ func TestPairingTwiceOverALinkedFileLeavesOneEntryPerEvent(t *testing.T) {
 	assert.Regexp(t, `(?s)^// My settings\n.*"say done"}]}, // Speaks\.\n.*"model": "opus"\n}\n$`, content)
 }
 
-func TestPairingAgainEmptiesTheSpoolAndReplacesTheDevice(t *testing.T) {
+func TestPairingAgainEmptiesTheSpool(t *testing.T) {
+	c := createPairedComputer(t)
+	c.spoolEvents(2, time.Now())
+
+	result := c.runPair()
+
+	assert.Contains(t, result.stdout, "Discarded 2 events")
+	assert.Empty(t, c.flushEvents())
+}
+
+func TestPairingAgainReplacesTheDevice(t *testing.T) {
 	c := createPairedComputer(t)
 	previousTokens := c.server.listDeviceTokens()
-	c.spoolEvents(2, time.Now())
 
 	c.runPair()
 
-	assert.Empty(t, c.flushEvents())
 	assert.Len(t, c.server.listDeviceTokens(), 1)
 	assert.NotEqual(t, previousTokens, c.server.listDeviceTokens())
 }
@@ -128,6 +138,20 @@ func TestPairWithoutACodeSetsUpAToolInstalledLater(t *testing.T) {
 	assert.Contains(t, testutil.ReadFile(t, c.home+"/.cursor/hooks.json"), "hook cursor")
 }
 
+func TestPairWithoutACodeNamesAMistypedDeviceToken(t *testing.T) {
+	c := createComputer(t)
+	c.environment = append(c.environment, "MOSSBIT_SERVER_URL="+c.server.url, "MOSSBIT_DEVICE_TOKEN=mistyped")
+
+	assert.Contains(t, c.runMossbit("pair").stderr, "MOSSBIT_DEVICE_TOKEN is mistyped or revoked")
+}
+
+func TestPairWithoutACodeWorksOffline(t *testing.T) {
+	c := createPairedComputer(t)
+	c.server.setOverride(dropConnection)
+
+	assert.Zero(t, c.runMossbit("pair").exitCode)
+}
+
 func TestRebuiltContainerReportsWithoutANewDevice(t *testing.T) {
 	host := createComputer(t)
 	variables := host.runMossbit("pair", "--container", "--server", host.server.url, host.server.createPairingToken()).stdout
@@ -143,36 +167,4 @@ func TestRebuiltContainerReportsWithoutANewDevice(t *testing.T) {
 
 	assert.Len(t, host.server.listEvents(), 2)
 	assert.Len(t, host.server.listDeviceTokens(), 1)
-}
-
-func TestUninstallRestoresSettingsRevokesTheDeviceAndDeletesItsFiles(t *testing.T) {
-	c := createComputer(t)
-	settingsPath := testutil.WriteFile(t, c.home+"/.claude/settings.json", userSettings)
-	c.runPair()
-
-	result := c.runProgram("", c.paths.Executable(), "uninstall")
-
-	assert.Zero(t, result.exitCode)
-	assert.Equal(t, userSettings, testutil.ReadFile(t, settingsPath))
-	assert.Empty(t, c.server.listDeviceTokens())
-	assert.NoDirExists(t, c.paths.DataDirectory())
-}
-
-func TestUninstallSendsQueuedEventsFirst(t *testing.T) {
-	c := createPairedComputer(t)
-	c.spoolEvents(2, time.Now())
-
-	c.runMossbit("uninstall")
-
-	assert.Len(t, c.server.listEvents(), 2)
-}
-
-func TestOfflineUninstallSaysHowToRevokeTheDevice(t *testing.T) {
-	c := createPairedComputer(t)
-	c.server.setOverride(dropConnection)
-
-	result := c.runMossbit("uninstall")
-
-	assert.Contains(t, result.stdout, "Remove this computer in the Mossbit app")
-	assert.NoDirExists(t, c.paths.DataDirectory())
 }

@@ -19,18 +19,18 @@ import (
 
 const secret = "hunter2"
 
-// plantSecrets puts the secret in every string of value, and in an extra member of every object.
+// injectSecrets puts the secret in every string of value, and in an extra member of every object.
 // It keeps only the strings that select the kind of event.
-func plantSecrets(name string, value any, projectDirectory string) any {
+func injectSecrets(name string, value any, projectDirectory string) any {
 	switch value := value.(type) {
 	case map[string]any:
 		for memberName, member := range value {
-			value[memberName] = plantSecrets(memberName, member, projectDirectory)
+			value[memberName] = injectSecrets(memberName, member, projectDirectory)
 		}
 		value[secret] = secret
 	case []any:
 		for index, element := range value {
-			value[index] = plantSecrets(name, element, projectDirectory)
+			value[index] = injectSecrets(name, element, projectDirectory)
 		}
 	case string:
 		text := strings.ReplaceAll(value, "/home/dev/projects/sample-app", projectDirectory)
@@ -51,14 +51,14 @@ func (c *computer) replayWithSecrets(tool api.Tool, projectDirectory string) {
 	for _, line := range readRecordedPayloads(c.t, tool, "main") {
 		var payload any
 		require.NoError(c.t, json.Unmarshal([]byte(line), &payload))
-		content, err := json.Marshal(plantSecrets("", payload, projectDirectory))
+		content, err := json.Marshal(injectSecrets("", payload, projectDirectory))
 		require.NoError(c.t, err)
 		c.runHook(tool, string(content))
 		c.runHook(tool, strings.ReplaceAll(string(content), `"tool_name":"`, `"tool_name":"`+secret))
 	}
 }
 
-func TestNoSecretInAnyPayloadFieldReachesTheWire(t *testing.T) {
+func TestNoSecretInAnyPayloadFieldIsSent(t *testing.T) {
 	c := createPairedComputer(t)
 	c.environment = append(c.environment, "ANTHROPIC_API_KEY="+secret)
 	shop := testutil.CreateRepository(t, c.home+"/"+secret+"/shop")
@@ -76,9 +76,9 @@ func TestNoSecretInAnyPayloadFieldReachesTheWire(t *testing.T) {
 		sentKinds[event.Kind] = true
 	}
 	assert.Len(t, sentKinds, 9, "every kind of event must have been sent")
-	wire := strings.Join(c.server.listIngestRequests(), "\n")
+	requests := strings.Join(c.server.listIngestRequests(), "\n")
 	for _, privateText := range []string{secret, commitHash[:12], "dev@example.test", "math.js", "Neil"} {
-		assert.NotContains(t, wire, privateText)
+		assert.NotContains(t, requests, privateText)
 	}
 }
 
@@ -94,6 +94,21 @@ func TestExcludedDirectoryReportsNothingUntilItIsRemoved(t *testing.T) {
 	c.runMossbit("exclude", "--remove", "~/shop")
 	c.sendPrompt()
 	assert.Len(t, c.flushEvents(), 1)
+}
+
+func TestExcludeTakesSeveralDirectories(t *testing.T) {
+	c := createComputer(t)
+
+	c.runMossbit("exclude", testutil.CreateDirectory(t, c.home+"/shop"), testutil.CreateDirectory(t, c.home+"/blog"))
+
+	assert.Equal(t, "~/shop\n~/blog\n", c.runMossbit("exclude").stdout)
+}
+
+func TestExclusionThatMatchesNoDirectoryIsMarked(t *testing.T) {
+	c := createComputer(t)
+	testutil.WriteFile(t, c.paths.DataFile("privacy.json"), `{"excludedDirectories": ["~/work/*"]}`)
+
+	assert.Contains(t, c.runMossbit("status").stdout, "~/work/* (not found")
 }
 
 func TestAliasReplacesTheProjectNameUntilItIsRemoved(t *testing.T) {
@@ -116,6 +131,7 @@ func TestInvalidPrivacyCommandNamesTheCause(t *testing.T) {
 		"is not in the list":          {"exclude", "--remove", "."},
 		"expected 1 to 80 characters": {"alias", "shop", strings.Repeat("정", 81)},
 		"put quotes around":           {"alias", "shop", "Day", "job"},
+		"invalid PROJECT":             {"alias", " ", "Day job"},
 		"has no alias":                {"alias", "--remove", "shop"},
 	} {
 		assert.Contains(t, c.runMossbit(arguments...).stderr, expected)
@@ -129,6 +145,8 @@ func TestUnusablePrivacyFileStopsRecordingAndIsNamedByStatus(t *testing.T) {
 		`{"excludedDirectories": [`,
 		`{"excludeDirectories": ["/shop"]}`,
 		`{"excludedDirectories": ["shop"]}`,
+		`{"excludedDirectories": "/shop"}`,
+		`{"excludedDirectories": ["~/shop"], "excludedDirectories": ["~/blog"]}`,
 		`{"projectAliases": {"shop": null}}`,
 	} {
 		testutil.WriteFile(t, c.paths.DataFile("privacy.json"), content)

@@ -72,6 +72,13 @@ func TestStatusOfARevokedComputerSaysHowToPairAgain(t *testing.T) {
 	assert.Regexp(t, `Account +revoked.*\n.*To link it again`, c.runMossbit("status").stdout)
 }
 
+func TestStatusNamesADamagedCredentialsFile(t *testing.T) {
+	c := createComputer(t)
+	testutil.WriteFile(t, c.paths.DataFile("credentials.json"), `{"serverUrl"}`)
+
+	assert.Regexp(t, `credentials.json: line 1.*\n.*Get the command`, c.runMossbit("status").stdout)
+}
+
 func TestStatusNamesAMissingServerVariable(t *testing.T) {
 	c := createComputer(t)
 	c.environment = append(c.environment, "MOSSBIT_DEVICE_TOKEN=token")
@@ -85,10 +92,13 @@ func TestStatusDoesNotPrintTheDeviceToken(t *testing.T) {
 	assert.NotContains(t, c.runMossbit("status").stdout, c.server.listDeviceTokens()[0])
 }
 
-func TestUsageErrorExitsWith1(t *testing.T) {
+func TestUsageErrorExitsWith1AndSuggestsTheHelp(t *testing.T) {
 	c := createComputer(t)
 
 	for _, arguments := range [][]string{{"unknown"}, {"--unknown"}, {"status", "extra"}} {
-		assert.Equal(t, 1, c.runMossbit(arguments...).exitCode, arguments)
+		result := c.runMossbit(arguments...)
+
+		assert.Equal(t, 1, result.exitCode, arguments)
+		assert.Contains(t, result.stderr, "--help", arguments)
 	}
 }

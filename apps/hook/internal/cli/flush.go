@@ -26,7 +26,8 @@ func newFlushCommand() *cobra.Command {
 			return runFlush(command.Context(), paths)
 		}),
 	}
-	command.Flags().BoolVar(&isBackground, "background", false, "retry with backoff and print nothing (the hook starts this)")
+	command.Flags().BoolVar(&isBackground, "background", false, "retry with backoff and print nothing")
+	command.Flag("background").Hidden = true // Only the hook passes it.
 	return command
 }
 

@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	// hookResponse tells every tool to carry on. Any other output could reach the model or the user.
+	// hookResponse tells every tool to continue. Any other output could reach the model or the user.
 	hookResponse = "{}"
 	// hookTimeout ends a call whose standard input stays open or whose disk hangs.
 	hookTimeout = 2 * time.Second
@@ -31,8 +31,8 @@ func newHookCommand() *cobra.Command {
 	}
 }
 
-// runHook prints hookResponse and returns, whatever happens. Errors must not reach the tool;
-// `mossbit status` reports the ones that the user can fix.
+// runHook prints hookResponse and returns, also after an error, a panic or hookTimeout.
+// Errors must not reach the tool; `mossbit status` reports the ones that the user can fix.
 func runHook(arguments []string) {
 	done := make(chan struct{})
 	go func() {

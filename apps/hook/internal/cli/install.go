@@ -37,6 +37,15 @@ func installExecutable(paths config.Paths) error {
 	return atomicfile.Write(paths.Executable(), content, executableMode)
 }
 
+func buildRegistration(tool agent.Tool, paths config.Paths) registration.Registration {
+	return tool.BuildRegistration(agent.Host{
+		HomeDirectory:  paths.HomeDirectory,
+		ExecutablePath: paths.Executable(),
+		IsWindows:      runtime.GOOS == "windows",
+		Getenv:         os.Getenv,
+	})
+}
+
 // registerTools registers with every installed tool. One unusable settings file does not stop the others.
 func registerTools(paths config.Paths) error {
 	var installedCount int
@@ -53,11 +62,15 @@ func registerTools(paths config.Paths) error {
 			failedToolNames = append(failedToolNames, tool.Name)
 		}
 	}
-	if installedCount == 0 {
-		fmt.Println("\nNo coding tool was found. Start yours once, then run:", formatCommandLine(paths, "pair"))
-	}
-	if len(failedToolNames) > 0 {
-		return fmt.Errorf("could not set up %s", strings.Join(failedToolNames, ", "))
+	fmt.Println()
+	switch {
+	case len(failedToolNames) > 0:
+		return withRemedy(fmt.Errorf("could not set up %s", strings.Join(failedToolNames, ", ")),
+			"This computer stays linked, so the fix above needs no new code.")
+	case installedCount == 0:
+		fmt.Println("No coding tool was found. Start yours once, then run:", formatCommandLine(paths, "pair"))
+	default:
+		fmt.Println("Now restart your coding tool and send it a prompt. Your garden grows from there.")
 	}
 	return nil
 }

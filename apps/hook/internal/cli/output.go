@@ -23,8 +23,8 @@ func printRow(label string, lines ...string) {
 // abbreviatePath writes the home directory as ~, which both POSIX shells and PowerShell accept.
 func abbreviatePath(paths config.Paths, path string) string {
 	const separator = string(filepath.Separator)
-	if relativePath, isInHome := strings.CutPrefix(filepath.FromSlash(path), paths.HomeDirectory+separator); isInHome {
-		return "~" + separator + relativePath
+	if relativePath, isInHome := strings.CutPrefix(filepath.FromSlash(path)+separator, paths.HomeDirectory+separator); isInHome {
+		return filepath.Join("~", relativePath)
 	}
 	return path
 }

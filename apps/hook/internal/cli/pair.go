@@ -13,6 +13,7 @@ import (
 
 	"github.com/mossbit/mossbit/apps/hook/internal/api"
 	"github.com/mossbit/mossbit/apps/hook/internal/config"
+	"github.com/mossbit/mossbit/apps/hook/internal/spool"
 	"github.com/mossbit/mossbit/apps/hook/internal/upload"
 )
 
@@ -52,11 +53,13 @@ func runPair(ctx context.Context, paths config.Paths, options pairOptions) error
 		return err
 	}
 	fmt.Println()
-	err := registerTools(paths)
+	if err := registerTools(paths); err != nil {
+		return err
+	}
 	fmt.Println()
 	fmt.Println("To check on Mossbit: ", formatCommandLine(paths, "status"))
 	fmt.Println("To remove it:        ", formatCommandLine(paths, "uninstall"))
-	return err
+	return nil
 }
 
 func runPairContainer(ctx context.Context, paths config.Paths, options pairOptions) error {
@@ -77,16 +80,16 @@ func runPairContainer(ctx context.Context, paths config.Paths, options pairOptio
 func ensurePaired(ctx context.Context, paths config.Paths, options pairOptions) error {
 	current, loadErr := config.LoadCredentials(paths)
 	if options.pairingToken == "" || config.HasEnvironmentCredentials() {
-		if loadErr == nil {
-			fmt.Printf("This computer is already linked to %s.\n", describeServer(current))
+		if loadErr != nil {
+			return loadErr
 		}
-		return loadErr
+		return confirmPairing(ctx, current)
 	}
 
 	credentials, device, err := requestCredentials(ctx, current, options, getOperatingSystem())
 	if api.GetResponseError(err).Body.Code == api.ErrorCodeInvalidPairingToken && loadErr == nil {
 		// Running the same one-line command again is how the hook is upgraded.
-		if device, err := newClient(current).GetCurrentDevice(ctx); err == nil {
+		if device, err := fetchDevice(ctx, current); err == nil {
 			fmt.Printf("Mossbit is up to date. That code is not valid any more, so this computer stays linked as %q.\n", device.Name)
 			return nil
 		}
@@ -94,14 +97,33 @@ func ensurePaired(ctx context.Context, paths config.Paths, options pairOptions) 
 	if err != nil {
 		return err
 	}
-
-	// The queued events may belong to another account.
-	if err := errors.Join(upload.DiscardEvents(paths), config.SaveCredentials(paths, credentials)); err != nil {
+	if err := replaceCredentials(ctx, paths, current, credentials); err != nil {
 		return err
 	}
 	fmt.Printf("Linked this computer to Mossbit as %q.\n", device.Name)
-	if loadErr == nil && current != credentials && newClient(current).RevokeCurrentDevice(ctx) != nil {
-		fmt.Println("Its earlier link could not be removed. Remove it in the Mossbit app, under Settings.")
+	return nil
+}
+
+// confirmPairing fails only if the server refuses credentials, so that tools can be set up offline.
+func confirmPairing(ctx context.Context, credentials config.Credentials) error {
+	if _, err := fetchDevice(ctx, credentials); api.IsUnauthorized(err) {
+		return err
+	}
+	fmt.Printf("This computer stays linked to %s.\n", describeServer(credentials))
+	return nil
+}
+
+// replaceCredentials also discards the spool, whose events may belong to another account.
+func replaceCredentials(ctx context.Context, paths config.Paths, previous, next config.Credentials) error {
+	eventCount, _ := spool.New(paths).CountEvents() // An unreadable spool is discarded too.
+	if err := errors.Join(upload.DiscardEvents(paths), config.SaveCredentials(paths, next)); err != nil {
+		return err
+	}
+	if eventCount > 0 {
+		fmt.Printf("Discarded %s that the earlier link had not sent.\n", formatEventCount(eventCount))
+	}
+	if previous.DeviceToken != "" && previous != next && newClient(previous).RevokeCurrentDevice(ctx) != nil {
+		fmt.Println("The earlier link could not be removed. Remove it in the Mossbit app, under Settings.")
 	}
 	return nil
 }
@@ -111,7 +133,7 @@ func requestCredentials(
 ) (config.Credentials, api.Device, error) {
 	serverURL, err := config.NormalizeServerURL(cmp.Or(options.serverURL, os.Getenv(config.ServerURLVariable), current.ServerURL))
 	if err != nil {
-		return config.Credentials{}, api.Device{}, fmt.Errorf("--server: %w", err)
+		return config.Credentials{}, api.Device{}, withRemedy(fmt.Errorf("--server: %w", err), pairingRemedy)
 	}
 	result, err := api.NewClient(serverURL, "").PairDevice(ctx, api.PairDeviceRequest{
 		PairingToken: options.pairingToken,

@@ -2,17 +2,13 @@
 package cli
 
 import (
-	"errors"
+	"cmp"
 	"fmt"
 	"os"
-	"runtime"
 
 	"github.com/spf13/cobra"
 
-	"github.com/mossbit/mossbit/apps/hook/internal/agent"
-	"github.com/mossbit/mossbit/apps/hook/internal/api"
 	"github.com/mossbit/mossbit/apps/hook/internal/config"
-	"github.com/mossbit/mossbit/apps/hook/internal/registration"
 )
 
 // Run executes the command line, and returns the exit code. That is never 2, on which agents block the user's prompt.
@@ -20,11 +16,9 @@ func Run(version string) int {
 	cobra.MousetrapHelpText = "" // Otherwise cobra lists all processes at each start on Windows.
 	cobra.EnableCommandSorting = false
 
-	if err := newRootCommand(version).Execute(); err != nil {
+	if command, err := newRootCommand(version).ExecuteC(); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
-		if remedy := suggestRemedy(err); remedy != "" {
-			fmt.Fprintln(os.Stderr, remedy)
-		}
+		fmt.Fprintln(os.Stderr, cmp.Or(suggestRemedy(err), "For help, run: "+command.CommandPath()+" --help"))
 		return 1
 	}
 	return 0
@@ -53,7 +47,7 @@ func newRootCommand(version string) *cobra.Command {
 	return command
 }
 
-// withPaths adapts a command's function to cobra, handing it the current user's paths.
+// withPaths adapts a command's function to cobra, and passes it the current user's paths.
 func withPaths(run func(command *cobra.Command, paths config.Paths, arguments []string) error) func(*cobra.Command, []string) error {
 	return func(command *cobra.Command, arguments []string) error {
 		paths, err := config.FindPaths()
@@ -62,26 +56,6 @@ func withPaths(run func(command *cobra.Command, paths config.Paths, arguments []
 		}
 		return run(command, paths, arguments)
 	}
-}
-
-func buildRegistration(tool agent.Tool, paths config.Paths) registration.Registration {
-	return tool.BuildRegistration(agent.Host{
-		HomeDirectory:  paths.HomeDirectory,
-		ExecutablePath: paths.Executable(),
-		IsWindows:      runtime.GOOS == "windows",
-		Getenv:         os.Getenv,
-	})
-}
-
-func newClient(credentials config.Credentials) *api.Client {
-	return api.NewClient(credentials.ServerURL, credentials.DeviceToken)
-}
-
-func suggestRemedy(err error) string {
-	if errors.Is(err, config.ErrNotPaired) {
-		return "Get the command for this computer in the Mossbit app, under Settings, and run it here."
-	}
-	return api.SuggestRemedy(err)
 }
 
 func isTerminal(file *os.File) bool {

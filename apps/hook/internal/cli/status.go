@@ -3,7 +3,6 @@ package cli
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/spf13/cobra"
 
@@ -15,8 +14,6 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/upload"
 )
 
-const statusRequestTimeout = 3 * time.Second
-
 func newStatusCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "status",
@@ -24,8 +21,10 @@ func newStatusCommand() *cobra.Command {
 		Args:  cobra.NoArgs,
 		RunE: withPaths(func(command *cobra.Command, paths config.Paths, _ []string) error {
 			fmt.Printf("Mossbit %s\n\n", command.Root().Version)
-			printPairingStatus(command.Context(), paths)
-			printSpoolStatus(paths)
+			if credentials, isPaired := printPairingStatus(command.Context(), paths); isPaired {
+				printSpoolStatus(paths)
+				printLastFailure(paths, credentials)
+			}
 			printPrivacyStatus(paths)
 			fmt.Println()
 			for _, tool := range agent.ListTools() {
@@ -36,25 +35,26 @@ func newStatusCommand() *cobra.Command {
 	}
 }
 
-func printPairingStatus(ctx context.Context, paths config.Paths) {
+func printPairingStatus(ctx context.Context, paths config.Paths) (credentials config.Credentials, isPaired bool) {
 	credentials, err := config.LoadCredentials(paths)
 	if err != nil {
-		printRow("Account", err.Error(), suggestRemedy(config.ErrNotPaired))
-		return
+		printRow("Account", err.Error(), suggestRemedy(err))
+		return config.Credentials{}, false
 	}
-	ctx, cancel := context.WithTimeout(ctx, statusRequestTimeout)
-	defer cancel()
-
-	switch device, err := newClient(credentials).GetCurrentDevice(ctx); {
+	device, err := fetchDevice(ctx, credentials)
+	switch {
 	case err == nil:
 		printRow("Account", fmt.Sprintf("linked as %q to %s", device.Name, describeServer(credentials)))
 	case api.IsUnauthorized(err):
 		printRow("Account", "revoked at "+describeServer(credentials), suggestRemedy(err))
-		return // The last error would say the same.
 	default:
 		printRow("Account", "linked to "+describeServer(credentials))
 		printRow("Server", "unreachable: "+err.Error(), suggestRemedy(err))
 	}
+	return credentials, !api.IsUnauthorized(err)
+}
+
+func printLastFailure(paths config.Paths, credentials config.Credentials) {
 	if failure, hasFailed := upload.FindFailure(paths, credentials); hasFailed {
 		printRow("Last error", formatTime(failure.At)+": "+failure.Message, failure.Remedy)
 	} else {
@@ -62,28 +62,21 @@ func printPairingStatus(ctx context.Context, paths config.Paths) {
 	}
 }
 
-func describeServer(credentials config.Credentials) string {
-	if config.HasEnvironmentCredentials() {
-		return credentials.ServerURL + " (through " + config.DeviceTokenVariable + ")"
-	}
-	return credentials.ServerURL
-}
-
 func printSpoolStatus(paths config.Paths) {
 	switch eventCount, err := spool.New(paths).CountEvents(); {
 	case err != nil:
-		printRow("Queue", err.Error(), "Check that this file belongs to you.")
+		printRow("Queue", err.Error(), suggestRemedy(err))
 	case eventCount == 0:
 		printRow("Queue", "empty")
 	default:
-		printRow("Queue", formatEventCount(eventCount)+" waiting", "To send now, run: "+formatCommandLine(paths, "flush"))
+		printRow("Queue", formatEventCount(eventCount)+" waiting", "Mossbit retries by itself. To send now, run: "+formatCommandLine(paths, "flush"))
 	}
 }
 
 func printPrivacyStatus(paths config.Paths) {
-	privacy, err := config.LoadPrivacy(paths)
+	privacy, err := loadPrivacy(paths)
 	if err != nil {
-		printRow("Privacy", err.Error(), "Nothing is recorded until you fix or delete this file.")
+		printRow("Privacy", err.Error(), suggestRemedy(err))
 		return
 	}
 	printRow("Excluded", formatExclusions(paths, privacy)...)

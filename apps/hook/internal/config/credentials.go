@@ -3,7 +3,6 @@ package config
 import (
 	"errors"
 	"fmt"
-	"io/fs"
 	"net/url"
 	"os"
 	"strings"
@@ -17,7 +16,7 @@ const (
 
 const credentialsFileName = "credentials.json"
 
-// ErrNotPaired means that there are no credentials.
+// ErrNotPaired means that there are no readable credentials.
 var ErrNotPaired = errors.New("this computer is not linked to a Mossbit account")
 
 // Credentials identify this computer to a server.
@@ -34,19 +33,27 @@ func HasEnvironmentCredentials() bool {
 // LoadCredentials returns the credentials in the environment, or else those saved by pairing.
 func LoadCredentials(paths Paths) (Credentials, error) {
 	if HasEnvironmentCredentials() {
-		serverURL, err := NormalizeServerURL(os.Getenv(ServerURLVariable))
-		if err != nil {
-			return Credentials{}, fmt.Errorf("%s: %w", ServerURLVariable, err)
-		}
-		return Credentials{ServerURL: serverURL, DeviceToken: strings.TrimSpace(os.Getenv(DeviceTokenVariable))}, nil
+		return normalizeCredentials(os.Getenv(ServerURLVariable), os.Getenv(DeviceTokenVariable), ServerURLVariable)
 	}
 
-	var credentials Credentials
-	err := readSettingsFile(paths.DataFile(credentialsFileName), &credentials)
-	if errors.Is(err, fs.ErrNotExist) || err == nil && credentials.DeviceToken == "" {
+	var saved Credentials
+	path := paths.DataFile(credentialsFileName)
+	if err := readSettingsFile(path, &saved); err != nil {
+		return Credentials{}, fmt.Errorf("%w: %w", ErrNotPaired, err)
+	}
+	if saved.DeviceToken == "" {
 		return Credentials{}, ErrNotPaired
 	}
-	return credentials, err
+	return normalizeCredentials(saved.ServerURL, saved.DeviceToken, path)
+}
+
+// normalizeCredentials names source, a variable or a file, in the error for an invalid serverURL.
+func normalizeCredentials(serverURL, deviceToken, source string) (Credentials, error) {
+	serverURL, err := NormalizeServerURL(serverURL)
+	if err != nil {
+		return Credentials{}, fmt.Errorf("%s: %w", source, err)
+	}
+	return Credentials{ServerURL: serverURL, DeviceToken: strings.TrimSpace(deviceToken)}, nil
 }
 
 // SaveCredentials writes the credentials file.

@@ -2,16 +2,11 @@
 package config
 
 import (
-	"encoding/json"
-	"fmt"
 	"io/fs"
 	"os"
 	"path/filepath"
 	"runtime"
 	"strings"
-
-	"github.com/mossbit/mossbit/apps/hook/internal/atomicfile"
-	"github.com/mossbit/mossbit/apps/hook/internal/jsonc"
 )
 
 // The modes of everything in the data directory, which only its user may read.
@@ -55,26 +50,4 @@ func (p Paths) ExpandHome(path string) string {
 		return filepath.Join(p.HomeDirectory, path[1:])
 	}
 	return path
-}
-
-func readSettingsFile(path string, settings any) error {
-	content, err := os.ReadFile(path)
-	if err != nil {
-		return err
-	}
-	if err := jsonc.Unmarshal(content, settings); err != nil {
-		return fmt.Errorf("%s: %w", path, err)
-	}
-	return nil
-}
-
-func writeSettingsFile(path string, settings any) error {
-	content, err := json.MarshalIndent(settings, "", "  ")
-	if err != nil {
-		return err
-	}
-	if err := os.MkdirAll(filepath.Dir(path), PrivateDirectoryMode); err != nil {
-		return err
-	}
-	return atomicfile.Write(path, append(content, '\n'), PrivateFileMode)
 }

@@ -1,9 +1,7 @@
 package config
 
 import (
-	"errors"
 	"fmt"
-	"io/fs"
 	"maps"
 	"path/filepath"
 	"slices"
@@ -35,7 +33,7 @@ type Privacy struct {
 func LoadPrivacy(paths Paths) (Privacy, error) {
 	var privacy Privacy
 	path := paths.DataFile(privacyFileName)
-	if err := readSettingsFile(path, &privacy); err != nil && !errors.Is(err, fs.ErrNotExist) {
+	if err := readSettingsFile(path, &privacy); err != nil {
 		return Privacy{}, err
 	}
 	if err := privacy.normalizeValues(paths); err != nil {

@@ -4,7 +4,6 @@ package jsonc
 
 import (
 	"bytes"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"slices"
@@ -56,19 +55,6 @@ func Parse(content []byte) (*Document, error) {
 		return nil, fmt.Errorf("line %d: expected an object at the top level", document.Root().Line())
 	}
 	return document, nil
-}
-
-// Unmarshal parses content and decodes it into target. A member that target lacks is an error,
-// so that a misspelled setting is not silently ignored.
-func Unmarshal(content []byte, target any) error {
-	document, err := Parse(content)
-	if err != nil {
-		return err
-	}
-	document.value.Standardize()
-	decoder := json.NewDecoder(bytes.NewReader(document.value.Pack()))
-	decoder.DisallowUnknownFields()
-	return decoder.Decode(target)
 }
 
 // Root returns the top-level object.

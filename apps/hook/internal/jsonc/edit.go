@@ -80,7 +80,7 @@ func (n Node) initializeLastChild(content any) error {
 	return n.newChild(child.last).Replace(content)
 }
 
-// moveCommentsFromChild hands the comments around the child at index to the token that follows it.
+// moveCommentsFromChild moves the comments around the child at index to the token that follows it.
 func (n Node) moveCommentsFromChild(index int) {
 	children := n.listChildren()
 	child := children[index]

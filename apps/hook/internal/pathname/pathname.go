@@ -60,6 +60,12 @@ func IsSameFile(first, second string) bool {
 	return firstErr == nil && secondErr == nil && os.SameFile(firstInfo, secondInfo)
 }
 
+// IsDirectory reports whether name is an existing directory.
+func IsDirectory(name string) bool {
+	info, err := os.Stat(name)
+	return err == nil && info.IsDir()
+}
+
 // ListAncestors returns name and its parent directories up to the root, with symbolic links
 // resolved. It leaves out those that do not exist, and returns nothing for a relative name.
 func ListAncestors(name string) []string {

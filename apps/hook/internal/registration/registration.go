@@ -12,6 +12,7 @@ import (
 
 	"github.com/mossbit/mossbit/apps/hook/internal/atomicfile"
 	"github.com/mossbit/mossbit/apps/hook/internal/jsonc"
+	"github.com/mossbit/mossbit/apps/hook/internal/pathname"
 )
 
 const newFileMode fs.FileMode = 0o600
@@ -43,8 +44,7 @@ type Handler struct {
 
 // IsToolInstalled reports whether the tool's config directory exists.
 func (r Registration) IsToolInstalled() bool {
-	info, err := os.Stat(filepath.Dir(r.SettingsPath))
-	return err == nil && info.IsDir()
+	return pathname.IsDirectory(filepath.Dir(r.SettingsPath))
 }
 
 // IsRegistered reports whether the file has exactly the entries that Register would leave.
