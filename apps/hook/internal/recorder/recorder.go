@@ -65,7 +65,7 @@ func (r Recorder) buildEvents(state *session.State, observation agent.Observatio
 	if isFirstEvent {
 		events = nil // The first event only sets the reflog cursors.
 	}
-	if isRepeat := state.ApplyEvent(observation.Kind, observation.WaitReason); isRepeat {
+	if isRepeat := state.ApplyEvent(observation.Kind, observation.WaitReason, now); isRepeat {
 		return events
 	}
 	return append(events, api.ActivityEvent{

@@ -25,6 +25,8 @@ type fixture struct {
 	recorder.Recorder
 	t          *testing.T
 	home, shop string
+	// now is a minute behind Git's clock, so that only the reflog cursor separates old commits from new ones.
+	now time.Time
 }
 
 func createFixture(t *testing.T) *fixture {
@@ -35,18 +37,18 @@ func createFixture(t *testing.T) *fixture {
 		t:        t,
 		home:     home,
 		shop:     testutil.CreateRepository(t, home+"/shop"),
+		now:      time.Now().Add(-time.Minute),
 	}
 }
 
 // recordEvents returns the events that observation adds to the spool. By default it is a prompt in `shop`.
-// Its clock is a minute behind Git's, so that only the reflog cursor tells old commits from new ones.
 func (f *fixture) recordEvents(observation agent.Observation) []api.ActivityEvent {
 	f.t.Helper()
 	observation.Kind = cmp.Or(observation.Kind, api.EventKindPrompt)
 	observation.SessionID = cmp.Or(observation.SessionID, "session")
 	observation.ProjectDirectory = cmp.Or(observation.ProjectDirectory, f.shop)
 	testutil.CreateDirectory(f.t, f.Paths.DataDirectory())
-	require.NoError(f.t, f.Record(observation, time.Now().Add(-time.Minute)))
+	require.NoError(f.t, f.Record(observation, f.now))
 
 	queue := spool.New(f.Paths)
 	batch, err := queue.ReadBatch()
@@ -154,6 +156,16 @@ func TestRepeatedWaitOrEndIsSentOnceUntilTheNextOtherEvent(t *testing.T) {
 		f.recordEvents(agent.Observation{})
 		assert.Len(t, f.recordEvents(observation), 1)
 	}
+}
+
+func TestWaitThatIsReportedAgainAfter10SecondsIsANewWait(t *testing.T) {
+	f := createFixture(t)
+	wait := agent.Observation{Kind: api.EventKindWaiting, WaitReason: api.WaitReasonPermission}
+	f.recordEvents(wait)
+
+	f.now = f.now.Add(10 * time.Second)
+
+	assert.Len(t, f.recordEvents(wait), 1)
 }
 
 func TestExcludedDirectoryReportsNothingHoweverItIsReached(t *testing.T) {

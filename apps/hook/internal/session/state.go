@@ -1,4 +1,4 @@
-// Package session keeps what the hook must remember between the calls of one agent session.
+// Package session stores the hook's state between the calls of one agent session.
 package session
 
 import (
@@ -11,6 +11,10 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/gitrepo"
 )
 
+// repeatedWaitWindow merges the reports of one wait, as from parallel tool calls. A later report is a
+// new wait: a denied permission or a finished background task ends a wait without an event.
+const repeatedWaitWindow = 10 * time.Second
+
 // State is the stored state of one agent session. A new session has the zero State.
 type State struct {
 	StartedAt      time.Time `json:"startedAt"`
@@ -19,6 +23,7 @@ type State struct {
 	ReflogCursors     map[string]gitrepo.ReflogCursor `json:"reflogCursors,omitempty"`
 	EditedPathDigests []string                        `json:"editedPathDigests,omitempty"`
 	WaitReason        api.WaitReason                  `json:"waitReason,omitempty"`
+	WaitStartedAt     time.Time                       `json:"waitStartedAt,omitzero"`
 	IsEnded           bool                            `json:"isEnded,omitempty"`
 }
 
@@ -35,16 +40,22 @@ func (s *State) AddEditedPaths(paths []string) (newPathCount int) {
 	return newPathCount
 }
 
-// ApplyEvent notes whether the session now waits or has ended, and reports whether it already did.
-func (s *State) ApplyEvent(kind api.EventKind, waitReason api.WaitReason) (isRepeat bool) {
-	isEnd := kind == api.EventKindSessionEnd
-	isRepeat = isEnd && s.IsEnded || kind == api.EventKindWaiting && waitReason == s.WaitReason
+// ApplyEvent updates the wait and end state, unless the event repeats the previous wait or end.
+func (s *State) ApplyEvent(kind api.EventKind, waitReason api.WaitReason, now time.Time) (isRepeat bool) {
+	isEnd, isWait := kind == api.EventKindSessionEnd, kind == api.EventKindWaiting
+	isRepeatedWait := isWait && waitReason == s.WaitReason && now.Sub(s.WaitStartedAt) < repeatedWaitWindow
+	if isRepeatedWait || isEnd && s.IsEnded {
+		return true
+	}
 	s.WaitReason, s.IsEnded = waitReason, isEnd
-	return isRepeat
+	if isWait {
+		s.WaitStartedAt = now
+	}
+	return false
 }
 
-// ReadNewCommits returns the commits made in worktree since the session last looked at it,
-// or since the session started if it never did.
+// ReadNewCommits returns the commits made in worktree since the session's previous read,
+// or since StartedAt on its first.
 func (s *State) ReadNewCommits(worktree gitrepo.Worktree) []gitrepo.ReflogEntry {
 	commits, cursor, err := worktree.ReadNewCommits(s.ReflogCursors[worktree.Directory], s.StartedAt)
 	if err != nil {
