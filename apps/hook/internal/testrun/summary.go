@@ -9,7 +9,7 @@ import (
 // maxSummaryBytes is how much of the end of the output is searched for summary lines.
 const maxSummaryBytes = 32 << 10
 
-// summaryFormats match from the start of a trimmed line. A failure outranks a pass.
+// summaryFormats match from the start of a trimmed line. A failure takes precedence over a pass.
 var summaryFormats = []struct{ failure, pass string }{
 	{ // Jest
 		failure: `(Tests|Test Suites): +[1-9]\d* failed`,
@@ -23,6 +23,22 @@ var summaryFormats = []struct{ failure, pass string }{
 		failure: `[#ℹ] (fail|cancelled) [1-9]\d*$|✖ failing tests:$`, //nolint:misspell // node:test spells it so.
 		pass:    `[#ℹ] fail 0$`,
 	},
+	{ // Mocha
+		failure: `[1-9]\d* failing$`,
+		pass:    `[1-9]\d* passing \(\w+\)$`,
+	},
+	{ // Bun
+		failure: `[1-9]\d* fail$`,
+		pass:    `0 fail$`,
+	},
+	{ // Deno
+		failure: `FAILED \| \d+ passed`,
+		pass:    `ok \| [1-9]\d* passed`,
+	},
+	{ // unittest and Django. Their last line after a pass, OK, is also the output of other commands.
+		failure: `FAILED \([a-z ]+=\d`,
+		pass:    `Ran [1-9]\d* tests? in [\d.]+s$`,
+	},
 	{ // pytest
 		failure: `(=+ )?(\d+ [a-z ]+, )*[1-9]\d* (failed|errors?)(, \d+ [a-z ]+)* in \d`,
 		pass:    `(=+ )?[1-9]\d* passed(, \d+ [a-z ]+)* in \d`,
@@ -34,6 +50,30 @@ var summaryFormats = []struct{ failure, pass string }{
 	{ // Cargo and cargo-nextest
 		failure: `test result: FAILED\.|error: (doc)?test (run )?failed`,
 		pass:    `test result: ok\.|Summary \[.*\] \d+ tests? run: [1-9]\d* passed, \d+ skipped$`,
+	},
+	{ // Gradle and Maven
+		failure: `BUILD FAILED in \d|\[INFO\] BUILD FAILURE$`,
+		pass:    `BUILD SUCCESSFUL in \d|\[INFO\] BUILD SUCCESS$`,
+	},
+	{ // dotnet test
+		failure: `Failed! +- Failed: +\d`,
+		pass:    `Passed! +- Failed: +0, `,
+	},
+	{ // RSpec, Minitest and ExUnit
+		failure: `(\d+ [a-z]+, )+[1-9]\d* (failures?|errors?|invalid)\b`,
+		pass:    `[1-9]\d* [a-z]+, (\d+ [a-z]+, )*0 failures\b`,
+	},
+	{ // PHPUnit and Pest. Jest's pattern matches a failure of Pest.
+		failure: `(FAILURES|ERRORS)!$`,
+		pass:    `OK \([1-9]\d* tests?, |Tests: +[1-9]\d* passed \(\d+ assertions?\)$`,
+	},
+	{ // xcodebuild
+		failure: `\*\* TEST FAILED \*\*`,
+		pass:    `\*\* TEST SUCCEEDED \*\*`,
+	},
+	{ // Dart and Flutter
+		failure: `[\d:]+ \+\d+( ~\d+)? -\d+: Some tests failed\.$`,
+		pass:    `[\d:]+ \+\d+( ~\d+)?: All tests passed!$`,
 	},
 }
 
