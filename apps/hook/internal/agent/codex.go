@@ -82,7 +82,7 @@ func (p *codexPayload) observeToolResult() Observation {
 			return observeEdit(paths...)
 		}
 	case "Bash":
-		// Only a test command is worth reading the transcript for.
+		// Reading the transcript is slow, and only a test command needs its exit code.
 		if testrun.InvokesTests(p.ToolInput.Command) {
 			return Observation{Kind: classifyExecution(testrun.Execution{
 				Command:  p.ToolInput.Command,

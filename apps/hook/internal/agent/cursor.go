@@ -20,7 +20,7 @@ var cursor = Tool{
 	ParsePayload:      parseCursorPayload,
 }
 
-// buildCursorRegistration leaves out Cursor's permission events, which block the agent on an unexpected reply.
+// buildCursorRegistration leaves out Cursor's permission events, which block the agent on an unexpected response.
 func buildCursorRegistration(host Host) registration.Registration {
 	return registration.Registration{
 		SettingsPath: filepath.Join(host.HomeDirectory, ".cursor", "hooks.json"),
@@ -120,7 +120,7 @@ func (p *cursorPayload) observeToolFailure() Observation {
 	if p.ToolName != "Shell" || p.FailureType != "error" || p.IsInterrupt {
 		return Observation{Kind: api.EventKindToolUse}
 	}
-	// Cursor says only that the exit code was not zero.
+	// Cursor reports only that the exit code was not zero.
 	execution := testrun.Execution{Command: p.ToolInput.Command, Output: p.ErrorMessage, ExitCode: 1}
 	return Observation{Kind: classifyExecution(execution)}
 }

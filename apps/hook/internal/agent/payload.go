@@ -18,7 +18,7 @@ const (
 	byteOrderMark   = "\uFEFF"
 )
 
-// commonPayload holds the fields that the tools share, and those that tell them apart.
+// commonPayload holds the fields that the tools share, and those that distinguish them.
 type commonPayload struct {
 	EventName      string `json:"hook_event_name"`
 	SessionID      string `json:"session_id"`
@@ -32,7 +32,7 @@ type commonPayload struct {
 	GrokEventName string `json:"hookEventName"`
 }
 
-// identifySender returns the tool that wrote the payload, or "" if no field gives it away.
+// identifySender returns the tool that wrote the payload, or "" if no field identifies it.
 // Tools load or import one another's hook settings, so the hook's argument is not reliable.
 func (p *commonPayload) identifySender() api.Tool {
 	switch {

@@ -84,7 +84,7 @@ func TestPayloadsOfOtherToolsAreIgnoredUnderTheClaudeCodeEntry(t *testing.T) {
 	}
 }
 
-func TestClaudeCodePayloadsThatAreNoEvents(t *testing.T) {
+func TestClaudeCodeIgnoresInternalForeignAndMalformedPayloads(t *testing.T) {
 	for _, payload := range []string{
 		`{"hook_event_name":"SessionStart","source":"compact"}`,
 		`{"hook_event_name":"Stop","background_tasks":[{"id":"a","type":"subagent","status":"running"}]}`,
@@ -122,7 +122,7 @@ func TestCodexPatchListsEachFileOnce(t *testing.T) {
 	assert.Equal(t, []string{"/shop/src/new file.ts", "/shop/a.js", "/shop/b.js"}, observation.EditedPaths)
 }
 
-func TestCodexPermissionRequestIsNoWaitUnderAutomaticReview(t *testing.T) {
+func TestCodexPermissionRequestIsNotAWaitUnderAutomaticReview(t *testing.T) {
 	transcriptPath := testutil.WriteFile(t, testutil.CreateTempDirectory(t)+"/rollout-1.jsonl",
 		`{"type":"turn_context","payload":{"approvals_reviewer":"user"}}`+"\n"+
 			`{"type":"turn_context","payload":{"approvals_reviewer":"auto_review"}}`+"\n")

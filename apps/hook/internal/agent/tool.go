@@ -26,7 +26,7 @@ type Tool struct {
 	ParsePayload func(input io.Reader) Observation
 }
 
-// Observation is what one payload says. It holds paths, and so never leaves the computer.
+// Observation is a decoded payload. It holds paths, and so never leaves the computer.
 type Observation struct {
 	Kind       api.EventKind
 	WaitReason api.WaitReason

@@ -11,15 +11,15 @@ import (
 // Write replaces the content of path and syncs it to disk. If path is a symbolic link,
 // its target is replaced and the link is kept.
 func Write(path string, content []byte, mode fs.FileMode) error {
-	return write(path, content, mode, true)
+	return replaceFile(path, content, mode, true)
 }
 
 // WriteUnsynced is Write without the sync, for files that are written while an agent waits.
 func WriteUnsynced(path string, content []byte, mode fs.FileMode) error {
-	return write(path, content, mode, false)
+	return replaceFile(path, content, mode, false)
 }
 
-func write(path string, content []byte, mode fs.FileMode, shouldSync bool) error {
+func replaceFile(path string, content []byte, mode fs.FileMode, shouldSync bool) error {
 	targetPath, err := filepath.EvalSymlinks(path)
 	if errors.Is(err, fs.ErrNotExist) {
 		// There is no old content to protect, and WriteFile follows a dangling link.

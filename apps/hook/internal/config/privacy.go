@@ -20,7 +20,7 @@ const (
 	maxAliasLength = 80
 )
 
-// Privacy holds what the user keeps from the server.
+// Privacy holds the user's exclusions and aliases.
 type Privacy struct {
 	// ExcludedDirectories are absolute, normalized paths.
 	ExcludedDirectories []string `json:"excludedDirectories,omitempty"`
@@ -95,7 +95,7 @@ func (p *Privacy) AddExclusion(directory string) {
 	p.ExcludedDirectories = append(p.ExcludedDirectories, directory)
 }
 
-// RemoveExclusion reports whether directory was in the list.
+// RemoveExclusion removes directory, and reports whether it was in the list.
 func (p *Privacy) RemoveExclusion(directory string) bool {
 	previousCount := len(p.ExcludedDirectories)
 	p.ExcludedDirectories = slices.DeleteFunc(p.ExcludedDirectories, func(excluded string) bool {
@@ -123,7 +123,7 @@ func (p *Privacy) SetAlias(projectName, alias string) {
 	p.ProjectAliases[projectName] = alias
 }
 
-// RemoveAlias reports whether the project had an alias.
+// RemoveAlias removes the project's alias, and reports whether it had one.
 func (p *Privacy) RemoveAlias(projectName string) bool {
 	previousCount := len(p.ProjectAliases)
 	maps.DeleteFunc(p.ProjectAliases, func(name, _ string) bool { return isSameProjectName(name, projectName) })

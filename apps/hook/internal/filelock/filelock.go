@@ -1,5 +1,5 @@
 // Package filelock provides exclusive locks between processes. The operating system releases
-// a lock when its process dies.
+// a lock when its process exits.
 package filelock
 
 import (
@@ -27,8 +27,8 @@ func Acquire(path string, timeout time.Duration) (release func(), err error) {
 	return func() { _ = lock.Unlock() }, nil
 }
 
-// AcquireBestEffort waits briefly for the lock file at path, and then lets the caller continue
-// without it. A suspended process that holds the lock thus neither stalls an agent nor drops its events.
+// AcquireBestEffort waits up to bestEffortTimeout for the lock file at path, and then returns
+// without it, so that a suspended process that holds the lock neither blocks an agent nor drops its events.
 func AcquireBestEffort(path string) (release func()) {
 	release, err := Acquire(path, bestEffortTimeout)
 	if err != nil {

@@ -47,7 +47,7 @@ func (w Worktree) readReflogFile() ([]ReflogEntry, error) {
 	return entries, nil
 }
 
-// readReftable asks git, because the reftable format is binary. It parses lines of the form
+// readReftable runs git, because the reftable format is binary. It parses lines of the form
 // "NEW HEAD@{SECONDS} MESSAGE".
 func (w Worktree) readReftable() ([]ReflogEntry, error) {
 	ctx, cancel := context.WithTimeout(context.Background(), gitTimeout)

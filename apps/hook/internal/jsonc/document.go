@@ -24,6 +24,7 @@ type Document struct {
 	value            hujson.Value
 	source           []byte
 	hasByteOrderMark bool
+	hasFinalNewline  bool
 	newline          string
 	indent           string
 }
@@ -38,8 +39,9 @@ func Parse(content []byte) (*Document, error) {
 	if len(bytes.Trim(source, whitespace)) == 0 {
 		source = []byte("{}\n")
 	}
-	// hujson rejects a final line comment that has no newline. Bytes removes this one again.
-	value, err := hujson.Parse(slices.Concat(source, []byte("\n")))
+	// hujson rejects a final line comment that has no newline. Bytes removes an added one again.
+	unterminatedSource, hasFinalNewline := bytes.CutSuffix(source, []byte("\n"))
+	value, err := hujson.Parse(slices.Concat(unterminatedSource, []byte("\n")))
 	if err != nil {
 		return nil, errors.New(strings.TrimPrefix(err.Error(), "hujson: "))
 	}
@@ -48,6 +50,7 @@ func Parse(content []byte) (*Document, error) {
 		value:            value,
 		source:           source,
 		hasByteOrderMark: hasByteOrderMark,
+		hasFinalNewline:  hasFinalNewline,
 		newline:          detectNewline(source),
 		indent:           detectIndent(source),
 	}
@@ -64,7 +67,10 @@ func (d *Document) Root() Node {
 
 // Bytes returns the content of the document with its edits.
 func (d *Document) Bytes() []byte {
-	content := bytes.TrimSuffix(d.value.Pack(), []byte("\n"))
+	content := d.value.Pack()
+	if !d.hasFinalNewline {
+		content = bytes.TrimSuffix(content, []byte("\n"))
+	}
 	if d.hasByteOrderMark {
 		return append([]byte(byteOrderMark), content...)
 	}

@@ -8,7 +8,7 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/pathname"
 )
 
-func TestNormalizeGivesEachPathOneSpelling(t *testing.T) {
+func TestNormalizeReturnsTheCanonicalPath(t *testing.T) {
 	for name, expected := range map[string]string{
 		`C:\Users\dev\shop`:      "C:/Users/dev/shop",
 		"/c:/Users/dev/shop":     "C:/Users/dev/shop",

@@ -43,7 +43,7 @@ func (s Store) Update(tool api.Tool, sessionID uuid.UUID, update func(state *Sta
 	var state State
 	previousContent, err := os.ReadFile(path)
 	if err != nil || json.Unmarshal(previousContent, &state) != nil {
-		state = State{} // A missing or damaged file starts the session anew.
+		state = State{} // A missing or damaged file resets the state.
 	}
 	if err := update(&state); err != nil {
 		return err

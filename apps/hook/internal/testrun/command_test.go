@@ -95,11 +95,11 @@ func TestRunnersAreFoundInCompoundCommands(t *testing.T) {
 	assertInvokesTests(t, true, compoundCommands)
 }
 
-func TestMentioningARunnerIsNoTestRun(t *testing.T) {
+func TestMentioningARunnerIsNotATestRun(t *testing.T) {
 	assertInvokesTests(t, false, commandsThatOnlyMentionTests)
 }
 
-func TestHelpVersionListAndBuildFlagsAreNoTestRun(t *testing.T) {
+func TestHelpVersionListAndBuildFlagsAreNotTestRuns(t *testing.T) {
 	assertInvokesTests(t, false, nonRunCommands)
 }
 

@@ -2,7 +2,7 @@ package testrun
 
 // program describes the command line of a test runner, a task runner or a wrapper.
 //
-// A subcommand is a sequence of words, between which flags may stand. "*" matches any one word,
+// A subcommand is a sequence of words, with any flags between them. "*" matches any one word,
 // and the empty subcommand matches every invocation.
 type program struct {
 	names wordList
@@ -14,7 +14,7 @@ type program struct {
 	scriptSubcommands []string
 	// hasTargets is set when each operand is a target name, as in `make lint test`.
 	hasTargets bool
-	// testTargets run tests although their names do not say so.
+	// testTargets run tests although isTestName is false for them.
 	testTargets wordList
 	// wrapperSubcommands are followed by another command, as in `uv run pytest`. The first match applies.
 	wrapperSubcommands []string

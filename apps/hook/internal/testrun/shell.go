@@ -14,11 +14,11 @@ const (
 	maxScriptDepth = 4
 )
 
-// statusVisibility is how much a script's exit status says about one command in it.
+// statusVisibility is how far a script's exit status determines that of one command in it.
 type statusVisibility int
 
 const (
-	// statusHidden: nothing, as in `command | tail`.
+	// statusHidden: not at all, as in `command | tail`.
 	statusHidden statusVisibility = iota
 	// statusShared: zero means that the command succeeded, as in `command && other`.
 	statusShared

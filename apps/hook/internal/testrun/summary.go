@@ -60,8 +60,8 @@ var summaryFormats = []struct{ failure, pass string }{
 		pass:    `Passed! +- Failed: +0, `,
 	},
 	{ // RSpec, Minitest and ExUnit
-		failure: `(\d+ [a-z]+, )+[1-9]\d* (failures?|errors?|invalid)\b`,
-		pass:    `[1-9]\d* [a-z]+, (\d+ [a-z]+, )*0 failures\b`,
+		failure: `\d+ (example|run|test|doctest)s?, (\d+ [a-z]+, )*[1-9]\d* (failures?|errors?|invalid)\b`,
+		pass:    `[1-9]\d* (example|run|test|doctest)s?, (\d+ [a-z]+, )*0 failures\b`,
 	},
 	{ // PHPUnit and Pest. Jest's pattern matches a failure of Pest.
 		failure: `(FAILURES|ERRORS)!$`,

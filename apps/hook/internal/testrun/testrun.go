@@ -31,7 +31,7 @@ type Execution struct {
 	Command  string
 	Output   string
 	ExitCode int
-	// HasHiddenTestFailure is set when the tool saw the test runner fail inside a pipeline.
+	// HasHiddenTestFailure is set when the tool reports that the test runner failed inside a pipeline.
 	HasHiddenTestFailure bool
 }
 
@@ -60,7 +60,7 @@ func classifyByExitCode(execution Execution, invocations []statusVisibility) Out
 	case exitCodeNotExecutable, exitCodeNotFound, exitCodeInterrupted, exitCodeKilled, exitCodeTerminated:
 		return NotCounted
 	case 0:
-		// In `pytest; go test`, the exit code says nothing about pytest.
+		// In `pytest; go test`, the exit code does not reflect pytest's.
 		if slices.Contains(invocations, statusHidden) && parseSummary(execution.Output) == Failed {
 			return Failed
 		}

@@ -29,7 +29,7 @@ func assertOutcomes(t *testing.T, cases []classifyCase) {
 	}
 }
 
-func TestVisibleExitStatusOutranksTheOutput(t *testing.T) {
+func TestVisibleExitStatusTakesPrecedenceOverTheOutput(t *testing.T) {
 	assertOutcomes(t, []classifyCase{
 		{"npm test", 0, failingSummary, testrun.Passed},
 		{"npm test", 1, passingSummary, testrun.Failed},
@@ -64,7 +64,7 @@ func TestRunnerThatDidNotStartOrFinishCountsNothing(t *testing.T) {
 	})
 }
 
-func TestSummaryTellsWhichCommandOfAChainFailed(t *testing.T) {
+func TestSummaryDeterminesWhichCommandOfAChainFailed(t *testing.T) {
 	assertOutcomes(t, []classifyCase{
 		{"npm test && git commit", 1, passingSummary + "nothing to commit", testrun.Passed},
 		{"npm test && git commit", 1, failingSummary, testrun.Failed},
