@@ -4,15 +4,14 @@ package smtpmock
 import (
 	"io"
 	"mime"
-	"mime/quotedprintable"
 	"net"
-	netmail "net/mail"
 	"strings"
 	"sync/atomic"
 	"testing"
 
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
+	gomail "github.com/wneessen/go-mail"
 
 	"github.com/mossbit/mossbit/apps/server/dev/fakemail"
 	"github.com/mossbit/mossbit/apps/server/internal/mail"
@@ -78,14 +77,23 @@ func (s session) Data(reader io.Reader) error {
 }
 
 func decodeMessage(reader io.Reader) (mail.Message, error) {
-	parsed, err := netmail.ReadMessage(reader)
+	parsed, err := gomail.EMLToMsgFromReader(reader)
 	if err != nil {
 		return mail.Message{}, err
 	}
-	subject, err := new(mime.WordDecoder).DecodeHeader(parsed.Header.Get("Subject"))
-	if err != nil {
-		return mail.Message{}, err
+	bodies := map[gomail.ContentType]string{}
+	for _, part := range parsed.GetParts() {
+		content, err := part.GetContent()
+		if err != nil {
+			return mail.Message{}, err
+		}
+		bodies[part.GetContentType()] = strings.TrimSpace(string(content))
 	}
-	body, err := io.ReadAll(quotedprintable.NewReader(parsed.Body))
-	return mail.Message{To: strings.Trim(parsed.Header.Get("To"), "<>"), Subject: subject, Text: strings.TrimSpace(string(body))}, err
+	subject, err := new(mime.WordDecoder).DecodeHeader(parsed.GetGenHeader(gomail.HeaderSubject)[0])
+	return mail.Message{
+		To:      parsed.GetTo()[0].Address,
+		Subject: subject,
+		Text:    bodies[gomail.TypeTextPlain],
+		HTML:    bodies[gomail.TypeTextHTML],
+	}, err
 }

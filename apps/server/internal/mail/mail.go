@@ -1,4 +1,4 @@
-// Package mail sends plain-text email.
+// Package mail builds and sends email.
 package mail
 
 import "context"
@@ -7,6 +7,8 @@ type Message struct {
 	To      string `json:"to"`
 	Subject string `json:"subject"`
 	Text    string `json:"text"`
+	// HTML, if set, is the alternative to Text for clients that can show it.
+	HTML string `json:"html,omitempty"`
 }
 
 // Sender hands a message to a mail server, and returns once the server has accepted it.

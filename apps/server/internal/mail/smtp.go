@@ -55,6 +55,9 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	}
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Text)
+	if message.HTML != "" {
+		email.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
+	}
 
 	// An error after delivery only means that the connection did not close cleanly.
 	if err := s.client.DialAndSendWithContext(ctx, email); err != nil && !email.IsDelivered() {

@@ -11,7 +11,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/mail"
 )
 
-var testMessage = mail.Message{To: "alice@example.com", Subject: "로그인 코드", Text: "코드는 123456입니다."}
+var testMessage = mail.Message{To: "alice@example.com", Subject: "인증 코드", Text: "코드 123456", HTML: `<p lang="ko">코드 123456</p>`}
 
 func startSMTPServer(t *testing.T) (*smtpmock.Server, mail.Config) {
 	server := smtpmock.StartServer(t)
@@ -30,7 +30,7 @@ func sendTestMessage(t *testing.T, config mail.Config) error {
 	return sender.Send(t.Context(), testMessage)
 }
 
-func TestSendDeliversUnicodeText(t *testing.T) {
+func TestSendDeliversUnicodeTextAndHTML(t *testing.T) {
 	server, config := startSMTPServer(t)
 
 	require.NoError(t, sendTestMessage(t, config))

@@ -25,11 +25,11 @@ func TestTeamAlertNamesTheSenderAndTeamInTheRecipientsLanguage(t *testing.T) {
 		expectedTitle, expectedBody string
 	}{
 		{"en", "kudos", "Bob sent you kudos", "Your work got noticed in Night Owls. Nicely done!"},
-		{"en", "nudge", "Bob nudged you", "Your teammates in Night Owls miss you. Drop by when you're ready."},
-		{"ko", "kudos", "Bob 님이 칭찬을 보냈어요", "‘Night Owls’ 팀이 응원하고 있어요. 멋져요!"},
-		{"ko", "nudge", "Bob 님이 콕 찔렀어요", "‘Night Owls’ 팀이 기다리고 있어요. 편할 때 들러 주세요."},
-		{"ja", "kudos", "Bobさんから拍手が届きました", "「Night Owls」の仲間が応援しています。その調子！"},
-		{"ja", "nudge", "Bobさんから声がかかりました", "「Night Owls」のみんなが待っています。気が向いたらのぞいてみてください。"},
+		{"en", "nudge", "Bob nudged you", "Your teammates in Night Owls miss you. Drop by when you’re ready."},
+		{"ko", "kudos", "Bob 님이 칭찬을 보냈어요", "‘Night Owls’에서 응원이 도착했어요. 잘하고 있어요!"},
+		{"ko", "nudge", "Bob 님이 콕 찔렀어요", "‘Night Owls’ 팀원들이 기다리고 있어요. 편할 때 들러 주세요."},
+		{"ja", "kudos", "Bobさんから拍手が届きました", "「Night Owls」のメンバーが応援しています。その調子です！"},
+		{"ja", "nudge", "Bobさんから声がかかりました", "「Night Owls」のみんなが待っています。気が向いたら、のぞいてみてください。"},
 	} {
 		f.alice.Patch("/me", apitest.JSON{"locale": testCase.locale}).RequireSuccess()
 		f.Clock.Advance(24 * time.Hour)
