@@ -37,7 +37,7 @@ export class FakeBilling implements Billing {
   async getOffers(): Promise<Offer[]> {
     // The request makes the offline, loading and error scenarios apply to the store too.
     await this.sendRequest('/health');
-    const { currency, ...prices } = PRICES_BY_LANGUAGE[i18n.language];
+    const { currency, ...prices } = PRICES_BY_LANGUAGE[i18n.language] ?? PRICES_BY_LANGUAGE.en;
     return planIdValues.map((planId) => ({
       planId,
       displayPrice: prices[planId].toLocaleString(i18n.language, { style: 'currency', currency }),

@@ -20,18 +20,18 @@ function checkBundle(platform: string, bundlePath: string): void {
   const { size } = statSync(bundlePath);
 
   if (!sources.includes('/index.ts')) throw new Error(`${platform} bundle lacks /index.ts`);
-  if (devSources.length > 0)
+  if (devSources.length > 0) {
     throw new Error(`${platform} bundle includes ${devSources.join(', ')}`);
-  if (size > MAX_BUNDLE_BYTES)
+  }
+  if (size > MAX_BUNDLE_BYTES) {
     throw new Error(`${platform} bundle has ${size} bytes: expected at most ${MAX_BUNDLE_BYTES}`);
+  }
   console.log(`${platform}: ${size} bytes, nothing from dev/`);
 }
 
 execSync(
   `expo export --platform ios --platform android --source-maps --output-dir ${OUTPUT_DIRECTORY}`,
-  {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  },
+  { stdio: ['ignore', 'ignore', 'inherit'] },
 );
 
 const { fileMetadata } = readJson<ExportMetadata>(join(OUTPUT_DIRECTORY, 'metadata.json'));

@@ -15,7 +15,7 @@ const ISO_NAMES: Record<Locale, NamesByCode> = {
 };
 
 /** Displayed where the package's name is formal, outdated or misspelled. Both are searchable. */
-const COMMON_NAMES: Record<Locale, NamesByCode> = commonNames;
+const COMMON_NAMES: Partial<Record<Locale, NamesByCode>> = commonNames;
 
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
@@ -26,7 +26,7 @@ interface Country {
 }
 
 function listNames(code: string, locale: Locale): string[] {
-  return [COMMON_NAMES[locale][code] ?? [], ISO_NAMES[locale][code] ?? []].flat();
+  return [COMMON_NAMES[locale]?.[code] ?? [], ISO_NAMES[locale][code] ?? []].flat();
 }
 
 /** Removes differences of case, accents, width, kana script, spacing and punctuation. */

@@ -3,6 +3,8 @@ import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { before, describe, it } from 'node:test';
 
+import { localeValues } from '@/packages/api/types';
+
 import { describeTarget, type TargetDescription } from './xcode-targets';
 
 const APP_GROUP_ENTITLEMENT = ['com.apple.security.application-groups', 'group.app.mossbit'];
@@ -83,7 +85,8 @@ describe('expo prebuild', () => {
     );
   });
 
-  for (const directory of ['values', 'values-b+ko', 'values-b+ja']) {
+  for (const locale of localeValues) {
+    const directory = locale === 'en' ? 'values' : `values-b+${locale}`;
     it(`names the Android widget in ${directory}`, () => {
       assert.match(readAndroidFile(`res/${directory}/strings.xml`), /name="widget_name"/);
     });

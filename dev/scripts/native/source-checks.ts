@@ -44,8 +44,9 @@ function parseFile(language: string, path: string): SgNode {
 
 /** The parser represents a missing token, such as a closing parenthesis, as an empty node. */
 function listSyntaxErrors(node: SgNode): string[] {
-  if (node.kind() !== 'ERROR' && node.text() !== '')
+  if (node.kind() !== 'ERROR' && node.text() !== '') {
     return node.children().flatMap(listSyntaxErrors);
+  }
   return [`line ${node.range().start.line + 1}: ${node.kind()}`];
 }
 
