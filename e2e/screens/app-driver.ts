@@ -13,12 +13,15 @@ type Label = string | RegExp;
 
 /** Operates the preview on the in-memory server, in any language. */
 export class AppDriver {
+  private scenario?: Scenario;
+
   constructor(
     readonly page: Page,
     private readonly language: string,
   ) {}
 
   async openScenario(scenario: Scenario) {
+    this.scenario = scenario;
     await this.setTime(START_TIME);
     await this.page.goto(`/?scenario=${scenario}`);
     await this.page.addStyleTag({ content: 'button[aria-label="Dev menu"] { display: none }' });
@@ -91,9 +94,13 @@ export class AppDriver {
     }, changes);
   }
 
-  /** Resolves once the images have loaded, the transitions have ended and the layout is stable. */
-  waitUntilRendered() {
-    return this.page.evaluate(async () => {
+  /** Resolves once the data and images have loaded, and the layout has stopped changing. */
+  async waitUntilRendered() {
+    if (this.scenario !== 'loading') {
+      const name = this.createPattern('common.loading');
+      await this.page.getByRole('progressbar', { name }).first().waitFor({ state: 'hidden' });
+    }
+    await this.page.evaluate(async () => {
       const STABLE_FRAME_COUNT = 4;
       let previousHtml;
       for (let frameCount = 0; frameCount < STABLE_FRAME_COUNT; frameCount++) {

@@ -1,5 +1,3 @@
-import { createDevice } from '@/dev/in-memory-server/device-handlers';
-
 import type { AppDriver } from './app-driver';
 
 const PREFETCH_DURATION_MS = 3000;
@@ -43,14 +41,6 @@ export function pressTree(index): Step {
   return (app) => app.page.getByRole('group').getByRole('button').nth(index).click();
 }
 
-export function setPurchaseBehavior(behavior): Step {
-  return async (app) => {
-    await app.openDevMenu();
-    await app.selectOption(new RegExp(behavior));
-    await app.pressButtons('common.close');
-  };
-}
-
 export const goBack = pressButtons('common.back');
 
 export const pressClose = pressButtons('common.close');
@@ -63,9 +53,4 @@ export async function goOffline(app: AppDriver) {
   await app.page.clock.runFor(PREFETCH_DURATION_MS);
   await app.openDevMenu();
   await app.pressButtons(/Go offline/);
-}
-
-export function linkComputer(app: AppDriver) {
-  const devices = [createDevice('MacBook Pro', 'macos')];
-  return app.replaceResponses({ 'GET /devices': { devices } });
 }
