@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { toolValues, type Tool } from '@/packages/api/types';
+import type { Tool } from '@/packages/api/types';
 import { getSpriteSize, Sprite } from '@/packages/sprites/sprite';
 
 const FRAME_COUNT = 2;
@@ -16,8 +16,6 @@ interface AgentAvatarProps {
 
 /** The first animation frame of the robot that represents `tool` in the garden. */
 export function AgentAvatar({ tool, pose, scale }: AgentAvatarProps): ReactNode {
-  // A newer server may send a tool that this release has no sprite for.
-  if (!toolValues.includes(tool)) return null;
   const name = `agent/${tool}-${pose}` as const;
   return (
     <View

@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
 import { useColors } from '@/packages/lib/use-colors';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { playImpactHaptic } from '@/packages/platform/haptics';
 
 import { Icon, type IconName } from './icon';
@@ -19,7 +20,7 @@ const buttonVariants = cva('flex-row items-center justify-center gap-2 active:op
     },
     size: {
       regular: 'min-h-[52px] rounded-2xl px-5 py-2',
-      compact: 'min-h-11 rounded-full px-4 py-1',
+      compact: 'min-h-11 rounded-[22px] px-4 py-1',
     },
     isDisabled: { true: 'opacity-40' },
   },
@@ -55,6 +56,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colorToken = CONTENT_COLORS[variant];
   const color = useColors()[colorToken];
+  const isCompactWidth = useIsCompactWidth();
 
   function handlePress(): void {
     if (variant === 'primary') playImpactHaptic();
@@ -71,9 +73,10 @@ export function Button({
       className={mergeClasses(buttonVariants({ variant, size, isDisabled }), className)}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isLoading && <Icon name={icon} color={colorToken} />}
+      {icon && !isLoading && !isCompactWidth && <Icon name={icon} color={colorToken} />}
       <Text
         variant={size === 'regular' ? 'subheading' : 'label'}
+        maxFontSizeMultiplier={1.6}
         className="shrink text-center"
         style={{ color }}
       >

@@ -16,9 +16,15 @@ interface ChipProps {
 export function Chip({ label, tone = 'neutral', icon, leading }: ChipProps): ReactNode {
   const { backgroundClass, textClass, iconColor } = TONE_STYLES[tone];
   return (
-    <View className={`flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${backgroundClass}`}>
+    <View
+      className={`max-w-full flex-row items-center gap-1.5 rounded-3xl px-2.5 py-1 ${backgroundClass}`}
+    >
       {icon ? <Icon name={icon} size={12} color={iconColor} /> : leading}
-      <Text variant="caption" className={`shrink font-semibold ${textClass}`}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.5}
+        className={`shrink font-semibold ${textClass}`}
+      >
         {label}
       </Text>
     </View>

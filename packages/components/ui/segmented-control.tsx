@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 
 import { Icon, type IconName } from './icon';
@@ -24,6 +25,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   // With large text, a long label needs more than an equal share of the width.
   const widthClass = useWindowDimensions().fontScale > 1 ? 'shrink grow' : 'flex-1';
+  const isCompact = useIsCompactWidth();
 
   function selectValue(nextValue: Value): void {
     playSelectionHaptic();
@@ -48,7 +50,7 @@ export function SegmentedControl<Value extends string>({
             )}
             style={isSelected ? SELECTED_STYLE : undefined}
           >
-            {option.icon && (
+            {option.icon && !isCompact && (
               <Icon name={option.icon} size={16} color={isSelected ? 'primary' : 'muted'} />
             )}
             <Text
