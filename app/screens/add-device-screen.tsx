@@ -20,7 +20,7 @@ export function AddDeviceScreen(): ReactNode {
   const device = useNewDevice();
 
   return (
-    <StackScreen title={t('devices.add')}>
+    <StackScreen title={t('devices.add')} isRefreshable={false}>
       <View className="overflow-hidden rounded-3xl">
         <Landscape season={season} height={132}>
           <AgentLineup isAwake={device !== undefined} />

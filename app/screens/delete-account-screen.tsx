@@ -7,7 +7,7 @@ import { AccountDeletion } from '@/packages/features/settings/account-deletion';
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t('settings.delete.title')}>
+    <StackScreen title={t('settings.delete.title')} isRefreshable={false}>
       <AccountDeletion />
     </StackScreen>
   );

@@ -8,7 +8,7 @@ import { DataOverview } from '@/packages/features/settings/data-overview';
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t('settings.data.title')}>
+    <StackScreen title={t('settings.data.title')} isRefreshable={false}>
       <DataOverview />
       <LegalLinks />
     </StackScreen>

@@ -42,7 +42,7 @@ export async function reachTeamLimit(app: AppDriver) {
 
 export async function linkComputer(app: AppDriver) {
   const lastSeenAt = await app.page.evaluate(() => new Date().toISOString());
-  const devices = [{ ...createDevice('MacBook Pro', 'macos'), lastSeenAt }];
+  const devices = [{ ...createDevice('MacBook Pro', 'macos'), id: 'new-device', lastSeenAt }];
   await app.replaceResponses({ 'GET /devices': { devices } });
 }
 

@@ -106,8 +106,15 @@ export const ACCOUNT_TOURS: Tour[] = [
       Settings: [pressButtons('common.settings')],
       'Alerts denied': [denyAlerts],
       Name: [pressButtons('settings.profile.editName')],
-      Country: [pressClose, pressButtons('settings.country.title')],
-      'No country': [searchCountries('zz')],
+      'Second computer': [
+        pressClose,
+        pressButtons('devices.add'),
+        waitForText('devices.copy'),
+        linkComputer,
+        waitForText('devices.steps.pairing.done'),
+      ],
+      'No country': [goBack, pressButtons('settings.country.title'), searchCountries('zz')],
+      Country: [searchCountries('')],
       'Blocked users': [goBack, pressButtons('settings.blocked.title')],
       'Your data': [goBack, pressButtons('settings.data.title')],
       'Sign out': [goBack, pressButtons('common.signOut')],
@@ -139,6 +146,7 @@ export const ACCOUNT_TOURS: Tour[] = [
     name: 'paywall-wordings',
     scenario: 'full',
     isVisualOnly: true,
+    isFirstPageOnly: true,
     states: {
       'From an item': [
         pressButtons('garden.wardrobe', 'items.names.hat_pirate', 'wardrobe.unlockWithPro'),
@@ -150,8 +158,14 @@ export const ACCOUNT_TOURS: Tour[] = [
         openTab('teams'),
         pressButtons('teams.limit.title'),
       ],
+      'From a watermark': [
+        pressClose,
+        openTab('activity'),
+        pressButtons('recap.title', 'recap.watermarkTitle'),
+      ],
       'From a locked day': [
         pressClose,
+        goBack,
         openTab('forest'),
         pressButtons('forest.previousMonth', 'activity.locked.unlockDays_other'),
       ],

@@ -20,7 +20,7 @@ export function DeviceList(): ReactNode {
 
   return (
     <Section title={t('devices.listTitle')}>
-      <QueryView query={devicesQuery} skeleton={<Skeleton className="h-28" />}>
+      <QueryView isInline query={devicesQuery} skeleton={<Skeleton className="h-28" />}>
         {(devices) => (
           <ListGroup>
             {devices.map((device) => (

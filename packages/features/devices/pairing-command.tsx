@@ -38,11 +38,13 @@ function ShellCommand({ shell }: { shell: Shell }): ReactNode {
   }
   if (!pairing) {
     return (
-      <SkeletonGroup>
-        <Skeleton className="h-[124px]" />
-        <Skeleton className="h-[52px] rounded-2xl" />
-        <Skeleton className="h-28" />
-      </SkeletonGroup>
+      <View>
+        <SkeletonGroup>
+          <Skeleton className="h-[124px]" />
+          <Skeleton className="h-[52px] rounded-2xl" />
+          <Skeleton className="h-28" />
+        </SkeletonGroup>
+      </View>
     );
   }
 

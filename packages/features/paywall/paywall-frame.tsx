@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from '@/packages/components/offline-banner';
 import { IconButton } from '@/packages/components/ui/icon-button';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { Text } from '@/packages/components/ui/text';
@@ -75,7 +74,6 @@ export function PaywallFrame({
               className="gap-4 rounded-t-[24px] bg-background px-5 pb-4 pt-5"
               style={{ marginTop: SCENE_HEIGHT * scale - HEADER_HEIGHT }}
             >
-              <OfflineBanner />
               <View>
                 <Text role="heading" variant="heading">
                   {title}

@@ -37,7 +37,7 @@ export function SubscriberView({ showcase, isNew }: SubscriberViewProps): ReactN
         <Button label={t(isNew ? 'common.continue' : 'common.done')} onPress={navigation.goBack} />
       }
     >
-      <QueryView query={entitlementQuery} skeleton={<Skeleton className="h-32" />}>
+      <QueryView isInline query={entitlementQuery} skeleton={<Skeleton className="h-32" />}>
         {(entitlement) => <SubscriptionCard entitlement={entitlement} />}
       </QueryView>
       <ItemCarousel showcase={showcase} />

@@ -7,10 +7,10 @@ import type { BlockedUser } from '@/packages/api/types';
 import { EmptyState } from '@/packages/components/empty-state';
 import { ListContent } from '@/packages/components/list-content';
 import { QueryView } from '@/packages/components/query-view';
+import { RowSkeletons } from '@/packages/components/row-skeletons';
 import { Button } from '@/packages/components/ui/button';
 import { Card } from '@/packages/components/ui/card';
 import { ListRow } from '@/packages/components/ui/list-row';
-import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 
 export function BlockedUserList(): ReactNode {
@@ -30,7 +30,7 @@ export function BlockedUserList(): ReactNode {
         ) : null
       }
       ListEmptyComponent={
-        <QueryView query={blockedUsersQuery} skeleton={<Skeleton className="h-36" />}>
+        <QueryView query={blockedUsersQuery} skeleton={<RowSkeletons rowCount={3} />}>
           {() => (
             <EmptyState
               slime={{ ...slime, eyes: 'eyes_happy' }}

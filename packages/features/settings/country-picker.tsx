@@ -40,7 +40,7 @@ export function CountryPicker({ onSaved }: { onSaved: () => void }): ReactNode {
 
   return (
     <>
-      <View className="gap-2 px-5 pb-1 pt-2">
+      <View className="px-5 pb-1 pt-2">
         <SearchField
           label={t('settings.country.search')}
           value={searchText}
@@ -49,6 +49,7 @@ export function CountryPicker({ onSaved }: { onSaved: () => void }): ReactNode {
       </View>
       <ListContent
         data={options}
+        refreshControl={undefined}
         initialNumToRender={16}
         keyExtractor={({ code }) => String(code)}
         ListHeaderComponent={
