@@ -48,6 +48,7 @@ h1 {
   margin: 32px 0 8px;
   font-size: 2rem;
   line-height: 1.25;
+  text-wrap: balance;
 }
 h2 {
   margin: 32px 0 8px;
@@ -92,7 +93,7 @@ footer {
   border-radius: 16px;
   background: var(--surface);
 }
-footer nav {
+footer > * {
   display: flex;
   flex-wrap: wrap;
   column-gap: 20px;
