@@ -26,7 +26,12 @@ export const TEAM_TOURS: Tour[] = [
         fillField('teams.join.label', 'ZZZZ9999'),
         pressButtons('teams.join.submit'),
       ],
-      'Team limit': [goBack, reachTeamLimit, waitForText('teams.limit.title')],
+      'Team limit': [
+        failRoute('POST /teams/join', 409, 'team_limit_reached'),
+        pressButtons('teams.join.submit'),
+        waitForText('teams.limit.title'),
+      ],
+      'Teams at the limit': [goBack, reachTeamLimit, waitForText('teams.limit.title')],
       Inbox: [pressButtons('teams.inbox.title')],
       Sender: [pressButtons(/Sam/)],
       'Live Feed': [

@@ -71,7 +71,7 @@ function MemberSummary({ member, isOwner }: { member: TeamMember; isOwner: boole
   const { formatDuration } = useFormatters();
 
   return (
-    <View className="flex-1 gap-0.5">
+    <View className="flex-1 gap-0.5 py-1.5">
       <View className="flex-row items-center gap-1.5">
         <Text variant="subheading" numberOfLines={1} className="shrink">
           {member.displayName}

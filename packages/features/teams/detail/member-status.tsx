@@ -18,7 +18,7 @@ export function MemberStatus({ member }: { member: TeamMember }): ReactNode {
 
   if (member.isCodingNow && isDataCurrent) {
     return (
-      <View className="flex-row items-center gap-1">
+      <View className="max-w-full flex-row items-center gap-1">
         <LiveDot />
         <Text variant="caption" className="shrink text-success">
           {t('teams.member.codingNow')}

@@ -83,3 +83,15 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
+
+it('offers Pro in place of Create and Join at the team limit', async () => {
+  const context = createTestContext();
+  const { handlers } = context.server;
+  const listTeams = handlers['GET /teams'];
+  handlers['GET /teams'] = (request) => ({ ...listTeams(request), canAddTeam: false });
+
+  renderScreen('Teams', context);
+
+  expect(await screen.findByText('Add more teams with Pro')).toBeVisible();
+  expect(screen.queryByText(/^(Create|Join)$/)).toBeNull();
+});

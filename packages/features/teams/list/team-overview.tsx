@@ -39,17 +39,19 @@ function TeamCards({ teamList }: { teamList: TeamList }): ReactNode {
   const { t } = useTranslation();
   const season = useSeason();
   const { teams, teamLimit, canAddTeam } = teamList;
+  const countLabel = (
+    <Text variant="caption" className="text-center">
+      {t('teams.teamCount', { teamCount: teams.length, teamLimit })}
+    </Text>
+  );
 
   return (
-    <Section title={t('teams.yourTeams')} trailing={canAddTeam && <AddTeamButtons />}>
+    <Section title={t('teams.yourTeams')} trailing={canAddTeam ? <AddTeamButtons /> : countLabel}>
       <View className="gap-3 pt-1">
-        {!canAddTeam && <TeamLimitNotice />}
         {teams.map((team) => (
           <TeamCard key={team.id} team={team} season={season} />
         ))}
-        <Text variant="caption" className="text-center">
-          {t('teams.teamCount', { teamCount: teams.length, teamLimit })}
-        </Text>
+        {canAddTeam ? countLabel : <TeamLimitNotice />}
       </View>
     </Section>
   );
