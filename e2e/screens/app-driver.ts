@@ -102,6 +102,7 @@ export class AppDriver {
     }
     await this.page.evaluate(async () => {
       const STABLE_FRAME_COUNT = 4;
+      const FRAME_TIMEOUT_MS = 200;
       let previousHtml;
       for (let frameCount = 0; frameCount < STABLE_FRAME_COUNT; frameCount++) {
         await Promise.allSettled([
@@ -110,8 +111,11 @@ export class AppDriver {
             .getAnimations()
             .filter((animation) => animation.effect.getTiming().iterations !== Infinity)
             .map((animation) => animation.finished),
-          // Resolves on the next frame, also while a tour has paused the page's clock.
-          document.body.animate([], 1).finished,
+          // The frame follows the page's pending timers. It never comes while the clock is paused.
+          Promise.race([
+            new Promise(requestAnimationFrame),
+            document.body.animate([], FRAME_TIMEOUT_MS).finished,
+          ]),
         ]);
         const html = document.body.innerHTML;
         if (html !== previousHtml) frameCount = 0;
