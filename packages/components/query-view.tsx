@@ -53,7 +53,12 @@ export function QueryView<Data>({
     );
   }
   return (
-    <EmptyState slime={isOffline ? OFFLINE_SLIME : ERROR_SLIME} title={title} message={message}>
+    <EmptyState
+      slime={isOffline ? OFFLINE_SLIME : ERROR_SLIME}
+      island={isOffline ? 'night' : 'rain'}
+      title={title}
+      message={message}
+    >
       {!isOffline && <Button variant="secondary" {...retryProps} />}
     </EmptyState>
   );
