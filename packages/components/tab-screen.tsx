@@ -47,7 +47,9 @@ export function TabScreen({
               onPress={() => navigation.navigate('Settings')}
             />
           </View>
-          <Text className="text-muted">{subtitle}</Text>
+          <Text maxFontSizeMultiplier={1.5} className="text-muted">
+            {subtitle}
+          </Text>
         </View>
         {children}
       </ScrollContent>

@@ -46,7 +46,8 @@ export function PixelText({
     <Text
       className={mergeClasses(pixelTextVariants({ size }), className)}
       style={[{ fontFamily: 'Galmuri11-Bold' }, style]}
-      maxFontSizeMultiplier={1.5}
+      // The display size already exceeds body text at 200%.
+      maxFontSizeMultiplier={size === 'display' ? 1 : 1.5}
       {...props}
     >
       {Children.map(children, applyJapaneseFace)}

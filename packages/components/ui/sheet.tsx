@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         <Motion animation="slideUp" style={{ flexShrink: 1 }}>
           <View className="w-full max-w-[430px] shrink self-center rounded-t-[28px] bg-background">
             <View className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-4">
-              <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5} className="flex-1">
+              <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3} className="flex-1">
                 {title}
               </Text>
               <IconButton
