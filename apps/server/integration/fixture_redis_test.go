@@ -3,6 +3,7 @@
 package integration
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -33,9 +34,8 @@ func startRedis(t *testing.T, port string) redisServer {
 // waitForSubscribers waits until replicaCount replicas receive each other's socket events.
 func (r redisServer) waitForSubscribers(replicaCount int64) {
 	r.t.Helper()
-	const channel = "mossbit:realtime"
 	waitUntil(r.t, "the replicas subscribe", func() bool {
-		return r.client.PubSubNumSub(r.t.Context(), channel).Val()[channel] == replicaCount
+		return int64(strings.Count(r.client.ClientList(r.t.Context()).Val(), " psub=1 ")) == replicaCount
 	})
 }
 

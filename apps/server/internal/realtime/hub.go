@@ -37,11 +37,10 @@ const outboxCapacity = 4096
 
 // command is an emit or a disconnection, which each replica applies to its own sockets.
 type command struct {
-	ReplicaID  uuid.UUID `json:"replicaId"`
-	Rooms      []string  `json:"rooms"`
-	Event      Event     `json:"event,omitempty"`
-	Payload    any       `json:"payload,omitempty"`
-	Disconnect bool      `json:"disconnect,omitempty"`
+	Rooms      []string `json:"rooms"`
+	Event      Event    `json:"event,omitempty"`
+	Payload    any      `json:"payload,omitempty"`
+	Disconnect bool     `json:"disconnect,omitempty"`
 }
 
 // localSockets is the sockets of this replica. It is an interface so that no Socket.IO type is
@@ -56,18 +55,16 @@ type localSockets interface {
 // Hub is one replica's Socket.IO server. Its Emit and Disconnect methods neither block nor fail.
 // Call them after the transaction has committed.
 type Hub struct {
-	sockets   localSockets
-	logger    *slog.Logger
-	replicaID uuid.UUID
-	outbox    chan command
+	sockets localSockets
+	logger  *slog.Logger
+	outbox  chan command
 }
 
 func NewHub(authenticate AuthenticateFunc, logger *slog.Logger) *Hub {
 	return &Hub{
-		sockets:   newSocketServer(authenticate, logger),
-		logger:    logger,
-		replicaID: uuid.New(),
-		outbox:    make(chan command, outboxCapacity),
+		sockets: newSocketServer(authenticate, logger),
+		logger:  logger,
+		outbox:  make(chan command, outboxCapacity),
 	}
 }
 
@@ -124,7 +121,6 @@ func getAuthSessionRoom(authSessionID uuid.UUID) string {
 // broadcastCommand applies cmd here and queues it for the other replicas, so that a request
 // never waits for Redis and local sockets work without it.
 func (h *Hub) broadcastCommand(cmd command) {
-	cmd.ReplicaID = h.replicaID
 	h.sockets.applyCommand(cmd)
 	select {
 	case h.outbox <- cmd:

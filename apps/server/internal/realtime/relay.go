@@ -6,11 +6,12 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 )
 
 const (
-	redisChannel   = "mossbit:realtime"
+	channelPrefix  = "mossbit:realtime:"
 	publishTimeout = 250 * time.Millisecond
 )
 
@@ -19,10 +20,12 @@ const (
 type Relay struct {
 	hub   *Hub
 	redis *redis.Client
+	// channel is where this replica publishes.
+	channel string
 }
 
 func NewRelay(hub *Hub, redisClient *redis.Client) Relay {
-	return Relay{hub: hub, redis: redisClient}
+	return Relay{hub: hub, redis: redisClient, channel: channelPrefix + uuid.NewString()}
 }
 
 // Run exchanges commands with the other replicas until ctx ends.
@@ -39,33 +42,46 @@ func (r Relay) runPublisher(ctx context.Context) {
 		case <-ctx.Done():
 			return
 		case cmd := <-r.hub.outbox:
-			if err := r.publishCommand(ctx, cmd); err != nil && ctx.Err() == nil {
-				r.hub.logger.Warn("realtime command not relayed", "event", cmd.Event, "error", err)
+			// One message carries every command that is waiting.
+			commands := []command{cmd}
+			for range len(r.hub.outbox) {
+				commands = append(commands, <-r.hub.outbox)
+			}
+			if err := r.publishCommands(ctx, commands); err != nil && ctx.Err() == nil {
+				r.hub.logger.Warn("realtime commands not relayed", "count", len(commands), "error", err)
 			}
 		}
 	}
 }
 
-func (r Relay) publishCommand(ctx context.Context, cmd command) error {
-	encoded, err := json.Marshal(cmd)
+func (r Relay) publishCommands(ctx context.Context, commands []command) error {
+	encoded, err := json.Marshal(commands)
 	if err != nil {
 		return err
 	}
 	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
-	return r.redis.Publish(ctx, redisChannel, encoded).Err()
+	return r.redis.Publish(ctx, r.channel, encoded).Err()
 }
 
 func (r Relay) runSubscriber(ctx context.Context) {
 	// The subscription reconnects by itself, and closing it closes its channel.
-	subscription := r.redis.Subscribe(ctx, redisChannel)
+	subscription := r.redis.PSubscribe(ctx, channelPrefix+"*")
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 	for message := range subscription.Channel() {
-		var cmd command
-		if err := json.Unmarshal([]byte(message.Payload), &cmd); err != nil {
-			r.hub.logger.Error("invalid realtime command", "error", err)
-		} else if cmd.ReplicaID != r.hub.replicaID {
-			r.hub.sockets.applyCommand(cmd)
+		if message.Channel != r.channel {
+			r.applyMessage(message.Payload)
 		}
+	}
+}
+
+func (r Relay) applyMessage(payload string) {
+	var commands []command
+	if err := json.Unmarshal([]byte(payload), &commands); err != nil {
+		r.hub.logger.Error("invalid realtime message", "error", err)
+		return
+	}
+	for _, cmd := range commands {
+		r.hub.sockets.applyCommand(cmd)
 	}
 }
