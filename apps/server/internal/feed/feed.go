@@ -20,6 +20,8 @@ import (
 
 const (
 	updateInterval = 5 * time.Second
+	// maxRankingAge is reached only if RunBroadcasts fails to refresh the ranking.
+	maxRankingAge = 2 * updateInterval
 	// viewerBatchSize bounds the parameters of one query for blocks.
 	viewerBatchSize = 1000
 )
@@ -51,8 +53,8 @@ func (s *Service) Get(ctx context.Context, viewerID uuid.UUID) (openapi.Feed, er
 	return pages[viewerID], err
 }
 
-// RunBroadcasts sends each of this replica's subscribers one page per updateInterval until ctx
-// ends. Ingest plays no part, so the rate is the same however many coders are active.
+// RunBroadcasts refreshes the ranking and sends each of this replica's subscribers a page, once per
+// updateInterval until ctx ends. The rate is thus the same however many coders are active.
 func (s *Service) RunBroadcasts(ctx context.Context) {
 	ticks := time.Tick(updateInterval)
 	for {
@@ -68,14 +70,18 @@ func (s *Service) RunBroadcasts(ctx context.Context) {
 }
 
 func (s *Service) broadcastPages(ctx context.Context) error {
+	subscriberIDs := s.hub.ListFeedSubscribers()
+	if len(subscriberIDs) == 0 && !s.lastRanking.Load().isTruncated() {
+		return nil
+	}
 	ctx, cancel := context.WithTimeout(ctx, updateInterval)
 	defer cancel()
+	current, err := s.refreshRanking(ctx)
+	if err != nil {
+		return err
+	}
 	db := s.db.WithContext(ctx)
-	for viewerIDs := range slices.Chunk(s.hub.ListFeedSubscribers(), viewerBatchSize) {
-		current, err := s.getRanking(ctx)
-		if err != nil {
-			return err
-		}
+	for viewerIDs := range slices.Chunk(subscriberIDs, viewerBatchSize) {
 		pages, err := current.buildPages(db, viewerIDs)
 		if err != nil {
 			return err
@@ -87,17 +93,21 @@ func (s *Service) broadcastPages(ctx context.Context) error {
 	return nil
 }
 
-// getRanking reuses a truncated ranking for updateInterval, because its query reads every active
-// coder. A complete ranking is cheap, so each caller loads its own.
+// getRanking reuses a truncated ranking, because its query reads every active coder.
+// A complete ranking is cheap, so each caller loads its own.
 func (s *Service) getRanking(ctx context.Context) (ranking, error) {
 	if s.lastRanking.Load().isTruncated() {
 		s.refreshMutex.Lock()
 		defer s.refreshMutex.Unlock()
 	}
-	now := s.clock.Now()
-	if last := s.lastRanking.Load(); last.isTruncated() && now.Sub(last.loadedAt).Abs() < updateInterval {
+	if last := s.lastRanking.Load(); last.isTruncated() && s.clock.Now().Sub(last.loadedAt).Abs() < maxRankingAge {
 		return *last, nil
 	}
+	return s.refreshRanking(ctx)
+}
+
+func (s *Service) refreshRanking(ctx context.Context) (ranking, error) {
+	now := s.clock.Now()
 	// One snapshot gives every ranked coder a slime, even if the account is deleted meanwhile.
 	loaded, err := database.ReadSnapshot(ctx, s.db, func(tx *gorm.DB) (ranking, error) { return loadRanking(tx, now) })
 	if err != nil {

@@ -156,14 +156,34 @@ func TestViewerOf10000LiveCodersGetsAFullPageOf50(t *testing.T) {
 	assert.Equal(t, update, getFeed(viewer))
 }
 
-func TestLargeFeedIsRankedOnceIn5Seconds(t *testing.T) {
+func TestRequestForALargeFeedDoesNotRankIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	viewer := createLiveCoders(server, 101)
+	getFeed(viewer)
+
+	assert.Equal(t, 2, server.CountQueries(func() { getFeed(viewer) }))
+}
+
+func TestLargeFeedIsRefreshedWithoutSubscribers(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	viewer := createLiveCoders(server, 101)
+	getFeed(viewer)
+
+	createLiveCoder(server, "Newcomer", 60)
+
+	assert.Eventually(t, func() bool { return getFeed(viewer).TotalCount == 102 }, time.Minute, 100*time.Millisecond)
+}
+
+func TestRankingOlderThan10SecondsIsNotServed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	viewer := createLiveCoders(server, 101)
 	getFeed(viewer)
 	createLiveCoder(server, "Newcomer", 60)
 
-	assert.Equal(t, 101, getFeed(viewer).TotalCount)
-	server.Clock.Advance(5 * time.Second)
+	server.Clock.Advance(10 * time.Second)
+
 	assert.Equal(t, 102, getFeed(viewer).TotalCount)
 }
