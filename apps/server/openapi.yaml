@@ -1132,7 +1132,8 @@ components:
       type: object
       required: [date, minutes, isLocked]
       properties:
-        date: { type: string, format: date }
+        # The generated date type is slow to encode, and a calendar has a hundred.
+        date: { type: string, format: date, x-go-type: string }
         minutes:
           type: integer
           description: 0 on a locked day.

@@ -47,6 +47,7 @@ var exportSections = []exportSection{
 	{name: "lifetimeTotals", query: "SELECT * FROM lifetime_totals WHERE user_id = @userID", isSingleRow: true},
 	newTableSection("streak_runs", "end_date"),
 	newTableSection("daily_stats", "date"),
+	newTableSection("activity_rollups", "date"),
 	newTableSection("agent_sessions", "started_at"),
 	newTableSection("alerts", "occurred_at"),
 	newTableSection("active_minutes", "minute"),

@@ -1,17 +1,17 @@
 package activity
 
 import (
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 )
 
-// activeMinute is a row of active_minutes. Minute is an instant, not a local time, so a change of
+// activeMinute is one user's row of active_minutes. Minute is an instant, not a local time, so a change of
 // time zone or of daylight saving time neither repeats nor loses a minute.
 type activeMinute struct {
-	UserID    uuid.UUID
 	Minute    time.Time
 	SessionID string
 	Tool      string
@@ -61,17 +61,27 @@ func (s minuteSet) addKey(key minuteKey) int {
 	return 1
 }
 
-// loadMinuteSet returns the counted minutes that contain any instant from first to last.
-func loadMinuteSet(tx *gorm.DB, userID uuid.UUID, first, last time.Time) (minuteSet, error) {
-	var minutes []activeMinute
-	err := tx.Where("user_id = ? AND minute BETWEEN ? AND ?", userID, first.Truncate(time.Minute), last).
-		Find(&minutes).Error
-	if err != nil {
-		return nil, fmt.Errorf("list active minutes: %w", err)
-	}
+// queryActiveMinutes selects the counted minutes that contain any instant from first to last.
+func queryActiveMinutes(db *gorm.DB, userID uuid.UUID, first, last time.Time) *gorm.DB {
+	return db.Raw("SELECT minute, session_id, tool, project FROM active_minutes WHERE user_id = ? AND minute BETWEEN ? AND ?",
+		userID, first.Truncate(time.Minute), last)
+}
+
+func insertActiveMinutes(tx *gorm.DB, userID uuid.UUID, minutes []activeMinute) error {
+	return tx.Exec(`
+		INSERT INTO active_minutes (user_id, minute, session_id, tool, project)
+		SELECT ?, * FROM unnest(?::timestamptz[], ?::text[], ?::text[], ?::text[])`,
+		userID,
+		database.MapToArray(minutes, func(m activeMinute) time.Time { return m.Minute }),
+		database.MapToArray(minutes, func(m activeMinute) string { return m.SessionID }),
+		database.MapToArray(minutes, func(m activeMinute) string { return m.Tool }),
+		database.MapToArray(minutes, func(m activeMinute) string { return m.Project })).Error
+}
+
+func newMinuteSet(minutes []activeMinute) minuteSet {
 	set := minuteSet{}
 	for _, minute := range minutes {
 		set.addMinute(minute)
 	}
-	return set, nil
+	return set
 }

@@ -1,6 +1,7 @@
 package activity
 
 import (
+	"slices"
 	"time"
 
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
@@ -83,7 +84,6 @@ func (a *aggregator) getDay(date calendar.Date) *dayChange {
 
 func (a *aggregator) addMinute(day *dayChange, event openapi.ActivityEvent) {
 	minute := activeMinute{
-		UserID:    a.owner.ID,
 		Minute:    event.At.Truncate(time.Minute),
 		SessionID: event.SessionID,
 		Tool:      string(event.Tool),
@@ -118,6 +118,31 @@ func (a *aggregator) addLanguage(day *dayChange, language string) {
 		a.lifetime.Languages[language] = true
 	}
 	day.ByLanguage[language]++
+}
+
+// isRollupStale reports whether the events have changed the streak, or any day but the newest stored one.
+func (a *aggregator) isRollupStale() bool {
+	for date, day := range a.days {
+		isNewestStored := len(a.storedStats) > 0 && date == a.storedStats[len(a.storedStats)-1].Date
+		if day.hasReachedStreakGoal() || (day.isModified() && !isNewestStored) {
+			return true
+		}
+	}
+	return false
+}
+
+// getNewestDate returns the owner's newest active date. At least one day must be modified.
+func (a *aggregator) getNewestDate() calendar.Date {
+	var dates []calendar.Date
+	for _, stat := range a.storedStats {
+		dates = append(dates, stat.Date)
+	}
+	for date, day := range a.days {
+		if day.isModified() {
+			dates = append(dates, date)
+		}
+	}
+	return slices.MaxFunc(dates, calendar.Date.Compare)
 }
 
 func canCountName(counts openapi.CountsByName, name string, maxNameCount int) bool {

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -55,14 +56,31 @@ func GetCounts(db *gorm.DB, userID uuid.UUID, date calendar.Date) (Counts, error
 	return days[0].Counts, nil
 }
 
+// queryDailyStats selects a user's active days from first to last.
+func queryDailyStats(db *gorm.DB, userID uuid.UUID, first, last calendar.Date) *gorm.DB {
+	return db.Model(&DailyStat{}).Where("user_id = ? AND date BETWEEN ? AND ?", userID, first, last)
+}
+
 // listDailyStats returns a user's active days from first to last, oldest first.
 func listDailyStats(db *gorm.DB, userID uuid.UUID, first, last calendar.Date) ([]DailyStat, error) {
 	var stats []DailyStat
-	err := db.Where("user_id = ? AND date BETWEEN ? AND ?", userID, first, last).Order("date").Find(&stats).Error
-	if err != nil {
+	if err := queryDailyStats(db, userID, first, last).Order("date").Find(&stats).Error; err != nil {
 		return nil, fmt.Errorf("list daily stats: %w", err)
 	}
 	return stats, nil
+}
+
+func saveDailyStat(tx *gorm.DB, s DailyStat) error {
+	return tx.Exec(`
+		INSERT INTO daily_stats
+			(user_id, date, minutes, commits, tests_passed, tests_failed, edits, files, by_tool, by_language, by_project, hourly)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+		ON CONFLICT (user_id, date) DO UPDATE SET
+			minutes = excluded.minutes, commits = excluded.commits, tests_passed = excluded.tests_passed,
+			tests_failed = excluded.tests_failed, edits = excluded.edits, files = excluded.files, by_tool = excluded.by_tool,
+			by_language = excluded.by_language, by_project = excluded.by_project, hourly = excluded.hourly`,
+		s.UserID, s.Date, s.Minutes, s.Commits, s.TestsPassed, s.TestsFailed, s.Edits, s.Files, database.ToJSON(s.ByTool),
+		database.ToJSON(s.ByLanguage), database.ToJSON(s.ByProject), database.ToJSON(s.Hourly)).Error
 }
 
 // findDailyStat returns the element of stats for date, or an empty stat.
@@ -70,6 +88,10 @@ func findDailyStat(stats []DailyStat, userID uuid.UUID, date calendar.Date) Dail
 	if matches := filterByDate(stats, date, date); len(matches) > 0 {
 		return matches[0]
 	}
+	return newDailyStat(userID, date)
+}
+
+func newDailyStat(userID uuid.UUID, date calendar.Date) DailyStat {
 	return DailyStat{
 		UserID:     userID,
 		Date:       date,
@@ -96,17 +118,21 @@ func sumDailyStats(stats []DailyStat) openapi.PeriodTotals {
 		ByProject:  openapi.CountsByName{},
 	}
 	for _, stat := range stats {
-		totals.Minutes += stat.Minutes
-		totals.Commits += stat.Commits
-		totals.TestsPassed += stat.TestsPassed
-		totals.TestsFailed += stat.TestsFailed
-		totals.Edits += stat.Edits
-		totals.Files += stat.Files
-		addCountsByName(totals.ByTool, stat.ByTool)
-		addCountsByName(totals.ByLanguage, stat.ByLanguage)
-		addCountsByName(totals.ByProject, stat.ByProject)
+		addDailyStat(&totals, stat)
 	}
 	return totals
+}
+
+func addDailyStat(totals *openapi.PeriodTotals, stat DailyStat) {
+	totals.Minutes += stat.Minutes
+	totals.Commits += stat.Commits
+	totals.TestsPassed += stat.TestsPassed
+	totals.TestsFailed += stat.TestsFailed
+	totals.Edits += stat.Edits
+	totals.Files += stat.Files
+	addCountsByName(totals.ByTool, stat.ByTool)
+	addCountsByName(totals.ByLanguage, stat.ByLanguage)
+	addCountsByName(totals.ByProject, stat.ByProject)
 }
 
 func addCountsByName(target, source openapi.CountsByName) {

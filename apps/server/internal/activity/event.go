@@ -2,13 +2,13 @@ package activity
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -25,28 +25,36 @@ const (
 const insertEventsSQL = `
 	INSERT INTO activity_events
 		(user_id, device_id, id, session_id, tool, kind, reason, project, language, files, at)
-	SELECT ?, ?, id, "sessionId", tool, kind, COALESCE(reason, ''), project, COALESCE(language, ''), files, at
-	FROM json_to_recordset(?) AS event
-		(id uuid, "sessionId" text, tool text, kind text, reason text, project text, language text,
-		 files integer, at timestamptz)
+	SELECT ?, ?, * FROM unnest(
+		?::uuid[], ?::text[], ?::text[], ?::text[], ?::text[], ?::text[], ?::text[], ?::integer[], ?::timestamptz[])
 	ON CONFLICT DO NOTHING
 	RETURNING id`
 
-// StoreEvents inserts the events whose IDs the user has not used, and returns them.
-func StoreEvents(tx *gorm.DB, userID, deviceID uuid.UUID, events []openapi.ActivityEvent) ([]openapi.ActivityEvent, error) {
-	encoded, err := json.Marshal(events)
-	if err != nil {
-		return nil, fmt.Errorf("encode events: %w", err)
-	}
-	var insertedIDs []uuid.UUID
-	if err := tx.Raw(insertEventsSQL, userID, deviceID, string(encoded)).Find(&insertedIDs).Error; err != nil {
-		return nil, fmt.Errorf("insert events: %w", err)
-	}
-	return selectEventsByID(events, insertedIDs), nil
+// BuildEventInsert returns the statement that inserts the events whose IDs the user has not used,
+// and selects those IDs.
+func BuildEventInsert(tx *gorm.DB, userID, deviceID uuid.UUID, events []openapi.ActivityEvent) *gorm.DB {
+	type event = openapi.ActivityEvent
+	return tx.Raw(insertEventsSQL, userID, deviceID,
+		database.MapToArray(events, func(e event) uuid.UUID { return e.ID }),
+		database.MapToArray(events, func(e event) string { return e.SessionID }),
+		database.MapToArray(events, func(e event) string { return string(e.Tool) }),
+		database.MapToArray(events, func(e event) string { return string(e.Kind) }),
+		database.MapToArray(events, getStoredReason),
+		database.MapToArray(events, func(e event) string { return e.Project }),
+		database.MapToArray(events, func(e event) string { return e.Language.GetOrEmpty() }),
+		database.MapToArray(events, func(e event) int { return e.Files }),
+		database.MapToArray(events, func(e event) time.Time { return e.At }))
 }
 
-// selectEventsByID returns the first event with each of ids.
-func selectEventsByID(events []openapi.ActivityEvent, ids []uuid.UUID) []openapi.ActivityEvent {
+func getStoredReason(event openapi.ActivityEvent) string {
+	if event.Reason == nil {
+		return ""
+	}
+	return string(*event.Reason)
+}
+
+// SelectEventsByID returns the first event with each of ids.
+func SelectEventsByID(events []openapi.ActivityEvent, ids []uuid.UUID) []openapi.ActivityEvent {
 	remainingIDs := make(map[uuid.UUID]bool, len(ids))
 	for _, id := range ids {
 		remainingIDs[id] = true

@@ -6,7 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
+
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 )
 
 // LifetimeTotals is a row of lifetime_totals. It includes locked history.
@@ -50,18 +51,20 @@ func addLifetimeTotals(tx *gorm.DB, increment LifetimeTotals) error {
 	if increment.isZero() {
 		return nil
 	}
-	err := tx.Clauses(clause.OnConflict{
-		Columns: []clause.Column{{Name: "user_id"}},
-		DoUpdates: clause.Assignments(map[string]any{
-			"minutes":        gorm.Expr("lifetime_totals.minutes + excluded.minutes"),
-			"commits":        gorm.Expr("lifetime_totals.commits + excluded.commits"),
-			"tests_passed":   gorm.Expr("lifetime_totals.tests_passed + excluded.tests_passed"),
-			"tools":          gorm.Expr("lifetime_totals.tools || excluded.tools"),
-			"languages":      gorm.Expr("lifetime_totals.languages || excluded.languages"),
-			"best_streak":    gorm.Expr("GREATEST(lifetime_totals.best_streak, excluded.best_streak)"),
-			"last_active_at": gorm.Expr("GREATEST(lifetime_totals.last_active_at, excluded.last_active_at)"),
-		}),
-	}).Create(&increment).Error
+	err := tx.Exec(`
+		INSERT INTO lifetime_totals AS stored
+			(user_id, minutes, commits, tests_passed, best_streak, tools, languages, last_active_at)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+		ON CONFLICT (user_id) DO UPDATE SET
+			minutes = stored.minutes + excluded.minutes,
+			commits = stored.commits + excluded.commits,
+			tests_passed = stored.tests_passed + excluded.tests_passed,
+			best_streak = GREATEST(stored.best_streak, excluded.best_streak),
+			tools = stored.tools || excluded.tools,
+			languages = stored.languages || excluded.languages,
+			last_active_at = GREATEST(stored.last_active_at, excluded.last_active_at)`,
+		increment.UserID, increment.Minutes, increment.Commits, increment.TestsPassed, increment.BestStreak,
+		database.ToJSON(increment.Tools), database.ToJSON(increment.Languages), increment.LastActiveAt).Error
 	if err != nil {
 		return fmt.Errorf("add lifetime totals: %w", err)
 	}

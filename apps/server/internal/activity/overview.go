@@ -2,105 +2,67 @@ package activity
 
 import (
 	"context"
-	"time"
+	"fmt"
 
-	"github.com/google/uuid"
-	"gorm.io/gorm"
-
+	"github.com/mossbit/mossbit/apps/server/internal/billing"
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
-
-const (
-	shortPeriodDays   = 7
-	longPeriodDays    = 30
-	calendarWeekCount = 15
-)
-
-// periodColumns includes hourly, the slowest column to decode, only for the date that is its parameter.
-const periodColumns = `date, minutes, commits, tests_passed, tests_failed, edits, files,
-	by_tool, by_language, by_project, CASE WHEN date = ? THEN hourly END AS hourly`
 
 // GetActivity returns the figures of the Activity screen.
 func (s *Service) GetActivity(ctx context.Context, owner user.User) (openapi.Activity, error) {
 	db, now := s.db.WithContext(ctx), s.clock.Now()
 	today := owner.Today(now)
 
-	stats, err := listDailyStats(db.Select(periodColumns, today), owner.ID, today.AddDays(1-longPeriodDays), today)
+	todayStat := newDailyStat(owner.ID, today)
+	var figures rollup
+	access := historyAccess{freeStart: GetFreeHistoryStart(today)}
+	batch := database.NewBatch(db)
+	err := database.RunBatch(
+		batch.Raw("SELECT * FROM daily_stats WHERE user_id = ? AND date = ?", owner.ID, today).Find(&todayStat),
+		batch.Raw("SELECT * FROM activity_rollups WHERE user_id = ? AND date = ?", owner.ID, today).Find(&figures),
+		billing.QueryIsPro(batch, owner.ID, now).Find(&access.isPro),
+	)
 	if err != nil {
-		return openapi.Activity{}, err
+		return openapi.Activity{}, fmt.Errorf("read activity: %w", err)
 	}
-	runs, err := listUserStreakRuns(db, owner.ID, today.AddDays(-1))
-	if err != nil {
-		return openapi.Activity{}, err
-	}
-	lifetime, err := GetLifetimeTotals(db, owner.ID)
-	if err != nil {
-		return openapi.Activity{}, err
-	}
-	calendarDays, err := loadCalendar(db, owner, stats, now)
-	if err != nil {
-		return openapi.Activity{}, err
+	if figures.Date != today {
+		if figures, err = computeRollup(db, owner.ID, today); err != nil {
+			return openapi.Activity{}, err
+		}
 	}
 
-	todayStat := findDailyStat(stats, owner.ID, today)
+	addDailyStat(&figures.ShortPeriod, todayStat)
+	addDailyStat(&figures.LongPeriod, todayStat)
 	return openapi.Activity{
 		Today:             todayStat.toAPI(),
-		Streak:            CalculateStreak(runs, today),
-		BestStreak:        lifetime.BestStreak,
+		Streak:            figures.Streak,
+		BestStreak:        figures.BestStreak,
 		StreakGoalMinutes: StreakGoalMinutes,
 		IsStreakGoalMet:   todayStat.Minutes >= StreakGoalMinutes,
-		Last7Days:         sumDailyStats(filterByDate(stats, today.AddDays(1-shortPeriodDays), today)),
-		Last30Days:        sumDailyStats(stats),
-		Calendar:          calendarDays,
+		Last7Days:         figures.ShortPeriod,
+		Last30Days:        figures.LongPeriod,
+		Calendar:          buildCalendar(getCalendarStart(today), append(figures.CalendarMinutes, todayStat.Minutes), access),
 	}, nil
 }
 
-// loadCalendar reads only the days before recentStats, which covers the last longPeriodDays.
-func loadCalendar(db *gorm.DB, owner user.User, recentStats []DailyStat, now time.Time) ([]openapi.CalendarDay, error) {
-	today := owner.Today(now)
-	first := today.StartOfWeek().AddDays((1 - calendarWeekCount) * calendar.DaysPerWeek)
-
-	access, err := loadHistoryAccess(db, owner, now)
-	if err != nil {
-		return nil, err
+func buildCalendar(first calendar.Date, dailyMinutes []int, access historyAccess) []openapi.CalendarDay {
+	days := make([]openapi.CalendarDay, len(dailyMinutes))
+	for i, minutes := range dailyMinutes {
+		days[i] = buildCalendarDay(first.AddDays(i), minutes, access)
 	}
-	minutesByDate, err := loadMinutesByDate(db, owner.ID, first, today.AddDays(-longPeriodDays))
-	if err != nil {
-		return nil, err
-	}
-	for _, stat := range recentStats {
-		minutesByDate[stat.Date] = stat.Minutes
-	}
-
-	dates := calendar.ListDates(first, today)
-	days := make([]openapi.CalendarDay, len(dates))
-	for i, date := range dates {
-		days[i] = buildCalendarDay(date, minutesByDate[date], access)
-	}
-	return days, nil
+	return days
 }
 
 func buildCalendarDay(date calendar.Date, minutes int, access historyAccess) openapi.CalendarDay {
 	switch {
 	case minutes == 0:
-		return openapi.CalendarDay{Date: date.ToAPI()}
+		return openapi.CalendarDay{Date: date.String()}
 	case access.isLocked(date):
-		return openapi.CalendarDay{Date: date.ToAPI(), IsLocked: true}
+		return openapi.CalendarDay{Date: date.String(), IsLocked: true}
 	default:
-		return openapi.CalendarDay{Date: date.ToAPI(), Minutes: minutes, Size: new(getTreeSize(minutes))}
+		return openapi.CalendarDay{Date: date.String(), Minutes: minutes, Size: new(getTreeSize(minutes))}
 	}
-}
-
-func loadMinutesByDate(db *gorm.DB, userID uuid.UUID, first, last calendar.Date) (map[calendar.Date]int, error) {
-	days, err := ListDailyCounts(db.Select("date", "minutes"), []uuid.UUID{userID}, first, last)
-	if err != nil {
-		return nil, err
-	}
-	minutesByDate := make(map[calendar.Date]int, len(days))
-	for _, day := range days {
-		minutesByDate[day.Date] = day.Minutes
-	}
-	return minutesByDate, nil
 }

@@ -3,10 +3,11 @@ package activity
 import (
 	"fmt"
 	"slices"
+	"time"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/user"
 )
@@ -27,21 +28,32 @@ func RecordEvents(tx *gorm.DB, owner user.User, events []openapi.ActivityEvent) 
 		return Change{}, nil
 	}
 	slices.SortFunc(activeEvents, func(a, b openapi.ActivityEvent) int { return a.At.Compare(b.At) })
-	first, last := activeEvents[0].At, activeEvents[len(activeEvents)-1].At
-
-	storedStats, err := listDailyStats(tx, owner.ID, owner.TimeZone.DateAt(first), owner.TimeZone.DateAt(last))
+	aggregates, err := loadAggregator(tx, owner, activeEvents[0].At, activeEvents[len(activeEvents)-1].At)
 	if err != nil {
 		return Change{}, err
 	}
-	countedMinutes, err := loadMinuteSet(tx, owner.ID, first, last)
-	if err != nil {
-		return Change{}, err
-	}
-	aggregates := newAggregator(owner, storedStats, countedMinutes)
 	for _, event := range activeEvents {
 		aggregates.addEvent(event)
 	}
 	return saveAggregates(tx, aggregates)
+}
+
+// loadAggregator reads the rows that events from first to last can affect. It includes the later
+// days, because the rollup belongs to the newest one.
+func loadAggregator(tx *gorm.DB, owner user.User, first, last time.Time) (*aggregator, error) {
+	firstDate := owner.TimeZone.DateAt(first)
+	// Given no capacity, GORM would allocate 20 rows.
+	stats, minutes := make([]DailyStat, 0, 1), make([]activeMinute, 0, 1)
+	batch := database.NewBatch(tx)
+	err := database.RunBatch(
+		batch.Raw("SELECT * FROM daily_stats WHERE user_id = ? AND date BETWEEN ? AND ? ORDER BY date",
+			owner.ID, firstDate, firstDate.AddDays(maxCalendarDays)).Find(&stats),
+		queryActiveMinutes(batch, owner.ID, first, last).Find(&minutes),
+	)
+	if err != nil {
+		return nil, fmt.Errorf("read aggregates: %w", err)
+	}
+	return newAggregator(owner, stats, newMinuteSet(minutes)), nil
 }
 
 // CountsOnlyItsMinute reports whether event adds nothing to the aggregates but its active minute.
@@ -61,7 +73,7 @@ func saveAggregates(tx *gorm.DB, aggregates *aggregator) (Change, error) {
 		if !day.isModified() {
 			continue
 		}
-		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&day.DailyStat).Error; err != nil {
+		if err := saveDailyStat(tx, day.DailyStat); err != nil {
 			return Change{}, fmt.Errorf("save daily stat: %w", err)
 		}
 		if day.hasReachedStreakGoal() {
@@ -75,9 +87,12 @@ func saveAggregates(tx *gorm.DB, aggregates *aggregator) (Change, error) {
 		change.EarnedEnergy += day.Energy() - day.previous.Energy()
 	}
 	if len(aggregates.newMinutes) > 0 {
-		if err := tx.Create(&aggregates.newMinutes).Error; err != nil {
+		if err := insertActiveMinutes(tx, aggregates.owner.ID, aggregates.newMinutes); err != nil {
 			return Change{}, fmt.Errorf("save active minutes: %w", err)
 		}
 	}
-	return change, addLifetimeTotals(tx, lifetime)
+	if err := addLifetimeTotals(tx, lifetime); err != nil || !aggregates.isRollupStale() {
+		return change, err
+	}
+	return change, refreshRollup(tx, aggregates.owner.ID, aggregates.getNewestDate())
 }

@@ -68,7 +68,7 @@ func MergeStreakRuns(runs []StreakRun) []StreakRun {
 // ListStreakRuns returns each user's runs that end on or after minEndDate.
 func ListStreakRuns(db *gorm.DB, userIDs []uuid.UUID, minEndDate calendar.Date) (map[uuid.UUID][]StreakRun, error) {
 	var runs []StreakRun
-	if err := db.Where("user_id IN ? AND end_date >= ?", userIDs, minEndDate).Find(&runs).Error; err != nil {
+	if err := queryStreakRuns(db, userIDs, minEndDate).Find(&runs).Error; err != nil {
 		return nil, fmt.Errorf("list streak runs: %w", err)
 	}
 	runsByUser := map[uuid.UUID][]StreakRun{}
@@ -76,6 +76,10 @@ func ListStreakRuns(db *gorm.DB, userIDs []uuid.UUID, minEndDate calendar.Date) 
 		runsByUser[run.UserID] = append(runsByUser[run.UserID], run)
 	}
 	return runsByUser, nil
+}
+
+func queryStreakRuns(db *gorm.DB, userIDs []uuid.UUID, minEndDate calendar.Date) *gorm.DB {
+	return db.Where("user_id IN ? AND end_date >= ?", userIDs, minEndDate)
 }
 
 func listUserStreakRuns(db *gorm.DB, userID uuid.UUID, minEndDate calendar.Date) ([]StreakRun, error) {

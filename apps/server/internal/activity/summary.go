@@ -34,3 +34,15 @@ func ListSummaryEntries(db *gorm.DB, userID uuid.UUID, today calendar.Date) ([]o
 	}
 	return entries, nil
 }
+
+func loadMinutesByDate(db *gorm.DB, userID uuid.UUID, first, last calendar.Date) (map[calendar.Date]int, error) {
+	days, err := listDailyStats(db.Select("date", "minutes"), userID, first, last)
+	if err != nil {
+		return nil, err
+	}
+	minutesByDate := make(map[calendar.Date]int, len(days))
+	for _, day := range days {
+		minutesByDate[day.Date] = day.Minutes
+	}
+	return minutesByDate, nil
+}

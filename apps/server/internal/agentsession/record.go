@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"github.com/mossbit/mossbit/apps/server/internal/device"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
@@ -36,8 +35,8 @@ func (u Update) IsVisible() bool {
 	return u.IsNewWait() || u.Session.ActiveMinutes != advanced.ActiveMinutes || compareRecency(u.Session, advanced) != 0
 }
 
-// RecordEvents applies at least one newly stored event to storedByID, the result of LoadSessions
-// for events. newMinutes holds the active minutes to add to each session.
+// RecordEvents applies at least one newly stored event to storedByID, the sessions that
+// QueryAffected has selected. newMinutes holds the active minutes to add to each session.
 func RecordEvents(
 	tx *gorm.DB, sender device.Device, storedByID map[string]Session, events []openapi.ActivityEvent, newMinutes map[string]int,
 ) ([]Update, error) {
@@ -47,33 +46,45 @@ func RecordEvents(
 	}
 
 	ids := listSessionIDs(events)
-	sessions, updates := make([]Session, len(ids)), make([]Update, len(ids))
+	updates := make([]Update, len(ids))
 	for i, id := range ids {
 		parts := partsByID[id]
 		if stored, ok := storedByID[id]; ok {
 			parts = append(parts, stored)
 		}
-		sessions[i] = mergeSessions(parts)
-		sessions[i].ActiveMinutes += newMinutes[id]
-		updates[i] = Update{Session: sessions[i], previous: storedByID[id]}
-	}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&sessions).Error; err != nil {
-		return nil, fmt.Errorf("save agent sessions: %w", err)
+		session := mergeSessions(parts)
+		session.ActiveMinutes += newMinutes[id]
+		if err := saveSession(tx, session); err != nil {
+			return nil, fmt.Errorf("save agent session: %w", err)
+		}
+		updates[i] = Update{Session: session, previous: storedByID[id]}
 	}
 	return updates, nil
 }
 
-// LoadSessions returns the stored sessions that events belong to, by ID. tx has locked the user.
-func LoadSessions(tx *gorm.DB, userID uuid.UUID, events []openapi.ActivityEvent) (map[string]Session, error) {
-	var sessions []Session
-	if err := tx.Where("user_id = ? AND id IN ?", userID, listSessionIDs(events)).Find(&sessions).Error; err != nil {
-		return nil, fmt.Errorf("read agent sessions: %w", err)
-	}
+func saveSession(tx *gorm.DB, s Session) error {
+	return tx.Exec(`
+		INSERT INTO agent_sessions
+			(user_id, id, device_id, tool, project, state, reason, started_at, last_event_at, active_minutes)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+		ON CONFLICT (user_id, id) DO UPDATE SET
+			device_id = excluded.device_id, tool = excluded.tool, project = excluded.project,
+			state = excluded.state, reason = excluded.reason, started_at = excluded.started_at,
+			last_event_at = excluded.last_event_at, active_minutes = excluded.active_minutes`,
+		s.UserID, s.ID, s.DeviceID, s.Tool, s.Project, s.State, s.Reason, s.StartedAt, s.LastEventAt, s.ActiveMinutes).Error
+}
+
+// QueryAffected selects the stored sessions that events belong to.
+func QueryAffected(db *gorm.DB, userID uuid.UUID, events []openapi.ActivityEvent) *gorm.DB {
+	return db.Raw("SELECT * FROM agent_sessions WHERE user_id = ? AND id IN ?", userID, listSessionIDs(events))
+}
+
+func IndexByID(sessions []Session) map[string]Session {
 	sessionsByID := make(map[string]Session, len(sessions))
 	for _, session := range sessions {
 		sessionsByID[session.ID] = session
 	}
-	return sessionsByID, nil
+	return sessionsByID
 }
 
 func listSessionIDs(events []openapi.ActivityEvent) []string {

@@ -57,6 +57,51 @@ func TestPeriodTotalsCover7And30DatesEndingToday(t *testing.T) {
 	assert.Equal(t, openapi.CountsByName{"shop": 15}, actual.Last30Days.ByProject)
 }
 
+func TestPeriodTotalsMoveOnADayWithoutEvents(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+	alice.ingestMinutesUntil("2027-01-07T12:00:00Z", 2)
+	alice.ingestMinutesUntil("2027-01-13T12:00:00Z", 1)
+
+	alice.setClock("2027-01-14T12:00:00Z")
+
+	assert.Equal(t, 1, alice.getActivity().Last7Days.Minutes)
+}
+
+func TestLateEventForYesterdayReachesThePeriodTotals(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+	alice.ingestMinutesUntil("2027-01-12T12:00:00Z", 1)
+	alice.ingestMinutesUntil("2027-01-13T12:00:00Z", 1)
+
+	alice.ingestEvent(openapi.EventKindCommit, withOffset(-day))
+
+	assert.Equal(t, 1, alice.getActivity().Last7Days.Commits)
+}
+
+func TestEventAfterAFlightWestReachesTheNextDatesPeriodTotals(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+	alice.ingestMinutesUntil("2027-01-13T00:30:00Z", 60)
+	alice.setTimeZone("America/Los_Angeles")
+
+	alice.ingestEvent(openapi.EventKindCommit)
+	alice.setClock("2027-01-13T12:00:00Z")
+
+	assert.Equal(t, 1, alice.getActivity().Last7Days.Commits)
+}
+
+func TestStreakGrowsAtTheMinuteThatMeetsTheGoal(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+	alice.ingestMinutesUntil("2027-01-13T12:00:00Z", 14)
+
+	alice.ingestMinutesUntil("2027-01-13T12:01:00Z", 1)
+
+	assert.Equal(t, 1, alice.getActivity().Streak)
+	assert.Equal(t, 1, alice.getActivity().BestStreak)
+}
+
 func TestCalendarRunsFromAMondayToTodayOver15Weeks(t *testing.T) {
 	t.Parallel()
 	alice := newCoder(t)
@@ -65,7 +110,7 @@ func TestCalendarRunsFromAMondayToTodayOver15Weeks(t *testing.T) {
 	days := alice.getActivity().Calendar
 
 	require.Len(t, days, 14*7+3)
-	assert.Equal(t, "2026-10-05", days[0].Date.String())
+	assert.Equal(t, "2026-10-05", days[0].Date)
 	assert.Equal(t, 60, days[len(days)-1].Minutes)
 	assert.Equal(t, new(openapi.TreeSizeM), days[len(days)-1].Size)
 }
@@ -128,7 +173,7 @@ func TestHistoryBeyond30DaysIsLockedOnEveryScreen(t *testing.T) {
 
 	assert.Equal(t, []types.Date{lockedDate}, forest.LockedDates)
 	assert.Equal(t, 20, forest.Minutes)
-	assert.Contains(t, alice.getActivity().Calendar, openapi.CalendarDay{Date: lockedDate, IsLocked: true})
+	assert.Contains(t, alice.getActivity().Calendar, openapi.CalendarDay{Date: "2026-12-14", IsLocked: true})
 	alice.Get("/days/2026-12-14").RequireError(403, openapi.ErrorCodeHistoryLocked)
 }
 

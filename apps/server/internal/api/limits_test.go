@@ -1,8 +1,11 @@
 package api_test
 
 import (
+	"slices"
+	"strconv"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -70,6 +73,40 @@ func TestIngestIsRateLimitedByEventCountPerUser(t *testing.T) {
 	requireRateLimit(t, 40, func() apitest.Response { return alice.device.Post("/ingest", batch) })
 
 	bob.device.Post("/ingest", batch).RequireSuccess()
+}
+
+func newCoderWith10000LiveSessions(t *testing.T) coder {
+	t.Helper()
+	alice := newCoder(t)
+	events := make([]openapi.ActivityEvent, 10_000)
+	for i := range events {
+		events[i] = alice.newEvent(openapi.EventKindPrompt, withSession(strconv.Itoa(i)))
+	}
+	for batch := range slices.Chunk(events, 500) {
+		alice.device.Ingest(batch...)
+	}
+	return alice
+}
+
+func TestLiveSessionsAreLimitedPerUser(t *testing.T) {
+	t.Parallel()
+	alice := newCoderWith10000LiveSessions(t)
+	batch := openapi.IngestRequest{Events: alice.newEvents(1, openapi.EventKindCommit, withSession("further"))}
+
+	t.Run("a further session is refused", func(t *testing.T) {
+		response := alice.device.Post("/ingest", batch)
+
+		response.RequireError(429, openapi.ErrorCodeRateLimited)
+		assert.Equal(t, "60", response.Header.Get("Retry-After"))
+	})
+	t.Run("a live session continues", func(t *testing.T) {
+		assert.Equal(t, 1, alice.device.Ingest(alice.newEvent(openapi.EventKindEdit, withSession("0"))).AcceptedCount)
+	})
+	t.Run("the refused event counts once the sessions are idle", func(t *testing.T) {
+		alice.server.Clock.Advance(10 * time.Minute)
+
+		assert.Equal(t, 1, alice.device.Ingest(batch.Events...).AcceptedCount)
+	})
 }
 
 // requireRateLimit sends until a request is refused. Limits refill in real time, so a slow run

@@ -15,7 +15,7 @@ func TestScreensTakeAFixedNumberOfQueries(t *testing.T) {
 	server := apitest.NewServer(t)
 	// Each count includes the one query of authentication.
 	expected := map[string]int{
-		"/me": 5, "/devices": 2, "/sessions": 2, "/activity": 6,
+		"/me": 5, "/devices": 2, "/sessions": 2, "/activity": 4,
 		"/days/2027-01-14": 3, "/forest/2027-01": 4, "/recaps": 3, "/summary": 6,
 	}
 	for _, dayCount := range []int{1, 20} {

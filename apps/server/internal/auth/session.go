@@ -54,7 +54,7 @@ func (a *Authenticator) Authenticate(ctx context.Context, token string) (Identit
 	}
 	identity := Identity{SessionID: sessionID}
 	err = a.db.WithContext(ctx).
-		Where("id = (SELECT user_id FROM auth_sessions WHERE id = ?)", sessionID).
+		Raw("SELECT * FROM users WHERE id = (SELECT user_id FROM auth_sessions WHERE id = ?)", sessionID).
 		Take(&identity.User).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Identity{}, errInvalidToken

@@ -38,8 +38,16 @@ type Subscription struct {
 
 // IsPro reports whether the user has Pro at now.
 func IsPro(db *gorm.DB, userID uuid.UUID, now time.Time) (bool, error) {
-	proUserIDs, err := FilterProUsers(db, []uuid.UUID{userID}, now)
-	return len(proUserIDs) > 0, err
+	var isPro bool
+	if err := QueryIsPro(db, userID, now).Find(&isPro).Error; err != nil {
+		return false, fmt.Errorf("read subscriptions: %w", err)
+	}
+	return isPro, nil
+}
+
+// QueryIsPro selects true if the user has Pro at now, and otherwise no row.
+func QueryIsPro(db *gorm.DB, userID uuid.UUID, now time.Time) *gorm.DB {
+	return queryActiveSubscriptions(db, now).Where("user_id = ?", userID).Select("true")
 }
 
 // FilterProUsers returns those of userIDs who have Pro at now.

@@ -32,7 +32,7 @@ func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub) *Service {
 // Authenticate returns the device that owns token.
 func (s *Service) Authenticate(ctx context.Context, token string) (Device, error) {
 	var device Device
-	err := s.db.WithContext(ctx).Where("token_hash = ? AND NOT revoked", hashToken(token)).Take(&device).Error
+	err := s.db.WithContext(ctx).Raw("SELECT * FROM devices WHERE token_hash = ? AND NOT revoked", hashToken(token)).Take(&device).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Device{}, apperror.New(openapi.ErrorCodeUnauthorized, "device token is unknown or revoked")
 	}
@@ -47,7 +47,7 @@ func MarkSeen(tx *gorm.DB, seen Device, now time.Time) error {
 	if now.Sub(seen.LastSeenAt).Abs() < lastSeenPrecision {
 		return nil
 	}
-	if err := tx.Model(&seen).Update("last_seen_at", now).Error; err != nil {
+	if err := tx.Exec("UPDATE devices SET last_seen_at = ? WHERE id = ?", now, seen.ID).Error; err != nil {
 		return fmt.Errorf("update last seen time: %w", err)
 	}
 	return nil

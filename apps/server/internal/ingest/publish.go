@@ -32,6 +32,9 @@ func (s *Service) publishSessionUpdate(sender device.Device, update agentsession
 	s.hub.Emit(sender.UserID, realtime.EventSessionUpdate, session)
 	if update.IsNewWait() && session.State == openapi.AgentSessionStateWaiting {
 		s.hub.Emit(sender.UserID, realtime.EventSessionWaiting, session)
+	}
+	// Only this kind of alert is due at once.
+	if update.IsNewWait() && update.Session.Reason == openapi.WaitReasonPermission {
 		s.wakeAlertDispatcher()
 	}
 }

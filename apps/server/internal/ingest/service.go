@@ -67,30 +67,25 @@ func (s *Service) Ingest(ctx context.Context, sender device.Device, batch openap
 }
 
 func applyEvents(tx *gorm.DB, sender device.Device, events []openapi.ActivityEvent, now time.Time) (outcome, error) {
-	owner, err := user.Lock(tx, sender.UserID)
+	stored, err := storeEvents(tx, sender, events)
+	if err != nil || len(stored.newEvents) == 0 {
+		return outcome{}, err
+	}
+	if err := agentsession.CheckLiveLimit(tx, sender.UserID, stored.sessions, events, now); err != nil {
+		return outcome{}, err
+	}
+	change, err := recordActivity(tx, stored.owner, dropRedundantEvents(stored.newEvents, stored.sessions))
 	if err != nil {
 		return outcome{}, err
 	}
-	newEvents, err := activity.StoreEvents(tx, owner.ID, sender.ID, events)
-	if err != nil || len(newEvents) == 0 {
-		return outcome{}, err
-	}
-	sessions, err := agentsession.LoadSessions(tx, owner.ID, newEvents)
-	if err != nil {
-		return outcome{}, err
-	}
-	change, err := recordActivity(tx, owner, dropRedundantEvents(newEvents, sessions))
-	if err != nil {
-		return outcome{}, err
-	}
-	updates, err := agentsession.RecordEvents(tx, sender, sessions, newEvents, change.MinutesBySession)
+	updates, err := agentsession.RecordEvents(tx, sender, stored.sessions, stored.newEvents, change.MinutesBySession)
 	if err != nil {
 		return outcome{}, err
 	}
 	if err := scheduleAlerts(tx, updates, now); err != nil {
 		return outcome{}, err
 	}
-	return outcome{newEvents: newEvents, isFirstBatch: !owner.HasActivity, activityChange: change, sessionUpdates: updates}, nil
+	return outcome{newEvents: stored.newEvents, isFirstBatch: !stored.owner.HasActivity, activityChange: change, sessionUpdates: updates}, nil
 }
 
 // dropRedundantEvents leaves out the events that cannot change an aggregate. That is two in five

@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
+	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/push"
 )
 
@@ -74,7 +75,7 @@ func (d *Dispatcher) claimDueAlerts(ctx context.Context) ([]dueAlert, error) {
 	defer cancel()
 	now := d.clock.Now()
 	var claimed []dueAlert
-	err := d.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := database.RunBatchedTransaction(ctx, d.db, func(tx *gorm.DB) error {
 		alerts, err := lockDueAlerts(tx, now)
 		if err != nil {
 			return err

@@ -67,7 +67,12 @@ func GetByEmail(db *gorm.DB, email string) (User, error) {
 // Lock returns a user and locks the row until tx ends. Every transaction that changes a user's
 // data starts with it, which serializes them. Other users' rows can still reference the locked one.
 func Lock(tx *gorm.DB, userID uuid.UUID) (User, error) {
-	return Get(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), userID)
+	return takeUser(QueryLocked(tx, userID))
+}
+
+// QueryLocked returns the query of Lock.
+func QueryLocked(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
+	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("id = ?", userID)
 }
 
 // SetTimeZone changes the zone in which later events are dated.
