@@ -14,7 +14,6 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/apperror"
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
 	"github.com/mossbit/mossbit/apps/server/internal/clock"
-	"github.com/mossbit/mossbit/apps/server/internal/i18n"
 	"github.com/mossbit/mossbit/apps/server/internal/mail"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/realtime"
@@ -52,11 +51,15 @@ func (s *Service) RequestCode(ctx context.Context, request openapi.SignInCodeReq
 		return err
 	}
 	code := text.GenerateCode(text.DigitAlphabet, codeLength)
+	message, err := mail.BuildSignInMessage(email, code, codeLifetime, locale)
+	if err != nil {
+		return err
+	}
 	codeID, err := createCode(db, email, s.Secret.hashCode(email, code), s.Clock.Now())
 	if err != nil {
 		return err
 	}
-	if err := s.Mailer.Send(ctx, buildCodeMessage(email, code, locale)); err != nil {
+	if err := s.Mailer.Send(ctx, message); err != nil {
 		return errors.Join(errMailUnavailable, err, deleteUnsentCode(db, codeID))
 	}
 	return nil
@@ -141,15 +144,6 @@ func (s *Service) findOrCreateUser(tx *gorm.DB, email string, locale openapi.Loc
 		return user.User{}, err
 	}
 	return account, s.ProvisionAccount(tx, account.ID, now)
-}
-
-func buildCodeMessage(email, code string, locale openapi.Locale) mail.Message {
-	params := i18n.Params{"Code": code, "Minutes": int(codeLifetime.Minutes())}
-	return mail.Message{
-		To:      email,
-		Subject: i18n.Translate(locale, "auth.signInCode.subject", params),
-		Text:    i18n.Translate(locale, "auth.signInCode.text", params),
-	}
 }
 
 // getMailLocale prefers the language that the app is showing to that of the email's account.
