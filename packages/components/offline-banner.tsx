@@ -5,10 +5,8 @@ import { useIsOnline, useIsServerUnreachable } from '@/packages/api/connection-s
 
 import { Banner } from './ui/banner';
 
-const STRIP_CLASSES = 'rounded-none px-5 py-1.5';
-
-/** A strip across the screen, unless `className` places it as a card. */
-export function OfflineBanner({ className = STRIP_CLASSES }: { className?: string }): ReactNode {
+/** A card, or with `isFullWidth` a strip across the screen. */
+export function OfflineBanner({ isFullWidth = false }: { isFullWidth?: boolean }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isServerUnreachable = useIsServerUnreachable();
@@ -20,7 +18,7 @@ export function OfflineBanner({ className = STRIP_CLASSES }: { className?: strin
       icon="cloud-offline-outline"
       message={message}
       maxFontSizeMultiplier={1.3}
-      className={className}
+      className={isFullWidth ? 'rounded-none px-5 py-1.5' : 'py-1.5'}
     />
   );
 }

@@ -52,7 +52,7 @@ export function StackScreen({
         </Text>
         <View className="min-w-11">{action}</View>
       </View>
-      <OfflineBanner />
+      <OfflineBanner isFullWidth />
       <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
         {isScrollable ? (
           <ScrollContent isRefreshable={isRefreshable}>{children}</ScrollContent>

@@ -33,7 +33,7 @@ export function TabScreen({
 
   return (
     <ScreenFrame>
-      <OfflineBanner />
+      <OfflineBanner isFullWidth />
       <ScrollContent ref={ref}>
         <View className="pb-1 pt-2">
           <View className="flex-row items-center gap-2">
