@@ -14,6 +14,7 @@ type Label = string | RegExp;
 /** Operates the preview on the in-memory server, in any language. */
 export class AppDriver {
   private scenario?: Scenario;
+  private isClockPaused = false;
 
   constructor(
     readonly page: Page,
@@ -30,6 +31,11 @@ export class AppDriver {
 
   setTime(time: string) {
     return this.page.clock.setSystemTime(`${DATE}T${time}:00Z`);
+  }
+
+  async pauseClock() {
+    this.isClockPaused = true;
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 60_000);
   }
 
   async pressButtons(...labels: Label[]) {
@@ -100,9 +106,8 @@ export class AppDriver {
       const name = this.createPattern('common.loading');
       await this.page.getByRole('progressbar', { name }).first().waitFor({ state: 'hidden' });
     }
-    await this.page.evaluate(async () => {
+    await this.page.evaluate(async (isClockPaused) => {
       const STABLE_FRAME_COUNT = 4;
-      const FRAME_TIMEOUT_MS = 200;
       let previousHtml;
       for (let frameCount = 0; frameCount < STABLE_FRAME_COUNT; frameCount++) {
         await Promise.allSettled([
@@ -111,17 +116,16 @@ export class AppDriver {
             .getAnimations()
             .filter((animation) => animation.effect.getTiming().iterations !== Infinity)
             .map((animation) => animation.finished),
-          // The frame follows the page's pending timers. It never comes while the clock is paused.
-          Promise.race([
-            new Promise(requestAnimationFrame),
-            document.body.animate([], FRAME_TIMEOUT_MS).finished,
-          ]),
+          // A paused clock stops `requestAnimationFrame`, but not the browser's own animations.
+          isClockPaused
+            ? document.body.animate([], 1).finished
+            : new Promise(requestAnimationFrame),
         ]);
         const html = document.body.innerHTML;
         if (html !== previousHtml) frameCount = 0;
         previousHtml = html;
       }
-    });
+    }, this.isClockPaused);
   }
 
   private async pressControl(role: 'button' | 'radio' | 'tab', label: Label) {

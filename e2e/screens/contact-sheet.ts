@@ -1,6 +1,6 @@
 import type { Browser } from '@playwright/test';
 
-const SHEET_WIDTH = 2000;
+const MAX_SHEET_WIDTH = 2000;
 const GAP = 8;
 const ROW_COUNT = 2;
 
@@ -31,8 +31,9 @@ export async function writeContactSheets(
   screenshots: Screenshot[],
   { pathPrefix, width }: { pathPrefix: string; width: number },
 ) {
-  const countPerSheet = Math.floor(SHEET_WIDTH / (width + GAP)) * ROW_COUNT;
-  const viewport = { width: SHEET_WIDTH, height: 1 };
+  const columnCount = Math.floor(MAX_SHEET_WIDTH / (width + GAP));
+  const countPerSheet = columnCount * ROW_COUNT;
+  const viewport = { width: columnCount * (width + GAP) + GAP, height: 1 };
   const page = await browser.newPage({ viewport, deviceScaleFactor: 1 });
   for (let index = 0; index * countPerSheet < screenshots.length; index++) {
     const batch = screenshots.slice(index * countPerSheet, (index + 1) * countPerSheet);

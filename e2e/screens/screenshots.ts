@@ -1,3 +1,5 @@
+import { existsSync, rmSync } from 'node:fs';
+
 import { test, type Page } from '@playwright/test';
 
 import { AppDriver } from './app-driver';
@@ -45,6 +47,13 @@ async function capturePages(app: AppDriver, stateName: string, { directory, isFi
   return screenshots;
 }
 
+function removeOldPictures(pathPrefix: string) {
+  rmSync(pathPrefix, { recursive: true, force: true });
+  for (let number = 1; existsSync(`${pathPrefix}-${number}.png`); number++) {
+    rmSync(`${pathPrefix}-${number}.png`);
+  }
+}
+
 for (const variant of VARIANTS) {
   const { locale, colorScheme, viewport } = variant;
   const variantName = `${locale}-${colorScheme}-${viewport.width}`;
@@ -57,6 +66,7 @@ for (const variant of VARIANTS) {
         const pathPrefix = `screenshots/${variantName}/${name}`;
         const app = new AppDriver(page, locale);
         const screenshots: Screenshot[] = [];
+        removeOldPictures(pathPrefix);
         await app.openScenario(scenario);
 
         for (const [stateName, steps] of Object.entries(states)) {

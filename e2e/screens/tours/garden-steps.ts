@@ -50,7 +50,7 @@ export function startHighlight(garden: Garden, actions: GardenAction[]): Step {
     await page.emulateMedia({ reducedMotion: 'no-preference' });
     await app.openScenario('full');
     await app.waitForButton('garden.slime.title');
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+    await app.pauseClock();
     await page.evaluate(
       (result) => {
         const server = globalThis.inMemoryServer;
