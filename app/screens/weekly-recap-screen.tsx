@@ -29,13 +29,13 @@ export function WeeklyRecapScreen(): ReactNode {
   return (
     <CardCaptureLayer cardRef={cardRef} card={query.data && <RecapCard recap={query.data[week]} />}>
       <StackScreen title={t('recap.title')}>
+        <InstallCard />
         <WeekSelector recaps={query.data} value={week} onChange={setSelectedWeek} />
         <QueryView query={query} skeleton={SKELETON}>
           {(recaps) => (
             <RecapContent recap={recaps[week]} isSharing={isSharing} onShare={shareCard} />
           )}
         </QueryView>
-        <InstallCard />
       </StackScreen>
     </CardCaptureLayer>
   );

@@ -7,6 +7,7 @@ import {
   selectOption,
   waitForText,
 } from '../steps';
+
 import { finishTurns, scrollToGroup, setCodingProfile } from './stats-steps';
 import type { Tour } from './tour';
 
@@ -47,9 +48,9 @@ export const STATS_TOURS: Tour[] = [
       ],
       'Weekly recap': [pressButtons('recap.title')],
       Forest: [goBack, openTab('forest')],
-      'Day details': [pressTree(-1)],
+      'Share card': SHARE_FOREST_STEPS,
+      'Day details': [pressClose, pressTree(-1)],
       'Day of rest': [pressButtons('activity.day.previous')],
-      'Share card': [goBack, ...SHARE_FOREST_STEPS],
     },
   },
   {
@@ -60,7 +61,7 @@ export const STATS_TOURS: Tour[] = [
       Activity: [setCodingProfile('heavy'), openTab('activity'), waitForText(/412/)],
       '30 days': [selectOption('activity.summary.last30Days'), scrollToGroup('radiogroup', 0)],
       Languages: [scrollToGroup('group', -3)],
-      'Earlier weeks': [pressButtons('activity.calendar.previous')],
+      'Earlier weeks': [pressButtons('activity.calendar.previous'), scrollToGroup('group', -1)],
       'Waiting session': [pressButtons('sessions.headline.waiting')],
       'Weekly recap': [pressButtons('recap.title'), selectOption('recap.lastWeek')],
       'Recap card': [pressButtons('recap.share'), waitForText(/^Share image/)],

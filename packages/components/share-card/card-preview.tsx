@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CARD_SIZE } from './card-theme';
 
 /** The narrowest width at which a card's parts do not overlap. */
 const MIN_LAYOUT_WIDTH = 348;
+const SCREEN_PADDING = 20;
 
 /** Shows a card at its parent's width, scaled down on a narrow phone. */
 export function CardPreview({
@@ -14,7 +15,8 @@ export function CardPreview({
   label: string;
   children: ReactNode;
 }): ReactNode {
-  const [width, setWidth] = useState(CARD_SIZE.width);
+  // `onLayout` comes after the first frame, which would otherwise show a cropped card.
+  const [width, setWidth] = useState(useWindowDimensions().width - 2 * SCREEN_PADDING);
   const layoutWidth = Math.max(width, MIN_LAYOUT_WIDTH);
   const scale = width / layoutWidth;
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/packages/components/ui/card';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 
-/** The shape of a day's card and of the lists below it. */
+/** The shape of a day's card and of the cards below it. */
 export function ActivitySkeleton(): ReactNode {
   return (
     <>
@@ -19,14 +19,7 @@ export function ActivitySkeleton(): ReactNode {
           </View>
         </View>
       </Card>
-      <Card className="gap-4">
-        {Array.from({ length: 2 }, (_, index) => (
-          <View key={index} className="flex-row items-center gap-3">
-            <Skeleton className="h-10 w-10 bg-border" />
-            <Skeleton className="h-4 w-1/2 bg-border" />
-          </View>
-        ))}
-      </Card>
+      <Skeleton className="h-28 bg-surface" />
       <Skeleton className="h-48 bg-surface" />
     </>
   );

@@ -106,12 +106,24 @@ describe('last 7 days', () => {
     return screen.findByLabelText('Last 7 days');
   }
 
-  it('shows the total, the daily average and the change', async () => {
-    expect(await renderWeek(30, 40)).toHaveTextContent(/^3h 30m30m a day.?−1h 10mvs. week before/);
+  it('shows the total and the daily average', async () => {
+    expect(await renderWeek(30, 40)).toHaveTextContent(/^3h 30m30m a day/);
+  });
+
+  it.each([
+    [20, '+1h 10m'],
+    [30, '±0m'],
+    [40, '−1h 10m'],
+  ])('compares 30 minutes a day with %i before', async (earlierMinutes, expected) => {
+    await renderWeek(30, earlierMinutes);
+
+    expect(screen.getByText(expected)).toBeVisible();
   });
 
   it('shows no change in the first week of coding', async () => {
-    expect(await renderWeek(30, 0)).not.toHaveTextContent(/vs. week before/);
+    await renderWeek(30, 0);
+
+    expect(screen.queryByText('vs. week before')).toBeNull();
   });
 });
 

@@ -23,7 +23,7 @@ const LEVEL_CLASSES: Record<TreeSize | 'none', { background: string; text: strin
   S: { background: 'bg-success-tint', text: 'text-foreground' },
   M: { background: 'bg-success-subtle', text: 'text-foreground' },
   L: { background: 'bg-success-fill/70', text: 'text-terminal' },
-  XL: { background: 'bg-success', text: 'text-background' },
+  XL: { background: 'bg-success-fill', text: 'text-terminal' },
 };
 
 function hasActivity({ minutes, isLocked }: CalendarDay): boolean {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ProgressBar } from '@/packages/components/ui/progress-bar';
 import { Text } from '@/packages/components/ui/text';
+import { ValueRow } from '@/packages/components/value-row';
 import { useFormatters } from '@/packages/lib/formatters';
 
 /** Keeps the shortest bar visible. */
@@ -23,12 +24,11 @@ export function DurationRow({ name, minutes, totalMinutes, leading }: DurationRo
     <View accessible className="flex-row items-center gap-2.5">
       {leading}
       <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center gap-x-3">
-          <Text numberOfLines={1} ellipsizeMode="middle" className="min-w-[45%] flex-1">
+        <ValueRow value={<Text variant="label">{formatDuration(minutes)}</Text>}>
+          <Text numberOfLines={1} ellipsizeMode="middle">
             {name}
           </Text>
-          <Text variant="label">{formatDuration(minutes)}</Text>
-        </View>
+        </ValueRow>
         <ProgressBar fraction={Math.max(minutes / totalMinutes, MIN_FRACTION)} />
       </View>
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { PeriodTotals } from '@/packages/api/types';
 import { Text } from '@/packages/components/ui/text';
+import { ValueRow } from '@/packages/components/value-row';
 
 import { BreakdownCard } from './breakdown-card';
 import { getLanguageColor } from './language-colors';
@@ -41,18 +42,28 @@ function StackedBar({ languages }: { languages: RankedCount[] }): ReactNode {
 
 function LegendRow({ name, count, fraction }: RankedCount): ReactNode {
   const { t } = useTranslation();
-  return (
-    <View accessible className="flex-row items-center gap-2">
-      <View className="h-3 w-3 rounded-full" style={{ backgroundColor: getLanguageColor(name) }} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        <Text numberOfLines={1} className="min-w-[45%] flex-1">
-          {name}
-        </Text>
-        <Text variant="caption">{t('activity.edits', { count })}</Text>
-      </View>
+  const figures = (
+    <View className="flex-row items-center gap-2.5">
+      <Text variant="caption">{t('activity.edits', { count })}</Text>
       <Text variant="label" className="min-w-9 text-right">
         {formatPercentage(fraction)}
       </Text>
+    </View>
+  );
+
+  return (
+    <View accessible>
+      <ValueRow value={figures}>
+        <View className="flex-row items-center gap-2">
+          <View
+            className="h-3 w-3 rounded-full"
+            style={{ backgroundColor: getLanguageColor(name) }}
+          />
+          <Text numberOfLines={1} className="flex-1">
+            {name}
+          </Text>
+        </View>
+      </ValueRow>
     </View>
   );
 }

@@ -11,6 +11,8 @@ import { TiledSprite } from '@/packages/sprites/tiled-sprite';
 import { TreeSprite } from '@/packages/sprites/tree-sprite';
 
 const GROUND_HEIGHT = 30;
+/** At full brightness, the stars look like part of the pixel font's figures. */
+const NIGHT_SKY_OPACITY = 0.4;
 
 interface TodaySceneProps {
   /** Absent until the day's first minute. */
@@ -27,8 +29,12 @@ export function TodayScene({ tree, children }: TodaySceneProps): ReactNode {
 
   return (
     <View>
-      <View className="absolute inset-0">
-        <CardSky season={season} skyPhase={skyPhase} style={{ flex: 1 }} />
+      <View className="absolute inset-0 bg-primary-tint">
+        <CardSky
+          season={season}
+          skyPhase={skyPhase}
+          style={{ flex: 1, opacity: skyPhase === 'night' ? NIGHT_SKY_OPACITY : 1 }}
+        />
         <TiledSprite
           name={`landscape/ground-${season}-${skyPhase}`}
           style={{ height: GROUND_HEIGHT }}

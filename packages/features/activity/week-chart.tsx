@@ -22,9 +22,9 @@ export function WeekChart({ activity }: { activity: Activity }): ReactNode {
   const title = activity.today.date === today ? t('activity.week.title') : formatDateRange(days);
 
   return (
-    <Section title={title}>
+    <Section title={title} trailing={<WeekChange activity={activity} />}>
       <Card role="group" aria-label={title} className="gap-3 px-3">
-        <WeekTotals activity={activity} />
+        <WeekTotal minutes={activity.last7Days.minutes} />
         <View className="flex-row">
           {days.map((day) => (
             <DayButton key={day.date} day={day} className="min-h-11 flex-1 justify-end">
@@ -37,31 +37,35 @@ export function WeekChart({ activity }: { activity: Activity }): ReactNode {
   );
 }
 
-/** The total and daily average, and the change unless the 7 days before had no coding. */
-function WeekTotals({ activity: { last7Days, calendar } }: { activity: Activity }): ReactNode {
+function WeekTotal({ minutes }: { minutes: number }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const averageMinutes = Math.round(last7Days.minutes / DAYS_PER_WEEK);
+  const averageMinutes = Math.round(minutes / DAYS_PER_WEEK);
+
+  return (
+    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-2 px-1">
+      <PixelText size="large">{formatDuration(minutes)}</PixelText>
+      {averageMinutes > 0 && (
+        <Text variant="caption">
+          {t('activity.week.average', { duration: formatDuration(averageMinutes) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Renders nothing when the 7 days before had no coding. */
+function WeekChange({ activity: { last7Days, calendar } }: { activity: Activity }): ReactNode {
+  const { t } = useTranslation();
   const previousMinutes = calendar
     .slice(-2 * DAYS_PER_WEEK, -DAYS_PER_WEEK)
     .reduce((sum, day) => sum + day.minutes, 0);
 
+  if (previousMinutes === 0) return null;
   return (
-    <View className="flex-row flex-wrap justify-between gap-2 px-1">
-      <View accessible>
-        <PixelText size="large">{formatDuration(last7Days.minutes)}</PixelText>
-        {averageMinutes > 0 && (
-          <Text variant="caption">
-            {t('activity.week.average', { duration: formatDuration(averageMinutes) })}
-          </Text>
-        )}
-      </View>
-      {previousMinutes > 0 && (
-        <View accessible className="items-end justify-between">
-          <DurationChange minutes={last7Days.minutes - previousMinutes} />
-          <Text variant="caption">{t('activity.week.comparison')}</Text>
-        </View>
-      )}
+    <View accessible className="shrink flex-row flex-wrap items-center gap-x-2">
+      <Text variant="caption">{t('activity.week.comparison')}</Text>
+      <DurationChange minutes={last7Days.minutes - previousMinutes} />
     </View>
   );
 }

@@ -81,9 +81,8 @@ function ForestScene({ forest: { month, season, trees } }: { forest: Forest }): 
       <View className="absolute inset-x-4 bottom-1.5 flex-row items-end justify-between">
         <Sprite name={`wild/shrub-${season}`} />
         <Sprite name={`wild/grass-${season}`} />
-        <SlimeAvatar slime={slime} />
         <Sprite name={`wild/animal-${season}`} />
-        <Sprite name={`wild/grass-${season}`} />
+        <SlimeAvatar slime={slime} />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUser } from '@/packages/api/queries/user';
 import type { Forest } from '@/packages/api/types';
 import { LockedHistoryCard } from '@/packages/components/locked-history-card';
 import { Banner } from '@/packages/components/ui/banner';
@@ -14,13 +15,15 @@ import { SpeciesList } from './species-list';
 export function ForestMonth({ forest, today }: { forest: Forest; today: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatters();
+  const { hasActivity } = useUser();
   const treeCount = forest.trees.length;
   const lockedCount = forest.lockedDates.length;
 
   return (
     <>
       <LockedHistoryCard dayCount={lockedCount} />
-      {treeCount + lockedCount === 0 && (
+      {/* Before the first activity, the screen shows the setup step instead. */}
+      {hasActivity && treeCount + lockedCount === 0 && (
         <Banner
           tone="success"
           icon="leaf-outline"

@@ -7,6 +7,7 @@ import { DurationChange } from '@/packages/components/duration-change';
 import { Card } from '@/packages/components/ui/card';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { Text } from '@/packages/components/ui/text';
+import { ValueRow } from '@/packages/components/value-row';
 import { useFormatters } from '@/packages/lib/formatters';
 import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
 
@@ -52,15 +53,16 @@ interface HighlightRowProps {
 
 function HighlightRow({ glyph, title, description, children }: HighlightRowProps): ReactNode {
   return (
-    <View accessible className="min-h-9 flex-row flex-wrap content-center items-center gap-x-2.5">
+    <View accessible className="min-h-9 flex-row items-center gap-x-2.5">
       <View className="w-6 items-center">
         <Sprite name={glyph} scale={2} />
       </View>
-      <View className="min-w-[35%] flex-1">
-        <Text variant="label">{title}</Text>
-        {description !== undefined && <Text variant="caption">{description}</Text>}
+      <View className="flex-1">
+        <ValueRow value={children}>
+          <Text variant="label">{title}</Text>
+          {description !== undefined && <Text variant="caption">{description}</Text>}
+        </ValueRow>
       </View>
-      {children}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
 import { useFormatters } from '@/packages/lib/formatters';
 import { TOOL_NAMES } from '@/packages/lib/tool-names';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { useNow } from '@/packages/lib/use-now';
 import { Sprite } from '@/packages/sprites/sprite';
 
@@ -26,6 +27,7 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
   const { formatDuration } = useFormatters();
   const status = getSessionStatus(session);
   const { tone, icon, pose } = STATUS_STYLES[status];
+  const isNameWrapped = useIsCompactWidth() || isExpanded;
 
   return (
     <Pressable
@@ -40,13 +42,13 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
       <View className="flex-row items-center gap-2.5">
         <AgentAvatar tool={session.tool} pose={pose} scale={2} />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Text
               variant="label"
-              numberOfLines={isExpanded ? undefined : 1}
+              numberOfLines={isNameWrapped ? undefined : 1}
               ellipsizeMode="middle"
               className={mergeClasses(
-                isExpanded ? 'max-w-full grow' : 'min-w-[45%] flex-1',
+                isNameWrapped ? 'max-w-full grow' : 'flex-1',
                 !isLiveSession(session) && 'text-muted',
               )}
             >

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const SCROLL_MARGIN = 8;
 
@@ -15,6 +16,7 @@ interface SessionSelection {
 
 /** Expands the session that an alert or the agent bar requests, and scrolls to the list once. */
 export function useSessionSelection(request: SessionRequest): SessionSelection {
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const scrolledRequestRef = useRef<SessionRequest>(undefined);
   const [listOffset, setListOffset] = useState<number>();
@@ -24,8 +26,8 @@ export function useSessionSelection(request: SessionRequest): SessionSelection {
     const isPending = request?.sessionId !== undefined && request !== scrolledRequestRef.current;
     if (!isPending || listOffset === undefined) return;
     scrolledRequestRef.current = request;
-    scrollRef.current?.scrollTo({ y: listOffset - SCROLL_MARGIN });
-  }, [request, listOffset]);
+    scrollRef.current?.scrollTo({ y: listOffset - SCROLL_MARGIN, animated: !isMotionReduced });
+  }, [request, listOffset, isMotionReduced]);
 
   return {
     // A row that the user taps stays expanded until the next request.
