@@ -14,6 +14,7 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 
 	"github.com/mossbit/mossbit/apps/server/internal/credential"
+	"github.com/mossbit/mossbit/apps/server/internal/jsonhttp"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -72,13 +73,13 @@ func newAPNsClient(config APNsConfig, httpClient *http.Client) (*apnsClient, err
 	return &apnsClient{config: config, privateKey: privateKey, httpClient: httpClient, now: time.Now}, nil
 }
 
-func (c *apnsClient) send(ctx context.Context, token Token, message Message) error {
+func (c *apnsClient) sendMessage(ctx context.Context, token Token, message Message) error {
 	providerToken, err := c.getProviderToken()
 	if err != nil {
 		return err
 	}
 	var response apnsResponse
-	statusCode, err := postJSON(ctx, c.httpClient, c.buildRequest(providerToken, token, message), &response)
+	statusCode, err := jsonhttp.SendRequest(ctx, c.httpClient, c.buildRequest(providerToken, token, message), &response)
 	switch {
 	case err != nil:
 		return fmt.Errorf("post to APNs: %w", err)
@@ -94,7 +95,7 @@ func (c *apnsClient) send(ctx context.Context, token Token, message Message) err
 	}
 }
 
-func (c *apnsClient) buildRequest(providerToken string, token Token, message Message) jsonRequest {
+func (c *apnsClient) buildRequest(providerToken string, token Token, message Message) jsonhttp.Request {
 	baseURL := c.config.URL
 	if token.IsSandbox {
 		baseURL = c.config.SandboxURL
@@ -103,17 +104,18 @@ func (c *apnsClient) buildRequest(providerToken string, token Token, message Mes
 	if message.IsTimeSensitive {
 		interruptionLevel = "time-sensitive"
 	}
-	return jsonRequest{
-		url:         baseURL + "/3/device/" + url.PathEscape(token.Value),
-		bearerToken: providerToken,
-		headers: map[string]string{
+	return jsonhttp.Request{
+		Method:      http.MethodPost,
+		URL:         baseURL + "/3/device/" + url.PathEscape(token.Value),
+		BearerToken: providerToken,
+		Headers: map[string]string{
 			"apns-topic":       c.config.Topic,
 			"apns-push-type":   "alert",
 			"apns-priority":    "10",
 			"apns-expiration":  strconv.FormatInt(c.now().Add(message.TimeToLive).Unix(), 10),
 			"apns-collapse-id": message.CollapseID,
 		},
-		payload: apnsPayload{
+		Body: apnsPayload{
 			APS: apnsOptions{
 				Alert:             apnsAlert{Title: message.Title, Body: message.Body},
 				Sound:             "default",

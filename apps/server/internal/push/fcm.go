@@ -11,6 +11,7 @@ import (
 	"golang.org/x/sync/singleflight"
 
 	"github.com/mossbit/mossbit/apps/server/internal/credential"
+	"github.com/mossbit/mossbit/apps/server/internal/jsonhttp"
 )
 
 const (
@@ -81,7 +82,7 @@ func newFCMClient(config FCMConfig, httpClient *http.Client) (*fcmClient, error)
 	}, nil
 }
 
-func (c *fcmClient) send(ctx context.Context, token Token, message Message) error {
+func (c *fcmClient) sendMessage(ctx context.Context, token Token, message Message) error {
 	payload, err := buildFCMPayload(token, message)
 	if err != nil {
 		return err
@@ -91,8 +92,8 @@ func (c *fcmClient) send(ctx context.Context, token Token, message Message) erro
 		return err
 	}
 	var response fcmResponse
-	request := jsonRequest{url: c.sendURL, bearerToken: accessToken, payload: payload}
-	statusCode, err := postJSON(ctx, c.httpClient, request, &response)
+	request := jsonhttp.Request{Method: http.MethodPost, URL: c.sendURL, BearerToken: accessToken, Body: payload}
+	statusCode, err := jsonhttp.SendRequest(ctx, c.httpClient, request, &response)
 	switch {
 	case err != nil:
 		return fmt.Errorf("post to FCM: %w", err)

@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"sync"
 
+	"github.com/mossbit/mossbit/apps/server/internal/jsonhttp"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -22,7 +23,7 @@ type Gateway struct {
 
 // NewGateway parses the credentials in config. It opens no connection.
 func NewGateway(config Config) (*Gateway, error) {
-	return newGateway(config, newHTTPClient())
+	return newGateway(config, jsonhttp.NewClient())
 }
 
 func newGateway(config Config, httpClient *http.Client) (*Gateway, error) {
@@ -42,11 +43,11 @@ func (g *Gateway) Send(ctx context.Context, recipient Recipient, message Message
 	results := make([]error, len(recipient.Tokens))
 	var group sync.WaitGroup
 	for index, token := range recipient.Tokens {
-		send := g.fcm.send
+		sendMessage := g.fcm.sendMessage
 		if token.Platform == openapi.MobilePlatformIos {
-			send = g.apns.send
+			sendMessage = g.apns.sendMessage
 		}
-		group.Go(func() { results[index] = send(ctx, token, message) })
+		group.Go(func() { results[index] = sendMessage(ctx, token, message) })
 	}
 	group.Wait()
 	return results

@@ -10,6 +10,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"github.com/mossbit/mossbit/apps/server/internal/jsonhttp"
 )
 
 func TestResultsFollowTheOrderOfTheTokens(t *testing.T) {
@@ -25,7 +27,7 @@ func TestResultsFollowTheOrderOfTheTokens(t *testing.T) {
 
 func TestProductionClientNegotiatesHTTP2(t *testing.T) {
 	mock := startMockServices(t, respondWith(http.StatusOK, ""))
-	client, roots := newHTTPClient(), x509.NewCertPool()
+	client, roots := jsonhttp.NewClient(), x509.NewCertPool()
 	roots.AddCert(mock.server.Certificate())
 	client.Transport.(*http.Transport).TLSClientConfig = &tls.Config{RootCAs: roots}
 	mock.gateway.apns.httpClient = client

@@ -16,8 +16,8 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 
 	"github.com/mossbit/mossbit/apps/server/internal/billing"
-	"github.com/mossbit/mossbit/apps/server/internal/billing/storehttp"
 	"github.com/mossbit/mossbit/apps/server/internal/credential"
+	"github.com/mossbit/mossbit/apps/server/internal/jsonhttp"
 )
 
 const bearerTokenLifetime = 5 * time.Minute
@@ -64,7 +64,7 @@ func NewClient(config Config) (*Client, error) {
 	if !roots.AppendCertsFromPEM([]byte(cmp.Or(config.RootCertificates, appleRootCertificate))) {
 		return nil, errors.New("invalid APP_STORE_ROOT_CERTIFICATES: expected certificates in PEM")
 	}
-	return &Client{config: config, privateKey: privateKey, roots: roots, httpClient: &http.Client{Timeout: storehttp.Timeout}}, nil
+	return &Client{config: config, privateKey: privateKey, roots: roots, httpClient: jsonhttp.NewClient()}, nil
 }
 
 // VerifyPurchase looks for the transaction in production and then in the sandbox, where App Review
@@ -91,15 +91,16 @@ func (c *Client) AcknowledgePurchase(context.Context, billing.Purchase) error {
 }
 
 func (c *Client) fetchPurchase(ctx context.Context, baseURL, environment, transactionID string) (billing.Purchase, error) {
-	request, err := c.createRequest(ctx, baseURL+"/inApps/v1/subscriptions/"+transactionID)
+	bearerToken, err := c.signBearerToken()
 	if err != nil {
-		return billing.Purchase{}, err
+		return billing.Purchase{}, fmt.Errorf("sign App Store bearer token: %w", err)
 	}
+	request := jsonhttp.Request{Method: http.MethodGet, URL: baseURL + "/inApps/v1/subscriptions/" + transactionID, BearerToken: bearerToken}
 	var response statusResponse
-	statusCode, err := storehttp.SendRequest(c.httpClient, request, &response)
+	statusCode, err := jsonhttp.SendRequest(ctx, c.httpClient, request, &response)
 	switch {
 	case err != nil:
-		return billing.Purchase{}, err
+		return billing.Purchase{}, fmt.Errorf("read App Store subscription: %w", err)
 	case statusCode == http.StatusOK:
 		return c.selectPurchase(response, environment, transactionID)
 	case statusCode == http.StatusUnauthorized:
@@ -111,7 +112,7 @@ func (c *Client) fetchPurchase(ctx context.Context, baseURL, environment, transa
 	}
 }
 
-func (c *Client) createRequest(ctx context.Context, url string) (*http.Request, error) {
+func (c *Client) signBearerToken() (string, error) {
 	now := time.Now()
 	token := jwt.NewWithClaims(jwt.SigningMethodES256, jwt.MapClaims{
 		"iss": c.config.IssuerID,
@@ -121,14 +122,5 @@ func (c *Client) createRequest(ctx context.Context, url string) (*http.Request, 
 		"exp": now.Add(bearerTokenLifetime).Unix(),
 	})
 	token.Header["kid"] = c.config.KeyID
-	bearerToken, err := token.SignedString(c.privateKey)
-	if err != nil {
-		return nil, fmt.Errorf("sign App Store bearer token: %w", err)
-	}
-	request, err := http.NewRequestWithContext(ctx, http.MethodGet, url, nil)
-	if err != nil {
-		return nil, fmt.Errorf("create App Store request: %w", err)
-	}
-	request.Header.Set("Authorization", "Bearer "+bearerToken)
-	return request, nil
+	return token.SignedString(c.privateKey)
 }

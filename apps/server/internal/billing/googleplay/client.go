@@ -6,13 +6,12 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
-	"strings"
 
 	"golang.org/x/oauth2"
 
 	"github.com/mossbit/mossbit/apps/server/internal/billing"
-	"github.com/mossbit/mossbit/apps/server/internal/billing/storehttp"
 	"github.com/mossbit/mossbit/apps/server/internal/credential"
+	"github.com/mossbit/mossbit/apps/server/internal/jsonhttp"
 )
 
 const oauthScope = "https://www.googleapis.com/auth/androidpublisher"
@@ -31,30 +30,25 @@ type Client struct {
 }
 
 func NewClient(config Config) (*Client, error) {
-	tokenSource, err := credential.NewGoogleTokenSource(config.ServiceAccountJSON, oauthScope, &http.Client{Timeout: storehttp.Timeout})
+	tokenSource, err := credential.NewGoogleTokenSource(config.ServiceAccountJSON, oauthScope, jsonhttp.NewClient())
 	if err != nil {
 		return nil, fmt.Errorf("parse GOOGLE_PLAY_SERVICE_ACCOUNT_JSON: %w", err)
 	}
+	httpClient := jsonhttp.NewClient()
+	httpClient.Transport = &oauth2.Transport{Source: tokenSource, Base: httpClient.Transport}
 	return &Client{
 		purchasesURL: config.URL + "/androidpublisher/v3/applications/" + url.PathEscape(config.PackageName) + "/purchases",
-		httpClient: &http.Client{
-			Timeout:   storehttp.Timeout,
-			Transport: &oauth2.Transport{Source: tokenSource},
-		},
+		httpClient:   httpClient,
 	}, nil
 }
 
 // VerifyPurchase calls purchases.subscriptionsv2.get.
 func (c *Client) VerifyPurchase(ctx context.Context, purchaseToken string) (billing.Purchase, error) {
-	requestURL := c.purchasesURL + "/subscriptionsv2/tokens/" + url.PathEscape(purchaseToken)
-	request, err := http.NewRequestWithContext(ctx, http.MethodGet, requestURL, nil)
-	if err != nil {
-		return billing.Purchase{}, fmt.Errorf("create Google Play request: %w", err)
-	}
+	request := jsonhttp.Request{Method: http.MethodGet, URL: c.purchasesURL + "/subscriptionsv2/tokens/" + url.PathEscape(purchaseToken)}
 	var response subscriptionPurchase
-	statusCode, err := storehttp.SendRequest(c.httpClient, request, &response)
+	statusCode, err := jsonhttp.SendRequest(ctx, c.httpClient, request, &response)
 	if err != nil {
-		return billing.Purchase{}, err
+		return billing.Purchase{}, fmt.Errorf("read Google Play subscription: %w", err)
 	}
 	switch statusCode {
 	case http.StatusOK:
@@ -70,14 +64,10 @@ func (c *Client) VerifyPurchase(ctx context.Context, purchaseToken string) (bill
 // after three days.
 func (c *Client) AcknowledgePurchase(ctx context.Context, purchase billing.Purchase) error {
 	requestURL := fmt.Sprintf("%s/subscriptions/%s/tokens/%s:acknowledge", c.purchasesURL, purchase.PlanID, url.PathEscape(purchase.Token))
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, requestURL, strings.NewReader("{}"))
+	request := jsonhttp.Request{Method: http.MethodPost, URL: requestURL, Body: struct{}{}}
+	statusCode, err := jsonhttp.SendRequest(ctx, c.httpClient, request, &struct{}{})
 	if err != nil {
-		return fmt.Errorf("create Google Play request: %w", err)
-	}
-	request.Header.Set("Content-Type", "application/json")
-	statusCode, err := storehttp.SendRequest(c.httpClient, request, &struct{}{})
-	if err != nil {
-		return err
+		return fmt.Errorf("acknowledge Google Play purchase: %w", err)
 	}
 	if statusCode != http.StatusOK && statusCode != http.StatusNoContent {
 		return fmt.Errorf("acknowledge purchase: Google Play returned status %d", statusCode)
