@@ -18,7 +18,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/database"
 )
 
-// serverApplicationName tells the server's connections from the test's own.
+// serverApplicationName distinguishes the server's connections from the test's own.
 const serverApplicationName = "mossbit-under-test"
 
 // testDatabase is a new database without tables, which is dropped when its test ends.

@@ -15,7 +15,7 @@ import (
 )
 
 // To count goroutines, this test runs the server in the test's process, and is not parallel.
-func Test1000SocketsThatConnectAndLeaveLeakNoGoroutine(t *testing.T) {
+func Test1000SocketsThatConnectAndCloseLeakNoGoroutine(t *testing.T) {
 	// The connection pools of PostgreSQL and Redis grow during the test.
 	const maxPoolGoroutines = 20
 	alice := apitest.NewServer(t).CreateUser("Alice")

@@ -10,7 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestServerWithoutSettingsNamesEachServicesMissingOnes(t *testing.T) {
+func TestServerNamesEveryMissingSetting(t *testing.T) {
 	t.Parallel()
 
 	server := startProcess(t, nil, serverBinaryPath)

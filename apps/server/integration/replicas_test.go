@@ -79,7 +79,7 @@ func TestTwoReplicasPushEachAlertOnce(t *testing.T) {
 	assert.Equal(t, 40, d.countPushes())
 }
 
-// The subscription refresh stands for all periodic jobs here, because its interval is the shortest.
+// The subscription refresh represents all periodic jobs here, because its interval is the shortest.
 func TestTwoReplicasRunAPeriodicJobOncePerInterval(t *testing.T) {
 	t.Parallel()
 	d := createDeployment(t)

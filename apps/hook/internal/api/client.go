@@ -72,7 +72,7 @@ func (c *Client) fetchJSON(ctx context.Context, method, path string, body any, r
 	}
 	var members map[string]any
 	if json.Unmarshal(content, &members) != nil || members[requiredMember] == nil || json.Unmarshal(content, result) != nil {
-		return ErrUnexpectedResponse
+		return errUnexpectedResponse
 	}
 	return nil
 }

@@ -9,8 +9,8 @@ import (
 	"time"
 )
 
-// ErrUnexpectedResponse means that something other than a Mossbit server answered.
-var ErrUnexpectedResponse = errors.New("the response did not come from a Mossbit server")
+// errUnexpectedResponse means that something other than a Mossbit server answered.
+var errUnexpectedResponse = errors.New("the response did not come from a Mossbit server")
 
 // ResponseError is a response with a 4xx or 5xx status.
 type ResponseError struct {
@@ -43,7 +43,7 @@ func IsUnauthorized(err error) bool {
 
 func parseErrorResponse(response *http.Response, content []byte) error {
 	if response.StatusCode < http.StatusBadRequest {
-		return fmt.Errorf("HTTP %d: %w", response.StatusCode, ErrUnexpectedResponse)
+		return fmt.Errorf("HTTP %d: %w", response.StatusCode, errUnexpectedResponse)
 	}
 	responseErr := &ResponseError{StatusCode: response.StatusCode}
 	_ = json.Unmarshal(content, &responseErr.Body) // A proxy's error page leaves Body empty.

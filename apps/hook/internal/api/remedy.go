@@ -16,7 +16,7 @@ func SuggestRemedy(err error) string {
 	switch {
 	case errors.As(err, new(*tls.CertificateVerificationError)):
 		return "If you use a proxy, add its CA certificate to this system's trust store. Also check this computer's clock."
-	case errors.Is(err, ErrUnexpectedResponse):
+	case errors.Is(err, errUnexpectedResponse):
 		return "If this network has a sign-in page, sign in there. Otherwise check the server address."
 	case errors.As(err, new(*url.Error)):
 		return "Check your connection, your proxy settings and the server address."

@@ -9,9 +9,9 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/pathname"
 )
 
-// HomeName is the project of work in the home directory, whose own name is usually the user's,
+// homeProjectName is the project of work in the home directory, whose own name is usually the user's,
 // and of work with no directory.
-const HomeName = "~"
+const homeProjectName = "~"
 
 // Resolver names projects for one session. Its paths are normalized.
 type Resolver struct {
@@ -25,7 +25,7 @@ type Resolver struct {
 func (r Resolver) ResolveName(directory string) string {
 	rootDirectory := r.findRootDirectory(directory)
 	if rootDirectory == "" || r.isHome(rootDirectory) {
-		return HomeName
+		return homeProjectName
 	}
 	return strings.TrimSuffix(path.Base(rootDirectory), ".git")
 }

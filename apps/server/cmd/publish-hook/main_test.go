@@ -12,7 +12,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/storage"
 )
 
-// fakeCompiler stands in for `go build`, because six cold cross-compilations take minutes.
+// fakeCompiler replaces `go build`, because six cold cross-compilations take minutes.
 // The "binary" that it writes holds its platform and linker flags.
 const fakeCompiler = `#!/bin/sh
 [ "$GOOS" != "$FAILING_GOOS" ] || exit 1

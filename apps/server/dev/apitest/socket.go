@@ -94,7 +94,7 @@ func (s *Socket) WaitForResourceChange(resource openapi.Resource) {
 	}
 }
 
-// WaitForDisconnect waits until the server tells the client to disconnect for good.
+// WaitForDisconnect waits until the server sends the disconnect packet, after which a client does not reconnect.
 func (s *Socket) WaitForDisconnect() {
 	s.t.Helper()
 	s.waitForPacket(packetDisconnect)

@@ -70,8 +70,8 @@ func (s *AppStore) SetSubscription(transactionID string, subscription AppStoreSu
 	renewal := Fields{"environment": environment, "autoRenewStatus": 1}
 	status := Fields{
 		"status":                cmp.Or(subscription.Status, 1),
-		"signedTransactionInfo": s.Signer.SignPayload(s.t, mergeFields(transaction, subscription.Transaction)),
-		"signedRenewalInfo":     s.Signer.SignPayload(s.t, mergeFields(renewal, subscription.Renewal)),
+		"signedTransactionInfo": s.Signer.signPayload(s.t, mergeFields(transaction, subscription.Transaction)),
+		"signedRenewalInfo":     s.Signer.signPayload(s.t, mergeFields(renewal, subscription.Renewal)),
 	}
 	path := "/" + environment + "/inApps/v1/subscriptions/" + transactionID
 	s.responses.Store(path, Fields{"data": []Fields{{"lastTransactions": []Fields{status}}}})

@@ -48,8 +48,8 @@ func NewSigner(t testing.TB, edits ...func(leaf, intermediate *x509.Certificate)
 	}
 }
 
-// SignPayload returns payload as a JWS, with signedDate set to the present.
-func (s Signer) SignPayload(t testing.TB, payload Fields) string {
+// signPayload returns payload as a JWS, with signedDate set to the present.
+func (s Signer) signPayload(t testing.TB, payload Fields) string {
 	t.Helper()
 	token := jwt.NewWithClaims(jwt.SigningMethodES256, jwt.MapClaims(mergeFields(payload, Fields{"signedDate": time.Now().UnixMilli()})))
 	token.Header["x5c"] = s.Chain

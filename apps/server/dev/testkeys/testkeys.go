@@ -15,9 +15,6 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// ServiceAccountEmail is the client_email of every generated service account.
-const ServiceAccountEmail = "server@mossbit.test"
-
 // getServiceAccountKey shares one key among tests, because RSA key generation is slow.
 var getServiceAccountKey = sync.OnceValues(func() (*rsa.PrivateKey, error) { return rsa.GenerateKey(rand.Reader, 2048) })
 
@@ -44,7 +41,7 @@ func BuildServiceAccountJSON(t testing.TB, tokenURL string) string {
 	require.NoError(t, err)
 	account, err := json.Marshal(map[string]string{
 		"type":         "service_account",
-		"client_email": ServiceAccountEmail,
+		"client_email": "server@mossbit.test",
 		"private_key":  EncodePrivateKey(t, key),
 		"token_uri":    tokenURL,
 	})

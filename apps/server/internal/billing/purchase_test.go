@@ -1,7 +1,6 @@
 package billing_test
 
 import (
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -85,14 +84,9 @@ func TestPurchaseWithoutABuyerGoesToOneOfTwoConcurrentAccounts(t *testing.T) {
 	accounts := []*apitest.User{server.CreateUser("Alice"), server.CreateUser("Bob")}
 	server.appStore.SetSubscription("1001", storemock.AppStoreSubscription{Transaction: fields{"expiresDate": periodEnd.UnixMilli()}})
 
-	statuses := make([]int, len(accounts))
-	var requests sync.WaitGroup
-	for index, account := range accounts {
-		requests.Go(func() { statuses[index] = postPurchase(account, "ios", "1001").Status })
-	}
-	requests.Wait()
+	countByStatus := apitest.SendConcurrently(2, func(index int) apitest.Response { return postPurchase(accounts[index], "ios", "1001") })
 
-	assert.ElementsMatch(t, []int{200, 409}, statuses)
+	assert.Equal(t, map[int]int{200: 1, 409: 1}, countByStatus)
 }
 
 func TestPurchaseOfADeletedAccountCanBeRestoredOnce(t *testing.T) {
@@ -130,7 +124,7 @@ func TestGooglePlayPurchaseIsAcknowledged(t *testing.T) {
 	assert.True(t, server.googlePlay.IsAcknowledged("token"))
 }
 
-func TestChangeOfPlanRetiresTheReplacedPurchase(t *testing.T) {
+func TestChangeOfPlanDeletesTheReplacedPurchase(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)
 	alice := server.CreateUser("Alice")

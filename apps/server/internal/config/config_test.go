@@ -10,7 +10,7 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/config"
 )
 
-func parseWith(name, value string) (config.Config, error) {
+func parseWithSetting(name, value string) (config.Config, error) {
 	variables := map[string]string{
 		"PUBLIC_URL":    "https://api.example.com",
 		"DATABASE_URL":  "postgres:///mossbit",
@@ -30,21 +30,21 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		"SUPPORT_EMAIL":          "support",
 		"USER_EVENTS_PER_SECOND": "0",
 	} {
-		_, err := parseWith(name, value)
+		_, err := parseWithSetting(name, value)
 
 		assert.ErrorContains(t, err, name)
 	}
 }
 
-func TestPublicURLLosesItsTrailingSlash(t *testing.T) {
-	actual, err := parseWith("PUBLIC_URL", "https://api.example.com/")
+func TestTrailingSlashOfPublicURLIsRemoved(t *testing.T) {
+	actual, err := parseWithSetting("PUBLIC_URL", "https://api.example.com/")
 
 	require.NoError(t, err)
 	assert.Equal(t, "https://api.example.com", actual.PublicURL)
 }
 
 func TestTrustedProxiesMayHaveSpacesAfterCommas(t *testing.T) {
-	actual, err := parseWith("TRUSTED_PROXIES", "10.0.0.0/8, 192.0.2.1")
+	actual, err := parseWithSetting("TRUSTED_PROXIES", "10.0.0.0/8, 192.0.2.1")
 
 	require.NoError(t, err)
 	assert.Equal(t, []string{"10.0.0.0/8", "192.0.2.1"}, actual.TrustedProxies)

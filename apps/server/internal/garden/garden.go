@@ -65,12 +65,12 @@ func AddEnergy(tx *gorm.DB, userID uuid.UUID, amount int) error {
 
 // GetHarvestCount returns the user's lifetime number of harvests.
 func GetHarvestCount(db *gorm.DB, userID uuid.UUID) (int, error) {
-	found, err := takeGarden(db.Select("harvest_count"), userID)
+	found, err := readGardenRow(db.Select("harvest_count"), userID)
 	return found.HarvestCount, err
 }
 
-// takeGarden returns a garden without its plots, or user.ErrNotFound if the account is deleted.
-func takeGarden(query *gorm.DB, userID uuid.UUID) (garden, error) {
+// readGardenRow returns a garden without its plots, or user.ErrNotFound if the account is deleted.
+func readGardenRow(query *gorm.DB, userID uuid.UUID) (garden, error) {
 	var found garden
 	err := query.Where("user_id = ?", userID).Take(&found).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
@@ -83,7 +83,7 @@ func takeGarden(query *gorm.DB, userID uuid.UUID) (garden, error) {
 }
 
 func loadGarden(db *gorm.DB, userID uuid.UUID) (*garden, error) {
-	found, err := takeGarden(db, userID)
+	found, err := readGardenRow(db, userID)
 	if err != nil {
 		return nil, err
 	}
@@ -97,7 +97,7 @@ func (g *garden) toState() simulation.State {
 	return simulation.State{Counters: g.Counters, Plots: g.Plots}
 }
 
-// storeState makes state the garden's own and writes the garden, in at most two statements.
+// storeState assigns state to g and writes the changed rows, in at most two statements.
 func (g *garden) storeState(tx *gorm.DB, state simulation.State) error {
 	if err := g.storeChangedPlots(tx, state.Plots); err != nil {
 		return err

@@ -11,7 +11,7 @@ type Message struct {
 	HTML string `json:"html,omitempty"`
 }
 
-// Sender hands a message to a mail server, and returns once the server has accepted it.
+// Sender submits a message to a mail server, and returns once the server has accepted it.
 type Sender interface {
 	Send(ctx context.Context, message Message) error
 }

@@ -35,7 +35,7 @@ func (f fixture) newWaitingEvent(reason openapi.WaitReason) openapi.ActivityEven
 	return event
 }
 
-// setElapsedTime moves the clock, after the alerts that are due at its current time have gone.
+// setElapsedTime moves the clock, after the alerts that are due at its current time are sent.
 func (f fixture) setElapsedTime(elapsed time.Duration) {
 	f.alice.ListPushes()
 	f.Clock.Set(apitest.StartTime.Add(elapsed))

@@ -115,7 +115,7 @@ func TestFinishedTurnIsPushedAfter60Seconds(t *testing.T) {
 	assert.Equal(t, []time.Duration{time.Minute}, f.listPushTimes())
 }
 
-func TestLaterEventCancelsAnAlertThatHasNotGone(t *testing.T) {
+func TestLaterEventCancelsAnUnsentAlert(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.laptop.Ingest(f.newWaitingEvent(openapi.WaitReasonTurnFinished))
@@ -198,7 +198,7 @@ func TestOpenSocketDoesNotSuppressAPush(t *testing.T) {
 	assert.Len(t, f.alice.ListPushes(), 1)
 }
 
-func TestEachToggleSilencesOnlyItsKind(t *testing.T) {
+func TestEachToggleDisablesOnlyItsKind(t *testing.T) {
 	t.Parallel()
 	const permission, finished, kudos, nudge = "Claude Code needs you", "Claude Code has finished", "Bob sent you kudos", "Bob nudged you"
 	for toggle, expectedTitles := range map[string][]string{

@@ -14,7 +14,7 @@ import (
 )
 
 func TestAPNsRequestHasTheDocumentedForm(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusOK, ""))
+	mock := startMockServices(t, newFixedHandler(http.StatusOK, ""))
 	mock.gateway.apns.now = func() time.Time { return time.Unix(1_800_000_000, 0) }
 
 	require.NoError(t, mock.sendMessage(t, iosToken))
@@ -38,7 +38,7 @@ func TestAPNsRequestHasTheDocumentedForm(t *testing.T) {
 }
 
 func TestAPNsSandboxTokenUsesTheSandboxURL(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusOK, ""))
+	mock := startMockServices(t, newFixedHandler(http.StatusOK, ""))
 
 	require.NoError(t, mock.sendMessage(t, Token{Value: "ff", Platform: openapi.MobilePlatformIos, IsSandbox: true}))
 
@@ -46,7 +46,7 @@ func TestAPNsSandboxTokenUsesTheSandboxURL(t *testing.T) {
 }
 
 func TestAPNsTokenStaysOnePathSegment(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusOK, ""))
+	mock := startMockServices(t, newFixedHandler(http.StatusOK, ""))
 
 	require.NoError(t, mock.sendMessage(t, Token{Value: "a/b?c", Platform: openapi.MobilePlatformIos}))
 
@@ -54,7 +54,7 @@ func TestAPNsTokenStaysOnePathSegment(t *testing.T) {
 }
 
 func TestAPNsProviderTokenIsSignedWithTheTeamKey(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusOK, ""))
+	mock := startMockServices(t, newFixedHandler(http.StatusOK, ""))
 
 	require.NoError(t, mock.sendMessage(t, iosToken))
 
@@ -65,7 +65,7 @@ func TestAPNsProviderTokenIsSignedWithTheTeamKey(t *testing.T) {
 }
 
 func TestAPNsProviderTokenIsRenewedAfter40Minutes(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusOK, ""))
+	mock := startMockServices(t, newFixedHandler(http.StatusOK, ""))
 	startedAt := time.Now()
 	readTokenAfter := func(elapsed time.Duration) string {
 		mock.gateway.apns.now = func() time.Time { return startedAt.Add(elapsed) }
@@ -80,7 +80,7 @@ func TestAPNsProviderTokenIsRenewedAfter40Minutes(t *testing.T) {
 }
 
 func TestAPNsExpiredProviderTokenIsReplacedForTheRetry(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusForbidden, `{"reason":"ExpiredProviderToken"}`))
+	mock := startMockServices(t, newFixedHandler(http.StatusForbidden, `{"reason":"ExpiredProviderToken"}`))
 	require.Error(t, mock.sendMessage(t, iosToken))
 	expiredToken := readBearerToken(mock)
 
@@ -93,7 +93,7 @@ func TestAPNsExpiredProviderTokenIsReplacedForTheRetry(t *testing.T) {
 func TestAPNsStatus410ReportsWhenTheTokenWasUnregistered(t *testing.T) {
 	for _, reason := range []string{"Unregistered", "ExpiredToken"} {
 		t.Run(reason, func(t *testing.T) {
-			mock := startMockServices(t, respondWith(http.StatusGone, `{"reason":"`+reason+`","timestamp":1800000000123}`))
+			mock := startMockServices(t, newFixedHandler(http.StatusGone, `{"reason":"`+reason+`","timestamp":1800000000123}`))
 
 			err := mock.sendMessage(t, iosToken)
 
@@ -110,7 +110,7 @@ func TestAPNsPermanentFailuresAreRejections(t *testing.T) {
 		"PayloadTooLarge":        413,
 	} {
 		t.Run(reason, func(t *testing.T) {
-			mock := startMockServices(t, respondWith(statusCode, `{"reason":"`+reason+`"}`))
+			mock := startMockServices(t, newFixedHandler(statusCode, `{"reason":"`+reason+`"}`))
 
 			err := mock.sendMessage(t, iosToken)
 
@@ -128,7 +128,7 @@ func TestAPNsOverloadIsTemporary(t *testing.T) {
 		`{"reason":"Shutdown"}`:            503,
 	} {
 		t.Run(http.StatusText(statusCode), func(t *testing.T) {
-			mock := startMockServices(t, respondWith(statusCode, body))
+			mock := startMockServices(t, newFixedHandler(statusCode, body))
 
 			assert.True(t, IsTemporary(mock.sendMessage(t, iosToken)))
 		})

@@ -13,7 +13,7 @@ import (
 const fcmSuccessBody = `{"name":"projects/mossbit/messages/1"}`
 
 func TestFCMRequestHasTheDocumentedForm(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusOK, fcmSuccessBody))
+	mock := startMockServices(t, newFixedHandler(http.StatusOK, fcmSuccessBody))
 
 	require.NoError(t, mock.sendMessage(t, androidToken))
 
@@ -29,7 +29,7 @@ func TestFCMRequestHasTheDocumentedForm(t *testing.T) {
 }
 
 func TestFCMAccessTokenIsRequestedOnceForTheMessagingScope(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusOK, fcmSuccessBody))
+	mock := startMockServices(t, newFixedHandler(http.StatusOK, fcmSuccessBody))
 
 	require.NoError(t, mock.sendMessage(t, androidToken))
 	require.NoError(t, mock.sendMessage(t, androidToken))
@@ -42,13 +42,13 @@ func TestFCMAccessTokenIsRequestedOnceForTheMessagingScope(t *testing.T) {
 }
 
 func TestFCMReportsAnUnregisteredToken(t *testing.T) {
-	mock := startMockServices(t, respondWithFCMError(http.StatusNotFound, "UNREGISTERED"))
+	mock := startMockServices(t, newFCMErrorHandler(http.StatusNotFound, "UNREGISTERED"))
 
 	assert.Equal(t, &UnregisteredError{}, mock.sendMessage(t, androidToken))
 }
 
 func TestFCMStatus404WithoutAnErrorCodeIsNotAnUnregisteredToken(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusNotFound, `{"error":{"code":404,"status":"NOT_FOUND"}}`))
+	mock := startMockServices(t, newFixedHandler(http.StatusNotFound, `{"error":{"code":404,"status":"NOT_FOUND"}}`))
 
 	assert.ErrorIs(t, mock.sendMessage(t, androidToken), ErrRejected)
 }
@@ -60,7 +60,7 @@ func TestFCMPermanentFailuresAreRejections(t *testing.T) {
 		"SENDER_ID_MISMATCH":     403,
 	} {
 		t.Run(errorCode, func(t *testing.T) {
-			mock := startMockServices(t, respondWithFCMError(statusCode, errorCode))
+			mock := startMockServices(t, newFCMErrorHandler(statusCode, errorCode))
 
 			err := mock.sendMessage(t, androidToken)
 
@@ -73,15 +73,15 @@ func TestFCMPermanentFailuresAreRejections(t *testing.T) {
 func TestFCMOverloadIsTemporary(t *testing.T) {
 	for errorCode, statusCode := range map[string]int{"QUOTA_EXCEEDED": 429, "INTERNAL": 500, "UNAVAILABLE": 503} {
 		t.Run(errorCode, func(t *testing.T) {
-			mock := startMockServices(t, respondWithFCMError(statusCode, errorCode))
+			mock := startMockServices(t, newFCMErrorHandler(statusCode, errorCode))
 
 			assert.True(t, IsTemporary(mock.sendMessage(t, androidToken)))
 		})
 	}
 }
 
-func respondWithFCMError(statusCode int, errorCode string) http.HandlerFunc {
-	return respondWith(statusCode, fmt.Sprintf(`{"error": {"code": %d, "details": [
+func newFCMErrorHandler(statusCode int, errorCode string) http.HandlerFunc {
+	return newFixedHandler(statusCode, fmt.Sprintf(`{"error": {"code": %d, "details": [
 		{"@type": "type.googleapis.com/google.rpc.BadRequest"},
 		{"@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError", "errorCode": %q}
 	]}}`, statusCode, errorCode))

@@ -16,8 +16,8 @@ import (
 
 func TestResultsFollowTheOrderOfTheTokens(t *testing.T) {
 	router := http.NewServeMux()
-	router.Handle("/production/", respondWith(http.StatusOK, ""))
-	router.Handle("/v1/", respondWithFCMError(http.StatusNotFound, "UNREGISTERED"))
+	router.Handle("/production/", newFixedHandler(http.StatusOK, ""))
+	router.Handle("/v1/", newFCMErrorHandler(http.StatusNotFound, "UNREGISTERED"))
 	mock := startMockServices(t, router.ServeHTTP)
 
 	results := mock.gateway.Send(t.Context(), Recipient{Tokens: []Token{androidToken, iosToken}}, testMessage)
@@ -26,7 +26,7 @@ func TestResultsFollowTheOrderOfTheTokens(t *testing.T) {
 }
 
 func TestProductionClientNegotiatesHTTP2(t *testing.T) {
-	mock := startMockServices(t, respondWith(http.StatusOK, ""))
+	mock := startMockServices(t, newFixedHandler(http.StatusOK, ""))
 	client, roots := jsonhttp.NewClient(), x509.NewCertPool()
 	roots.AddCert(mock.server.Certificate())
 	client.Transport.(*http.Transport).TLSClientConfig = &tls.Config{RootCAs: roots}

@@ -49,7 +49,7 @@ func startMockServices(t *testing.T, handlePush http.HandlerFunc) *mockServices 
 	router := http.NewServeMux()
 	router.HandleFunc("POST /oauth", func(writer http.ResponseWriter, request *http.Request) {
 		mock.assertions <- request.FormValue("assertion")
-		respondWith(http.StatusOK, `{"access_token":"access-1","token_type":"Bearer","expires_in":3600}`)(writer, request)
+		newFixedHandler(http.StatusOK, `{"access_token":"access-1","token_type":"Bearer","expires_in":3600}`)(writer, request)
 	})
 	router.HandleFunc("POST /", func(writer http.ResponseWriter, request *http.Request) {
 		body, _ := io.ReadAll(request.Body)
@@ -89,7 +89,7 @@ func buildTestConfig(t *testing.T, serverURL string, apnsKey *ecdsa.PrivateKey) 
 	}
 }
 
-func respondWith(statusCode int, body string) http.HandlerFunc {
+func newFixedHandler(statusCode int, body string) http.HandlerFunc {
 	return func(writer http.ResponseWriter, _ *http.Request) {
 		writer.WriteHeader(statusCode)
 		_, _ = io.WriteString(writer, body)

@@ -13,19 +13,19 @@ const redisTimeout = 250 * time.Millisecond
 
 // SharedLimiter counts in Redis, across replicas. It allows every request while Redis is down.
 type SharedLimiter struct {
-	allow  func(ctx context.Context, key string, limit redis_rate.Limit) (*redis_rate.Result, error)
-	logger *slog.Logger
+	limiter *redis_rate.Limiter
+	logger  *slog.Logger
 }
 
 func NewSharedLimiter(redisClient *redis.Client, logger *slog.Logger) *SharedLimiter {
-	return &SharedLimiter{allow: redis_rate.NewLimiter(redisClient).Allow, logger: logger}
+	return &SharedLimiter{limiter: redis_rate.NewLimiter(redisClient), logger: logger}
 }
 
 // Consume counts one request for key, or returns rate_limited. A burst may use all of perHour.
 func (l *SharedLimiter) Consume(ctx context.Context, key string, perHour int) error {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
-	result, err := l.allow(ctx, key, redis_rate.PerHour(perHour))
+	result, err := l.limiter.Allow(ctx, key, redis_rate.PerHour(perHour))
 	if err != nil {
 		l.logger.WarnContext(ctx, "rate limit not checked", "error", err)
 		return nil

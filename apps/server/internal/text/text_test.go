@@ -13,7 +13,7 @@ import (
 
 var nameRule = text.NameRule{MinLength: 1, MaxLength: 30, ErrorCode: openapi.ErrorCodeInvalidTeamName}
 
-func TestNormalizeName(t *testing.T) {
+func TestNormalizedNameIsComposedWithoutExtraSpacesOrControlCharacters(t *testing.T) {
 	for input, expected := range map[string]string{
 		"\t Ada \n Lovelace \n": "Ada Lovelace",
 		"山田\u3000太郎":            "山田 太郎",
@@ -26,7 +26,7 @@ func TestNormalizeName(t *testing.T) {
 	}
 }
 
-func TestNormalizeCode(t *testing.T) {
+func TestNormalizedCodeIgnoresCaseSeparatorsAndWidth(t *testing.T) {
 	for _, input := range []string{"ABCD2345", " abcd-2345\n", "ａｂｃｄ　２３４５", "ABCDー2345", "AB\u00a0CD–23\u200b45"} {
 		assert.Equal(t, "ABCD2345", text.NormalizeCode(input), input)
 	}

@@ -4,7 +4,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"github.com/mossbit/mossbit/apps/server/dev/apitest"
@@ -94,11 +93,10 @@ func TestKudosCountForTheSenderAndTheRecipient(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	alice, bob := server.CreateUser("Alice"), server.CreateUser("Bob")
-	team := apitest.Decode[openapi.Team](alice.Post("/teams", apitest.JSON{"name": "Platform"}))
-	bob.Post("/teams/join", apitest.JSON{"code": team.InviteCode}).RequireSuccess()
+	team := alice.CreateTeam(bob)
 
 	for range 10 {
-		alice.Post("/teams/"+team.ID.String()+"/kudos", apitest.JSON{"id": uuid.New(), "toUserId": bob.ID}).RequireSuccess()
+		alice.SendKudos(team, bob).RequireSuccess()
 	}
 
 	assert.Equal(t, []openapi.ItemID{"weapon_heart_wand"}, alice.TickGarden().UnlockedItemIds)

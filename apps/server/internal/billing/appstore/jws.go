@@ -50,7 +50,7 @@ func verifyJWS(signed string, roots *x509.CertPool, environment string, claims s
 		if err != nil {
 			return nil, err
 		}
-		// The root in the header proves nothing, so roots takes its place.
+		// The root in the header is untrusted, so the chain is verified against roots.
 		leaf, intermediate := chain[0], chain[1]
 		return leaf.PublicKey, verifyChain(leaf, intermediate, roots, time.UnixMilli(claims.getSignedPayload().SignedDate))
 	}, jwt.WithValidMethods([]string{jwt.SigningMethodES256.Alg()}))

@@ -62,8 +62,8 @@ func (s *simulator) waterPlant(plot *Plot) {
 // advancePlant moves a growing plant to its next stage, and makes a mature one harvestable.
 func (s *simulator) advancePlant(plot *Plot) {
 	plot.WateringCount = 0
-	plot.Stage = min(plot.Stage+1, MatureStage)
-	plot.IsHarvestable = plot.Stage == MatureStage
+	plot.Stage = min(plot.Stage+1, matureStage)
+	plot.IsHarvestable = plot.Stage == matureStage
 	s.rebuildIndex()
 }
 

@@ -9,9 +9,9 @@ import (
 
 // The reasons why a user's command is refused.
 var (
-	ErrPlotNotFound  = apperror.New(openapi.ErrorCodeNotFound, "plotId is not in an open area")
-	ErrDecorNotFound = apperror.New(openapi.ErrorCodeNotFound, "the plot does not hold the decor item")
-	ErrNoSeeds       = apperror.New(openapi.ErrorCodeNoSeeds, "seedCount is 0: planting takes 1")
+	errPlotNotFound  = apperror.New(openapi.ErrorCodeNotFound, "plotId is not in an open area")
+	errDecorNotFound = apperror.New(openapi.ErrorCodeNotFound, "the plot does not hold the decor item")
+	errNoSeeds       = apperror.New(openapi.ErrorCodeNoSeeds, "seedCount is 0: planting takes 1")
 )
 
 // SetFocus changes the weights of later selections. NextActionKind stays if it is still available.
@@ -25,9 +25,9 @@ func SetFocus(state State, focus openapi.Focus) State {
 func PlantSeed(state State, kind openapi.PlantKind, plotID int) (State, error) {
 	switch {
 	case !state.hasPlot(plotID):
-		return State{}, ErrPlotNotFound
+		return State{}, errPlotNotFound
 	case state.SeedCount == 0:
-		return State{}, ErrNoSeeds
+		return State{}, errNoSeeds
 	}
 	s := newSimulator(state)
 	s.EnergyDebt += PlantingCost
@@ -43,7 +43,7 @@ func PlaceDecor(state State, itemID openapi.ItemID, plotID int) (State, error) {
 		return MoveDecor(state, itemID, fromPlotID, plotID)
 	}
 	if !state.hasPlot(plotID) {
-		return State{}, ErrPlotNotFound
+		return State{}, errPlotNotFound
 	}
 	s := newSimulator(state)
 	s.replacePlot(plotID, freeCopy)
@@ -54,9 +54,9 @@ func PlaceDecor(state State, itemID openapi.ItemID, plotID int) (State, error) {
 func MoveDecor(state State, itemID openapi.ItemID, fromPlotID, toPlotID int) (State, error) {
 	switch {
 	case !state.hasPlot(fromPlotID) || !state.hasPlot(toPlotID):
-		return State{}, ErrPlotNotFound
+		return State{}, errPlotNotFound
 	case state.Plots[fromPlotID].DecorItemID != itemID:
-		return State{}, ErrDecorNotFound
+		return State{}, errDecorNotFound
 	}
 	s := newSimulator(state)
 	s.Plots[fromPlotID] = Plot{}
@@ -68,9 +68,9 @@ func MoveDecor(state State, itemID openapi.ItemID, fromPlotID, toPlotID int) (St
 func RemoveDecor(state State, plotID int) (State, error) {
 	switch {
 	case !state.hasPlot(plotID):
-		return State{}, ErrPlotNotFound
+		return State{}, errPlotNotFound
 	case !state.Plots[plotID].HasDecor():
-		return State{}, ErrDecorNotFound
+		return State{}, errDecorNotFound
 	}
 	s := newSimulator(state)
 	s.Plots[plotID] = Plot{}

@@ -36,13 +36,13 @@ func TestPlantSeedCostsASeedAndFiveEnergy(t *testing.T) {
 	assert.Equal(t, 4, actual.SeedCount)
 }
 
-func TestPlantSeedNamesWhatIsMissing(t *testing.T) {
+func TestPlantSeedRequiresASeedAndAnOpenPlot(t *testing.T) {
 	cases := []struct {
 		seedCount, plotID int
 		expected          error
 	}{
-		{seedCount: 0, plotID: 0, expected: ErrNoSeeds},
-		{seedCount: 1, plotID: 24, expected: ErrPlotNotFound},
+		{seedCount: 0, plotID: 0, expected: errNoSeeds},
+		{seedCount: 1, plotID: 24, expected: errPlotNotFound},
 	}
 	for _, testCase := range cases {
 		state := NewState(1)
@@ -104,11 +104,11 @@ func TestMoveDecorRefusesAPlotWithAnotherItem(t *testing.T) {
 
 	_, err := MoveDecor(state, "decor_arcade", 9, 10)
 
-	require.ErrorIs(t, err, ErrDecorNotFound)
+	require.ErrorIs(t, err, errDecorNotFound)
 }
 
 func TestRemoveDecorRefusesAPlant(t *testing.T) {
 	_, err := RemoveDecor(createGarden(1), 2)
 
-	require.ErrorIs(t, err, ErrDecorNotFound)
+	require.ErrorIs(t, err, errDecorNotFound)
 }

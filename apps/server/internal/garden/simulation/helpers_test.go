@@ -1,6 +1,10 @@
 package simulation
 
-import "github.com/mossbit/mossbit/apps/server/internal/openapi"
+import (
+	"slices"
+
+	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+)
 
 var startItems = UnlockedItems{
 	PlantKinds:   []openapi.PlantKind{"tulip", "daisy", "strawberry"},
@@ -25,6 +29,13 @@ func createGarden(plantCount int) State {
 		state, _ = tickWithEnergy(state, 1+state.PlantCount/4)
 	}
 	return state
+}
+
+// listPlants returns the plants in planting order.
+func listPlants(state State) []Plot {
+	plants := slices.DeleteFunc(slices.Clone(state.Plots), func(plot Plot) bool { return !plot.HasPlant() })
+	slices.SortFunc(plants, func(a, b Plot) int { return a.PlantNumber - b.PlantNumber })
+	return plants
 }
 
 func listActionKinds(actions []Action) []openapi.GardenActionKind {

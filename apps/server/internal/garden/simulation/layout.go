@@ -15,8 +15,8 @@ var (
 	decorOffsets = []int{5, 10, 19, 22, 15, 4, 23, 14}
 )
 
-// addToFreePlot puts content on the free plot that suits it best and returns that plot's id. It opens
-// an area if none suits.
+// addToFreePlot puts content on a free plot for its kind and returns that plot's id. It opens an
+// area if there is none.
 func (s *simulator) addToFreePlot(content Plot) int {
 	findPlot := s.findPlantPlot
 	if content.HasDecor() {

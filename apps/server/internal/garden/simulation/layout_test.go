@@ -23,7 +23,7 @@ func TestFillOrdersCoverEachPlotOfAnAreaOnce(t *testing.T) {
 	assert.ElementsMatch(t, expected, slices.Concat(plantOffsets, decorOffsets))
 }
 
-func TestYoungGardenGathersNearTheCottage(t *testing.T) {
+func TestFirstPlantsTakeTheLowestPlantPlots(t *testing.T) {
 	assert.Equal(t, []int{0, 1, 2, 3, 6}, listPlotIDs(createGarden(5).Plots, Plot.HasPlant))
 }
 

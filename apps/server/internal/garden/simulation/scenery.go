@@ -49,13 +49,13 @@ func GetNextSproutPlantCount(plantCount int) *int {
 
 // GetWeather returns a garden's weather on a date.
 func GetWeather(randomSeed uint64, date calendar.Date) openapi.Weather {
-	roll := rand.NewPCG(uint64(date.Time().Unix()), randomSeed).Uint64() % 100
+	sample := rand.NewPCG(uint64(date.Time().Unix()), randomSeed).Uint64() % 100
 	switch percentages := weatherPercentages[date.Season()]; {
-	case roll < percentages.snow:
+	case sample < percentages.snow:
 		return openapi.WeatherSnow
-	case roll < percentages.snow+percentages.rain:
+	case sample < percentages.snow+percentages.rain:
 		return openapi.WeatherRain
-	case roll < percentages.snow+percentages.rain+percentages.cloud:
+	case sample < percentages.snow+percentages.rain+percentages.cloud:
 		return openapi.WeatherCloud
 	default:
 		return openapi.WeatherSun

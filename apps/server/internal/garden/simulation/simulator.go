@@ -14,7 +14,7 @@ type simulator struct {
 // plotIndex lets the simulator select an action without scanning the plots. Most actions are
 // waterings that leave it valid; the others call rebuildIndex.
 type plotIndex struct {
-	// growingPlotIDs holds the plants below MatureStage, oldest first.
+	// growingPlotIDs holds the plants below matureStage, oldest first.
 	growingPlotIDs []int
 	maturePlotIDs  []int
 	// harvestPlotID is the mature plant to harvest next. It is set if there is a mature plant.
@@ -47,7 +47,7 @@ func (s *simulator) rebuildIndex() {
 	index := plotIndex{growingPlotIDs: s.index.growingPlotIDs[:0], maturePlotIDs: s.index.maturePlotIDs[:0]}
 	for plotID, plot := range s.Plots {
 		switch {
-		case plot.Stage == MatureStage:
+		case plot.Stage == matureStage:
 			index.maturePlotIDs = append(index.maturePlotIDs, plotID)
 		case plot.HasPlant():
 			index.growingPlotIDs = append(index.growingPlotIDs, plotID)

@@ -9,8 +9,8 @@ import (
 )
 
 const (
-	// MatureStage is a plant's last stage. A planting starts at stage 0.
-	MatureStage = 4
+	// matureStage is a plant's last stage. A planting starts at stage 0.
+	matureStage = 4
 
 	initialSeedCount = 5
 )
@@ -52,7 +52,7 @@ type Plot struct {
 	// PlantNumber is the plant's position in planting order, from 0.
 	PlantNumber int `json:"plantNumber,omitzero"`
 	Stage       int `json:"stage,omitzero"`
-	// WateringCount is the progress toward the next stage or, at MatureStage, the next harvest.
+	// WateringCount is the progress toward the next stage or, at matureStage, the next harvest.
 	WateringCount int  `json:"wateringCount,omitzero"`
 	IsHarvestable bool `json:"isHarvestable,omitzero"`
 
@@ -106,13 +106,13 @@ func (p Plot) isEmpty() bool {
 
 // NeedsPruning reports whether the plant's next stage takes a pruning after its waterings.
 func (p Plot) NeedsPruning() bool {
-	return p.Stage == MatureStage-1
+	return p.Stage == matureStage-1
 }
 
 // CountRequiredWaterings returns the waterings that the plant's next stage or next harvest takes
 // in a garden of plantCount plants.
 func (p Plot) CountRequiredWaterings(plantCount int) int {
-	if p.Stage == MatureStage {
+	if p.Stage == matureStage {
 		return 3 + plantCount/3
 	}
 	return 1 + p.PlantNumber/3

@@ -7,8 +7,8 @@ import (
 )
 
 const (
-	// MaxReportedActions is the length limit of Report.Actions.
-	MaxReportedActions = 100
+	// maxReportedActions is the length limit of Report.Actions.
+	maxReportedActions = 100
 
 	maxActionsPerTick = 100_000
 )
@@ -25,24 +25,24 @@ type Action struct {
 type Report struct {
 	EnergySpent  int                  `json:"energySpent,omitzero"`
 	ActionCounts openapi.ActionCounts `json:"actionCounts,omitzero"`
-	// Actions holds the last MaxReportedActions actions, oldest first.
+	// Actions holds the last maxReportedActions actions, oldest first.
 	Actions []Action `json:"actions,omitzero"`
 }
 
 // Tick spends energy until the garden cannot afford its next action, or for at most
 // maxActionsPerTick actions.
 func Tick(state State, unlocked UnlockedItems) (State, Report) {
-	simulator := newSimulator(state)
-	report := Report{EnergySpent: simulator.repayDebt()}
+	s := newSimulator(state)
+	report := Report{EnergySpent: s.repayDebt()}
 	for range maxActionsPerTick {
-		task := simulator.selectTask()
-		if task.getCost() > simulator.Energy {
+		selected := s.selectTask()
+		if selected.getCost() > s.Energy {
 			break
 		}
-		report.addAction(simulator.performTask(task, unlocked))
-		report.EnergySpent += task.getCost()
+		report.addAction(s.performTask(selected, unlocked))
+		report.EnergySpent += selected.getCost()
 	}
-	return simulator.finalizeState(), report
+	return s.finalizeState(), report
 }
 
 // MergeReports returns one report that covers earlier and then later.
@@ -77,5 +77,5 @@ func (r *Report) addAction(action Action) {
 }
 
 func truncateActions(actions []Action) []Action {
-	return actions[max(0, len(actions)-MaxReportedActions):]
+	return actions[max(0, len(actions)-maxReportedActions):]
 }
