@@ -39,3 +39,11 @@ it.each(Object.entries({ ...HATS, ...OUTFITS, ...WEAPONS }))(
     expect(listCoveredPixels(FACES.default.open, layer)).toEqual([]);
   },
 );
+
+it("overlaps a hat with only the last row of the sprout's stem", () => {
+  const sproutLayer = drawSproutLayer(SPROUTS[2], HATS.hat_straw);
+
+  const coveredRows = listCoveredPixels(HATS.hat_straw, sproutLayer).map(({ y }) => y);
+
+  expect(new Set(coveredRows).size).toBe(1);
+});
