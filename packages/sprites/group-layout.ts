@@ -1,9 +1,9 @@
-/** Larger groups use smaller slimes and longer rows. */
-const DENSITIES = [
-  { maxSlimeCount: 9, scale: 3, maxColumnCount: 5 },
-  { maxSlimeCount: 26, scale: 2, maxColumnCount: 7 },
-];
-const HIGHEST_DENSITY = { scale: 1.5, maxColumnCount: 9 };
+/** A larger group uses smaller slimes and longer rows. */
+const MAX_SMALL_GROUP_SIZE = 9;
+const DENSITIES = {
+  small: { scale: 3, maxColumnCount: 5 },
+  large: { scale: 2, maxColumnCount: 7 },
+};
 
 const USABLE_WIDTH_PERCENT = 90;
 const MAX_COLUMN_WIDTH_PERCENT = 24;
@@ -40,7 +40,7 @@ function listPositions(slimeCount: number, columnCount: number): GroupPosition[]
 /** Arranges `slimeCount` slimes in rows, from the front and from the center outward. */
 export function calculateGroupLayout(slimeCount: number): GroupLayout {
   const { scale, maxColumnCount } =
-    DENSITIES.find(({ maxSlimeCount }) => slimeCount <= maxSlimeCount) ?? HIGHEST_DENSITY;
+    slimeCount <= MAX_SMALL_GROUP_SIZE ? DENSITIES.small : DENSITIES.large;
   const columnCount =
     slimeCount <= maxColumnCount
       ? slimeCount

@@ -11,12 +11,10 @@ import { Landscape, type SkyPhase } from './landscape';
 import { getSpriteSize, Sprite, type SpriteName } from './sprite';
 import { TiledSprite } from './tiled-sprite';
 
+const LANDSCAPE_HEIGHT_POINTS = 156;
 // In art pixels.
-const LANDSCAPE_HEIGHT = 52;
 const ROW_HEIGHT = 17;
 const BOTTOM_MARGIN = 4;
-
-const MAX_ANIMATED_SLIME_COUNT = 12;
 
 export interface GroupMember {
   id: string;
@@ -34,7 +32,7 @@ interface GroupSceneProps {
   className?: string;
 }
 
-/** Up to 50 slimes standing together in a landscape. The ground grows with each row. */
+/** Slimes standing together in a landscape. The ground grows with each row. */
 export function GroupScene({ members, season, skyPhase, className }: GroupSceneProps): ReactNode {
   const isFocused = useIsFocused();
   const { scale, rowCount, positions } = calculateGroupLayout(members.length);
@@ -45,7 +43,7 @@ export function GroupScene({ members, season, skyPhase, className }: GroupSceneP
         season={season}
         skyPhase={skyPhase}
         scale={scale}
-        height={LANDSCAPE_HEIGHT * scale}
+        height={LANDSCAPE_HEIGHT_POINTS}
       />
       {rowCount > 1 && (
         <TiledSprite
@@ -65,12 +63,7 @@ export function GroupScene({ members, season, skyPhase, className }: GroupSceneP
             zIndex: rowCount - positions[index].rowIndex,
           }}
         >
-          <AnimatedSlime
-            slime={slime}
-            scale={scale}
-            hopCount={hopCount}
-            isPaused={!isFocused || index >= MAX_ANIMATED_SLIME_COUNT}
-          />
+          <AnimatedSlime slime={slime} scale={scale} hopCount={hopCount} isPaused={!isFocused} />
           {emote && (
             <Sprite
               name={emote}

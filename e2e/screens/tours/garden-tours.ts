@@ -40,7 +40,11 @@ export const GARDEN_TOURS: Tour[] = [
       Garden: [],
       'Sprout level': [showGarden({ plantCount: 40, summary: AWAY_SUMMARY })],
       'Away summary': [pressClose],
-      'New items': [pressClose, showGarden({ plantCount: 18 }), unlockItems],
+      'New items': [
+        pressClose,
+        showGarden({ plantCount: 18, sproutLevel: 3, nextSproutPlantCount: 40 }),
+        unlockItems,
+      ],
       Energy: [setNewItems([]), pressButtons('garden.energy.label')],
       Slime: [pressClose, pressButtons('garden.slime.title')],
       Agent: [pressButtons('garden.agent.label')],

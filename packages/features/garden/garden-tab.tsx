@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useGarden } from '@/packages/api/queries/garden';
 import { useIsForeground } from '@/packages/api/use-is-foreground';
 import { QueryView } from '@/packages/components/query-view';
+import { ScreenFrame } from '@/packages/components/screen-frame';
+import { ScrollContent } from '@/packages/components/scroll-content';
 import { getLocalTime } from '@/packages/lib/local-time';
 import { useClockValue } from '@/packages/lib/use-clock-value';
 
@@ -18,15 +20,28 @@ export function GardenTab(props: GardenTabProps): ReactNode {
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
   const skyPhase = useClockValue(() => getSkyPhase(getLocalTime().hour));
+  const isUnavailable = !query.data && (query.isError || query.isPaused);
+
+  const content = (
+    <QueryView query={query} skeleton={<GardenSkeleton />}>
+      {(garden) => (
+        <GardenContent garden={garden} skyPhase={skyPhase} isVisible={isVisible} {...props} />
+      )}
+    </QueryView>
+  );
 
   return (
     <View className="flex-1 bg-background">
       <GardenHeader garden={query.data} isNight={skyPhase === 'night'} />
-      <QueryView query={query} skeleton={<GardenSkeleton />}>
-        {(garden) => (
-          <GardenContent garden={garden} skyPhase={skyPhase} isVisible={isVisible} {...props} />
-        )}
-      </QueryView>
+      {isUnavailable ? (
+        <ScreenFrame>
+          <View className="flex-1 pt-14">
+            <ScrollContent>{content}</ScrollContent>
+          </View>
+        </ScreenFrame>
+      ) : (
+        content
+      )}
     </View>
   );
 }

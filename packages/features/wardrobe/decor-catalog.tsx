@@ -71,7 +71,7 @@ export function DecorCatalog({ initialType, plotId }: DecorCatalogProps): ReactN
   const preview = <DecorPreview itemId={selectedItemId ?? DEFAULT_PREVIEW_ITEM_IDS[type]} />;
   return (
     <>
-      {!isCompact && <View className="px-5 pb-3">{preview}</View>}
+      {!isCompact && <View className="px-5 py-1.5">{preview}</View>}
       <ItemBrowser
         types={PLACEABLE_TYPES}
         selectedType={type}

@@ -59,7 +59,7 @@ export function ItemBrowser<Type extends ItemType>({
 
   return (
     <>
-      <View className="px-5 pb-1">
+      <View className="px-5 pb-1 pt-1.5">
         <SegmentedControl
           label={t('wardrobe.typeLabel')}
           options={types.map((type) => ({

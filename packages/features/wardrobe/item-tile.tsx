@@ -25,7 +25,7 @@ function TileBadge({ item }: { item: Item }): ReactNode {
   if (!item.isNew) return null;
   return (
     <View className="absolute left-1 top-1 rounded-full bg-warning-tint px-1.5 py-0.5">
-      <Text variant="footnote" className="font-bold text-warning">
+      <Text variant="footnote" maxFontSizeMultiplier={1.3} className="font-bold text-warning">
         {t('wardrobe.new')}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Item, ItemType } from '@/packages/api/types';
 import { Chip } from '@/packages/components/ui/chip';
 import { IconButton } from '@/packages/components/ui/icon-button';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { isWearableType, WEARABLE_TYPES, type WearableType } from '@/packages/sprites/item-types';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 import { SlimeColorPicker } from '@/packages/sprites/slime-color-picker';
@@ -25,6 +26,7 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
   const { slime, trialItem, changeCount, toggleItem, endTrial, setColor } = useSlimeEditor();
   const [type, setType] = useState(isWearableType(initialType) ? initialType : 'hat');
   const [isColorPickerOpen, setIsColorPickerOpen] = useState(false);
+  const isCompactWidth = useIsCompactWidth();
   const tileScale = usePreviewScale() - 1;
   const previewSlime = trialItem ? { ...slime, [trialItem.type]: trialItem.id } : slime;
 
@@ -64,7 +66,9 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
 
   const overlay = (
     <>
-      {trialItem && <Chip tone="warning" icon="lock-closed" label={t('wardrobe.tryingOn')} />}
+      {trialItem && !isCompactWidth && (
+        <Chip tone="warning" icon="lock-closed" label={t('wardrobe.tryingOn')} />
+      )}
       <View className="ml-auto self-end">
         <IconButton
           variant="overlay"
@@ -78,7 +82,7 @@ export function Wardrobe({ initialType }: { initialType?: ItemType }): ReactNode
 
   return (
     <>
-      <View className="px-5 pb-3">
+      <View className="px-5 py-1.5">
         <PreviewCard overlay={overlay}>
           <SlimePreview slime={previewSlime} changeCount={changeCount} />
         </PreviewCard>

@@ -21,6 +21,7 @@ export function GardenHeader({ garden, isNight }: GardenHeaderProps): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const variant = garden ? 'overlay' : 'tinted';
 
   return (
     <View
@@ -33,10 +34,20 @@ export function GardenHeader({ garden, isNight }: GardenHeaderProps): ReactNode 
           <StreakChip />
           {garden && <WeatherChip garden={garden} isNight={isNight} />}
         </View>
-        <ItemScreenButton screenName="Wardrobe" icon="shirt-outline" label={t('garden.wardrobe')} />
-        <ItemScreenButton screenName="Decor" icon="hammer-outline" label={t('garden.decor')} />
+        <ItemScreenButton
+          screenName="Wardrobe"
+          variant={variant}
+          icon="shirt-outline"
+          label={t('garden.wardrobe')}
+        />
+        <ItemScreenButton
+          screenName="Decor"
+          variant={variant}
+          icon="hammer-outline"
+          label={t('garden.decor')}
+        />
         <IconButton
-          variant="overlay"
+          variant={variant}
           icon="settings-outline"
           label={t('common.settings')}
           onPress={() => navigation.navigate('Settings')}

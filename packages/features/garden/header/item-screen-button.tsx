@@ -14,10 +14,16 @@ interface ItemScreenButtonProps {
   screenName: ItemScreenName;
   icon: IconName;
   label: string;
+  variant: 'overlay' | 'tinted';
 }
 
 /** Opens Wardrobe or Decor. While that screen has a new item, it shows a star and opens its grid. */
-export function ItemScreenButton({ screenName, icon, label }: ItemScreenButtonProps): ReactNode {
+export function ItemScreenButton({
+  screenName,
+  icon,
+  label,
+  variant,
+}: ItemScreenButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const newItem = useNewItems().find((item) => getItemScreenName(item) === screenName);
@@ -25,7 +31,7 @@ export function ItemScreenButton({ screenName, icon, label }: ItemScreenButtonPr
   return (
     <View>
       <IconButton
-        variant="overlay"
+        variant={variant}
         icon={icon}
         label={newItem ? t('garden.unlock.buttonLabel', { label }) : label}
         onPress={() => navigation.navigate(screenName, { itemType: newItem?.type })}

@@ -55,8 +55,15 @@ export function UnlockAnnouncement({ items, onClose }: UnlockAnnouncementProps):
           />
         </View>
         <View className="flex-1">
-          <Text variant="label">{title}</Text>
-          <Text variant="caption" numberOfLines={1} className="font-semibold text-primary">
+          <Text variant="label" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.6}
+            numberOfLines={1}
+            className="font-semibold text-primary"
+          >
             {names}
           </Text>
         </View>

@@ -15,7 +15,7 @@ interface EnergyBarProps {
 
 function EnergyBar({ spent, unspent }: EnergyBarProps): ReactNode {
   return (
-    <View className="h-3 min-w-8 grow flex-row gap-0.5 overflow-hidden rounded-full">
+    <View className="h-3 grow flex-row gap-0.5 overflow-hidden rounded-full bg-track">
       {spent > 0 && <View className="min-w-2 bg-success-fill" style={{ flex: spent }} />}
       {unspent > 0 && <View className="min-w-2 bg-warning-fill" style={{ flex: unspent }} />}
     </View>
@@ -83,10 +83,14 @@ export function CompactEnergyMeter({
         <EnergyBar spent={spent} unspent={unspent} />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Text variant="footnote" className="font-semibold text-primary">
+        <Text variant="footnote" maxFontSizeMultiplier={1.6} className="font-semibold text-primary">
           {caption}
         </Text>
-        {earned > 0 && <Text variant="footnote">{t('garden.energy.unspent', { unspent })}</Text>}
+        {earned > 0 && (
+          <Text variant="footnote" maxFontSizeMultiplier={1.6}>
+            {t('garden.energy.unspent', { unspent })}
+          </Text>
+        )}
       </View>
     </>
   );

@@ -9,6 +9,7 @@ import { ProgressBar } from '@/packages/components/ui/progress-bar';
 import { Sheet } from '@/packages/components/ui/sheet';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { Sprite } from '@/packages/sprites/sprite';
 
 import { ENERGY_SOURCE_SPRITES } from '../energy-source-sprites';
@@ -16,16 +17,19 @@ import { ENERGY_SOURCE_SPRITES } from '../energy-source-sprites';
 function SourceRow({ source }: { source: EnergySource }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isCompactWidth = useIsCompactWidth();
   const { kind, count, energy, unitCount, unitEnergy, dailyCap } = source;
   const unit = t(`garden.energy.units.${kind}`, { unitCount });
   const rate = t('garden.energy.rate', { unitEnergy, unit });
 
   return (
-    <View accessible className="flex-row items-center gap-3">
-      <View className="w-9 items-center">
-        <Sprite name={ENERGY_SOURCE_SPRITES[kind]} />
-      </View>
-      <View className="flex-1">
+    <View accessible className="flex-row flex-wrap items-center gap-x-3">
+      {!isCompactWidth && (
+        <View className="w-9 items-center">
+          <Sprite name={ENERGY_SOURCE_SPRITES[kind]} />
+        </View>
+      )}
+      <View className={isCompactWidth ? 'w-full' : 'flex-1'}>
         <Text variant="label">{t(`garden.energy.sources.${kind}`, { count })}</Text>
         <Text variant="caption">
           {dailyCap === undefined ? rate : t('garden.energy.cappedRate', { rate, dailyCap })}

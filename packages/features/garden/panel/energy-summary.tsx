@@ -38,7 +38,7 @@ export function EnergySummary({ garden, isCompact = false }: EnergySummaryProps)
         role="button"
         aria-label={t('garden.energy.label', values)}
         onPress={() => setIsSheetOpen(true)}
-        className="max-w-full grow active:opacity-70"
+        className="active:opacity-70"
       >
         {isCompact ? <CompactEnergyMeter {...values} /> : <EnergyMeter {...values} />}
       </Pressable>

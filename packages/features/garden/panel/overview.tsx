@@ -19,8 +19,10 @@ export function Overview({ garden, installCard }: OverviewProps): ReactNode {
   if (isCompact) {
     return (
       <>
-        <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
-          <EnergySummary garden={garden} isCompact />
+        <View className="flex-row items-center gap-4">
+          <View className="flex-1">
+            <EnergySummary garden={garden} isCompact />
+          </View>
           <FocusSelector focus={garden.focus} isCompact />
         </View>
         {installCard}

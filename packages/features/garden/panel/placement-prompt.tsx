@@ -33,10 +33,10 @@ export function PlacementPrompt({
       <View className="flex-row items-center gap-3 pt-1">
         <ItemSprite itemId={itemId} />
         <View className="flex-1">
-          <Text role="heading" variant="subheading">
+          <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          <Text variant="caption">
+          <Text variant="caption" maxFontSizeMultiplier={1.6}>
             {isSeed
               ? t('garden.placement.seedCost', { plantingCost, count: seedCount })
               : t('garden.placement.decorHint')}

@@ -54,7 +54,7 @@ export function SceneryLayers({
       <Tint color={LIGHTING_TINTS[lighting].plots} />
       {isAfterSunset(lighting) && (
         <Layer top={skyHeight}>
-          {lighting === 'night' && <MoonAndStars weather={weather} />}
+          {lighting === 'night' && weather !== 'rain' && <MoonAndStars />}
           {mountedAreas.map((area) => (
             <AreaLights key={area.index} area={area} plots={plots} />
           ))}

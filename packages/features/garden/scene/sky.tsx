@@ -24,8 +24,9 @@ const CLOUDS = [
 const SUNNY_CLOUD_COUNT = 2;
 const CLOUD_MARGIN = 30;
 const SUN_ALTITUDES: Partial<Record<Lighting, number>> = { dawn: 16, day: 24, dusk: 15 };
-const SUN_LEFT = 11;
-const MOON_POINT = { x: 19, y: -27 };
+// Near the center line, the sun and the moon show between the header's chips and its buttons.
+const SUN_LEFT = -13;
+const MOON_POINT = { x: -2, y: -27 };
 const STARS_POINT = { x: 0, y: -30 };
 
 interface CloudProps {
@@ -84,12 +85,10 @@ export function Sky({ height, season, weather, lighting }: SkyProps): ReactNode 
 }
 
 /** Drawn above the tint, which would dim them. */
-export function MoonAndStars({ weather }: { weather: Weather }): ReactNode {
+export function MoonAndStars(): ReactNode {
   return (
     <>
-      {weather !== 'rain' && (
-        <SpriteAnimation name="effect/stars" point={STARS_POINT} frameDuration={9} />
-      )}
+      <SpriteAnimation name="effect/stars" point={STARS_POINT} frameDuration={9} />
       <SceneSprite name="landscape/moon" point={MOON_POINT} />
     </>
   );
