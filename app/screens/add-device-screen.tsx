@@ -8,9 +8,11 @@ import { StackScreen } from '@/packages/components/stack-screen';
 import { Button } from '@/packages/components/ui/button';
 import { Text } from '@/packages/components/ui/text';
 import { PushPermissionCard } from '@/packages/features/alerts/push-permission-card';
-import { ComputerLink } from '@/packages/features/devices/computer-link';
+import { LinkChecklist } from '@/packages/features/devices/link-checklist';
+import { PairingCommand } from '@/packages/features/devices/pairing-command';
 import { useNewDevice } from '@/packages/features/devices/use-new-device';
 import { AgentLineup } from '@/packages/features/garden/intro/agent-lineup';
+import { EnergyRates } from '@/packages/features/garden/intro/energy-rates';
 import { Landscape } from '@/packages/sprites/landscape';
 
 export function AddDeviceScreen(): ReactNode {
@@ -26,12 +28,17 @@ export function AddDeviceScreen(): ReactNode {
           <AgentLineup isAwake={device !== undefined} />
         </Landscape>
       </View>
-      {!device && <Text className="text-muted">{t('devices.linkDescription')}</Text>}
-      <ComputerLink device={device} />
-      {device && (
+      {device ? (
         <>
+          <LinkChecklist device={device} />
           <PushPermissionCard isVisibleWhenDenied={false} />
+          <EnergyRates />
           <Button className="mt-auto" label={t('common.done')} onPress={navigation.goBack} />
+        </>
+      ) : (
+        <>
+          <Text className="text-muted">{t('devices.linkDescription')}</Text>
+          <PairingCommand />
         </>
       )}
     </StackScreen>

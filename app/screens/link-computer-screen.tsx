@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDevices } from '@/packages/api/queries/devices';
 import { Button } from '@/packages/components/ui/button';
 import { PushPermissionCard } from '@/packages/features/alerts/push-permission-card';
-import { ComputerLink } from '@/packages/features/devices/computer-link';
+import { LinkChecklist } from '@/packages/features/devices/link-checklist';
+import { PairingCommand } from '@/packages/features/devices/pairing-command';
 import { AgentLineup } from '@/packages/features/garden/intro/agent-lineup';
 import { EnergyRates } from '@/packages/features/garden/intro/energy-rates';
 import { OnboardingFrame } from '@/packages/features/onboarding/onboarding-frame';
@@ -29,9 +30,9 @@ export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): Reac
       }
       onSkip={device ? undefined : onFinish}
     >
-      <ComputerLink device={device} />
-      {device && (
+      {device ? (
         <>
+          <LinkChecklist device={device} />
           <PushPermissionCard isVisibleWhenDenied={false} />
           <EnergyRates />
           <Button
@@ -42,6 +43,8 @@ export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): Reac
             onPress={onFinish}
           />
         </>
+      ) : (
+        <PairingCommand />
       )}
     </OnboardingFrame>
   );

@@ -19,14 +19,15 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const { height, fontScale } = useWindowDimensions();
   const formHeight = useIsCompactHeight() ? FORM_HEIGHTS.compact : FORM_HEIGHTS.regular;
+  const freeHeight = height - insets.top - insets.bottom - formHeight * Math.max(fontScale, 1);
 
   return (
     <OnboardingFrame
       title={t('auth.title')}
       description={t('auth.description')}
-      scene={<WelcomeGarden height={Math.max(safeHeight - formHeight, MIN_SCENE_HEIGHT)} />}
+      scene={<WelcomeGarden height={Math.max(freeHeight, MIN_SCENE_HEIGHT)} />}
     >
       <EmailForm onCodeSent={(email) => navigation.navigate('VerifyCode', { email })} />
       <View className="grow justify-end">

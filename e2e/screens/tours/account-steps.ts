@@ -1,4 +1,4 @@
-import { createDevice } from '@/dev/in-memory-server/device-handlers';
+import { createAgentSession } from '@/dev/in-memory-server/agent-session-fixtures';
 
 import type { AppDriver } from '../app-driver';
 import type { Step } from '../steps';
@@ -7,14 +7,15 @@ export function advanceMinutes(minuteCount): Step {
   return (app) => app.page.clock.fastForward(minuteCount * 60_000);
 }
 
-/** Presses Subscribe, with `behavior` as the outcome of the store's payment sheet. */
-export function purchasePro(behavior): Step {
+/** Subscribes with `behavior` as the outcome of the payment sheet, and waits for `messageKey`. */
+export function purchasePro(behavior, messageKey): Step {
   return async (app) => {
     await app.page.evaluate(
       (value) => globalThis.devServices.billing.setPurchaseBehavior(value),
       behavior,
     );
     await app.pressButtons('paywall.subscribe');
+    await app.waitForText(messageKey);
   };
 }
 
@@ -40,10 +41,25 @@ export async function reachTeamLimit(app: AppDriver) {
   await app.replaceResponses({ 'GET /teams': { ...teamList, canAddTeam: false } });
 }
 
+function getPageTimestamp(app: AppDriver) {
+  return app.page.evaluate(() => new Date().toISOString());
+}
+
 export async function linkComputer(app: AppDriver) {
-  const lastSeenAt = await app.page.evaluate(() => new Date().toISOString());
-  const devices = [{ ...createDevice('MacBook Pro', 'macos'), id: 'new-device', lastSeenAt }];
-  await app.replaceResponses({ 'GET /devices': { devices } });
+  const createdAt = await getPageTimestamp(app);
+  const device = { id: 'new', name: 'MacBook Pro', os: 'macos', createdAt, lastSeenAt: createdAt };
+  await app.replaceResponses({ 'GET /devices': { devices: [device] } });
+  await app.waitForText('devices.steps.pairing.done');
+}
+
+export async function reportFirstEvent(app: AppDriver) {
+  const session = createAgentSession({ lastEventAt: await getPageTimestamp(app) });
+  await app.replaceResponses({ 'GET /sessions': { sessions: [session] } });
+  await app.waitForText('devices.steps.firstEvent.done');
+}
+
+export function waitForPrices(app: AppDriver) {
+  return app.waitForButton('paywall.subscribe');
 }
 
 export async function denyAlerts(app: AppDriver) {

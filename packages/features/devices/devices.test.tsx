@@ -1,14 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createAgentSession } from '@/dev/in-memory-server/agent-session-fixtures';
 import { createDevice } from '@/dev/in-memory-server/device-handlers';
+import { getTimestampMinutesAgo } from '@/dev/in-memory-server/timestamps';
 import { fillField, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
 const UNIX_COMMAND = 'curl -fsSL https://mossbit.example/hook.sh | sh -s K7QM-2XPD';
-
-function listOneDevice() {
-  return { devices: [createDevice('studio', 'macos')] };
-}
 
 describe('linking a computer', () => {
   it('copies the command', async () => {
@@ -64,17 +62,6 @@ describe('linking a computer', () => {
     expect(screen.queryByText('Waiting for your computer…')).toBeNull();
   });
 
-  it('confirms the first event of the first computer', async () => {
-    const { server } = renderScreen('AddDevice', createTestContext({ scenario: 'empty' }));
-    await screen.findByText(UNIX_COMMAND);
-    server.handlers['GET /devices'] = listOneDevice;
-    server.state.user.hasActivity = true;
-
-    act(() => server.realtime.emitServerEvent('event:first', { tool: 'claude_code' }));
-
-    expect(await screen.findByText(/^It works!/)).toBeVisible();
-  });
-
   it('offers help after a minute', async () => {
     renderScreen('AddDevice');
     await screen.findByText(UNIX_COMMAND);
@@ -94,11 +81,36 @@ describe('linking a computer', () => {
   });
 });
 
+describe('a newly linked computer', () => {
+  async function linkWithSession(sessionFields) {
+    const { server } = renderScreen('AddDevice');
+    await screen.findByText(UNIX_COMMAND);
+    const devices = [createDevice('studio', 'windows', 5)];
+    server.handlers['GET /devices'] = () => ({ devices });
+    server.handlers['GET /sessions'] = () => ({ sessions: [createAgentSession(sessionFields)] });
+    act(() => server.realtime.emitServerEvent('connect'));
+    await screen.findByText('Linked to studio');
+  }
+
+  it('is confirmed by its first event', async () => {
+    await linkWithSession({ deviceName: 'studio', lastEventAt: getTimestampMinutesAgo(1) });
+
+    expect(screen.getByText(/^It works!/)).toBeVisible();
+  });
+
+  it.each([
+    ['another computer', 'build-box', 1],
+    ['before the link', 'studio', 9],
+  ])('is not confirmed by an event from %s', async (_name, deviceName, ageMinutes) => {
+    await linkWithSession({ deviceName, lastEventAt: getTimestampMinutesAgo(ageMinutes) });
+
+    expect(screen.getByText('Restart your AI tool')).toBeVisible();
+  });
+});
+
 it('offers help while a linked computer has reported nothing', async () => {
-  renderScreen(
-    'Forest',
-    createTestContext({ scenario: 'empty', handlers: { 'GET /devices': listOneDevice } }),
-  );
+  const handlers = { 'GET /devices': () => ({ devices: [createDevice('studio', 'macos')] }) };
+  renderScreen('Forest', createTestContext({ scenario: 'empty', handlers }));
 
   await pressButton(/^Send your first prompt/);
 

@@ -25,7 +25,7 @@ function FirstEventCard(): ReactNode {
       />
       {isHelpOpen && (
         <Sheet title={t('devices.helpTitle')} onClose={() => setIsHelpOpen(false)}>
-          <LinkTips stage="firstEvent" />
+          <LinkTips step="firstEvent" />
         </Sheet>
       )}
     </>

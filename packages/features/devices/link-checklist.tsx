@@ -2,6 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useAgentSessions } from '@/packages/api/queries/sessions';
+import type { Device } from '@/packages/api/types';
 import { Card } from '@/packages/components/ui/card';
 import { Icon } from '@/packages/components/ui/icon';
 import { Text } from '@/packages/components/ui/text';
@@ -11,21 +13,11 @@ import { useColors } from '@/packages/lib/use-colors';
 import { playSuccessHaptic } from '@/packages/platform/haptics';
 import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
 
-import { LinkTips, type WaitingStage } from './link-tips';
+import { LinkTips, type LinkStep } from './link-tips';
 
 const HELP_DELAY_MS = 60_000;
 
-/** A link ends at `paired` if the account had activity before, since no first event follows. */
-type LinkStage = WaitingStage | 'paired' | 'reporting';
-
 type StepState = 'upcoming' | 'waiting' | 'done';
-
-const STEP_STATES: Record<LinkStage, Record<WaitingStage, StepState>> = {
-  pairing: { pairing: 'waiting', firstEvent: 'upcoming' },
-  firstEvent: { pairing: 'done', firstEvent: 'waiting' },
-  paired: { pairing: 'done', firstEvent: 'upcoming' },
-  reporting: { pairing: 'done', firstEvent: 'done' },
-};
 
 interface ChecklistStepProps {
   state: StepState;
@@ -42,7 +34,6 @@ function ChecklistStep({
   description,
   doneTitle,
 }: ChecklistStepProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const isDone = state === 'done';
   useAnnouncement(isDone ? doneTitle : undefined);
@@ -77,7 +68,7 @@ function ChecklistStep({
   );
 }
 
-function DelayedHelp({ stage }: { stage: WaitingStage }): ReactNode {
+function DelayedHelp({ step }: { step: LinkStep }): ReactNode {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -92,36 +83,44 @@ function DelayedHelp({ stage }: { stage: WaitingStage }): ReactNode {
       <Text role="heading" variant="label">
         {t('devices.helpTitle')}
       </Text>
-      <LinkTips stage={stage} />
+      <LinkTips step={step} />
     </View>
   );
 }
 
-interface LinkChecklistProps {
-  stage: LinkStage;
-  deviceName?: string;
+/** A session names its computer, and an earlier link of that computer has the same name. */
+function useHasReported(device: Device | undefined): boolean {
+  const { data: sessions } = useAgentSessions();
+  if (!device || !sessions) return false;
+  return sessions.some(
+    ({ deviceName, lastEventAt }) =>
+      deviceName === device.name && Date.parse(lastEventAt) >= Date.parse(device.createdAt),
+  );
 }
 
-/** The two things to do on the computer, checked as they happen. A long wait adds help. */
-export function LinkChecklist({ stage, deviceName }: LinkChecklistProps): ReactNode {
+/** The two things to do on the computer, checked as they happen. `device` is set once paired. */
+export function LinkChecklist({ device }: { device?: Device }): ReactNode {
   const { t } = useTranslation();
+  const hasReported = useHasReported(device);
+  const firstEventState = hasReported ? 'done' : 'waiting';
+
   return (
     <Card className="gap-1 p-1.5">
       <ChecklistStep
-        state={STEP_STATES[stage].pairing}
+        state={device ? 'done' : 'waiting'}
         sprite="glyph/computer"
         title={t('devices.steps.pairing.title')}
         description={t('devices.steps.pairing.description')}
-        doneTitle={t('devices.steps.pairing.done', { name: deviceName })}
+        doneTitle={t('devices.steps.pairing.done', { name: device?.name })}
       />
       <ChecklistStep
-        state={STEP_STATES[stage].firstEvent}
+        state={device ? firstEventState : 'upcoming'}
         sprite="glyph/bolt"
         title={t('devices.steps.firstEvent.title')}
         description={t('devices.steps.firstEvent.description')}
         doneTitle={t('devices.steps.firstEvent.done')}
       />
-      {(stage === 'pairing' || stage === 'firstEvent') && <DelayedHelp stage={stage} />}
+      {!hasReported && <DelayedHelp step={device ? 'firstEvent' : 'pairing'} />}
     </Card>
   );
 }

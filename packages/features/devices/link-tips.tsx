@@ -20,21 +20,20 @@ const TIPS = {
   ],
 } as const;
 
-/** A stage in which the app waits for something to happen on the computer. */
-export type WaitingStage = keyof typeof TIPS;
+export type LinkStep = keyof typeof TIPS;
 
-/** The usual reasons why `stage` does not end, with their remedies. */
-export function LinkTips({ stage }: { stage: WaitingStage }): ReactNode {
+/** The usual reasons why `step` is not done yet, with their remedies. */
+export function LinkTips({ step }: { step: LinkStep }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="gap-3">
-      {TIPS[stage].map(({ name, icon }) => (
+      {TIPS[step].map(({ name, icon }) => (
         <View key={name} className="flex-row gap-3">
           <Icon name={icon} />
           <Text className="flex-1">{t(`devices.tips.${name}`)}</Text>
         </View>
       ))}
-      {stage === 'firstEvent' && <HookCommand name="status" />}
+      {step === 'firstEvent' && <HookCommand name="status" />}
     </View>
   );
 }

@@ -62,7 +62,7 @@ function ShellCommand({ shell }: { shell: Shell }): ReactNode {
     <>
       <CommandCard shell={shell} command={command} remainingSeconds={remainingSeconds} />
       <CommandActions command={command} />
-      <LinkChecklist stage="pairing" />
+      <LinkChecklist />
     </>
   );
 }

@@ -14,14 +14,14 @@ export function NewAccountNotice(): ReactNode {
   const signOut = useSignOut();
 
   return (
-    <View className="mt-auto flex-row items-center gap-1">
-      <Text variant="caption" numberOfLines={2} className="flex-1">
+    <View className="mt-auto flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="caption" className="shrink">
         {t('onboarding.newAccount', { email })}
       </Text>
       <Button
         variant="ghost"
         size="compact"
-        className="-mr-2 px-2"
+        className="-mx-2 px-2"
         label={t('common.signOut')}
         onPress={signOut.mutate}
       />

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/packages/components/ui/button';
@@ -12,6 +12,7 @@ import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { Sprite } from '@/packages/sprites/sprite';
 
 import { StepIndicator } from './step-indicator';
+import { useKeyboardScroll } from './use-keyboard-scroll';
 
 /** The content's rounded top covers this many points of the scene. */
 export const SCENE_OVERLAP = 24;
@@ -40,22 +41,14 @@ export function OnboardingFrame({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactHeight();
-  const scrollRef = useRef<ScrollView>(null);
-
-  // Each step ends with its field and button, which the keyboard would otherwise cover.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
+  const scrollProps = useKeyboardScroll();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <StatusBar style="dark" />
       <Sprite name="landscape/zenith-day" style={{ width: '100%', height: insets.top }} />
       <ScrollView
-        ref={scrollRef}
+        {...scrollProps}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}

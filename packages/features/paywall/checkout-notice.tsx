@@ -6,6 +6,7 @@ import { ErrorBanner } from '@/packages/components/error-banner';
 import { Banner } from '@/packages/components/ui/banner';
 import { useAnnouncement } from '@/packages/lib/use-announcement';
 
+import { MAX_PINNED_FONT_SCALE } from './paywall-frame';
 import type { Checkout } from './use-checkout';
 
 const BANNER_STYLES = {
@@ -21,7 +22,13 @@ function NoticeBanner({ notice }: { notice: keyof typeof BANNER_STYLES }): React
   const { t } = useTranslation();
   const message = t(`paywall.notices.${notice}`);
   useAnnouncement(message);
-  return <Banner {...BANNER_STYLES[notice]} message={message} />;
+  return (
+    <Banner
+      {...BANNER_STYLES[notice]}
+      message={message}
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+    />
+  );
 }
 
 /** Says why the latest purchase or restore did not grant Pro. */

@@ -16,6 +16,9 @@ import type { Showcase } from './use-showcase';
 
 const HEADER_HEIGHT = 56;
 
+/** Limits the text of the header and the footer, so that they leave room for the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
 function PaywallHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,7 +27,11 @@ function PaywallHeader(): ReactNode {
     <View className="flex-row items-center justify-between px-3" style={{ height: HEADER_HEIGHT }}>
       <View className="flex-row items-center gap-2 rounded-full bg-terminal px-3.5 py-1.5">
         <Sprite name="glyph/crown" scale={2} />
-        <PixelText role="heading" className="text-on-terminal">
+        <PixelText
+          role="heading"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          className="text-on-terminal"
+        >
           {t('paywall.title')}
         </PixelText>
       </View>

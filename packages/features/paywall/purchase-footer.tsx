@@ -7,6 +7,7 @@ import { Button } from '@/packages/components/ui/button';
 import { Text } from '@/packages/components/ui/text';
 import type { Offer } from '@/packages/platform/billing/billing';
 
+import { MAX_PINNED_FONT_SCALE } from './paywall-frame';
 import type { Checkout, CheckoutOutcome } from './use-checkout';
 
 function getButtonKey(outcome?: CheckoutOutcome): 'waiting' | 'checkAgain' | 'subscribe' {
@@ -36,7 +37,11 @@ export function PurchaseFooter({ offersQuery, offer, checkout }: PurchaseFooterP
   if (!offer) {
     return (
       <>
-        <Banner icon="cloud-offline-outline" message={t('paywall.pricesUnavailable')} />
+        <Banner
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          icon="cloud-offline-outline"
+          message={t('paywall.pricesUnavailable')}
+        />
         <Button
           variant="secondary"
           icon="refresh"
@@ -57,7 +62,11 @@ export function PurchaseFooter({ offersQuery, offer, checkout }: PurchaseFooterP
         onPress={() => checkout.purchasePlan(offer.planId)}
       />
       {outcome !== 'unverified' && (
-        <Text variant="caption" className="text-center">
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          className="text-center"
+        >
           {t(`paywall.plans.${offer.planId}.terms`, { price: offer.displayPrice })}
         </Text>
       )}

@@ -23,8 +23,8 @@ export function SubscriptionCard({ entitlement }: { entitlement: Entitlement }):
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="shrink">
           <Text variant="subheading">{t(`paywall.plans.${planId}.fullName`)}</Text>
           <Text variant="caption">
             {t(willRenew ? 'paywall.subscriber.renews' : 'paywall.subscriber.ends', { date })}

@@ -28,10 +28,10 @@ export function AccountDeletion(): ReactNode {
           <SlimeAvatar slime={{ ...slime, eyes: 'eyes_sleepy' }} />
         </Landscape>
       </View>
+      <BillingWarning />
       <Text role="heading" variant="heading" className="mt-2">
         {t('settings.delete.headline')}
       </Text>
-      <BillingWarning />
       <ListGroup>
         <ListRow icon="flower-outline" title={t('settings.delete.garden')} />
         <ListRow icon="leaf-outline" title={t('settings.delete.history')} />

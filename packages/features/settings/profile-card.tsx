@@ -30,9 +30,7 @@ export function ProfileCard(): ReactNode {
           <Text variant="heading" numberOfLines={2}>
             {displayName}
           </Text>
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {email}
-          </Text>
+          <Text variant="caption">{email}</Text>
         </View>
         <IconButton
           icon="create-outline"
