@@ -34,6 +34,7 @@ export function QueryProvider({ hasCrashed, children }: QueryProviderProps): Rea
   );
 
   useEffect(() => {
+    // `buster` removes only a stored cache. This also cancels a write that is still pending.
     if (!userId) void persister.removeClient();
   }, [persister, userId]);
 
