@@ -82,6 +82,19 @@ func TestTeamStreakDayNeedsOneMemberAt15Minutes(t *testing.T) {
 	assert.Equal(t, 3, f.alice.GetTeam(f.team).Streak)
 }
 
+func TestTeamStreakLastsUntilTheDateEndsForEveryMember(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	setTimeZone(f.alice, "Asia/Seoul")
+	setTimeZone(f.bob, "America/Los_Angeles")
+	f.bob.PairDevice().IngestMinutes(20)
+
+	f.Clock.Set(time.Date(2027, time.January, 15, 7, 59, 0, 0, time.UTC))
+	assert.Equal(t, 1, f.alice.GetTeam(f.team).Streak)
+	f.Clock.Advance(time.Minute)
+	assert.Zero(t, f.alice.GetTeam(f.team).Streak)
+}
+
 func TestActivityBeforeTheWeekOfJoiningStaysOutOfTheTeamsFigures(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -99,4 +112,18 @@ func TestActivityBeforeTheWeekOfJoiningStaysOutOfTheTeamsFigures(t *testing.T) {
 	assert.Zero(t, f.getReport(0).PreviousTotals)
 	assert.Zero(t, f.getReport(1).Totals)
 	assert.Len(t, f.getReport(1).Members, 2)
+}
+
+func TestSundayBeforeJoiningStaysHiddenAfterAMoveWest(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	carol := f.CreateUser("Carol")
+	f.Clock.Set(time.Date(2027, time.January, 17, 23, 0, 0, 0, time.UTC))
+	carol.PairDevice().IngestMinutes(20)
+	f.Clock.Advance(time.Hour)
+	carol.JoinTeam(f.team.InviteCode).RequireSuccess()
+
+	setTimeZone(carol, "America/Los_Angeles")
+
+	assert.Zero(t, f.getMember(carol).TodayMinutes)
 }
