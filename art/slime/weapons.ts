@@ -22,13 +22,13 @@ export const WEAPONS = {
     .mmomm.
     ..mom..
     ..mOm..
-    .aedba.
-    .adcba.
-    .adcba.
-    .adcba.
-    .adcba.
-    .acbba.
-    ..aaa..
+    ..aea..
+    ..ada..
+    ..ada..
+    ..aca..
+    ..aca..
+    ..aba..
+    ...a...
     `,
     RAMPS.orange,
   ),

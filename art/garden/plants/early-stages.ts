@@ -91,17 +91,18 @@ const MARKER_GRID = `
   eeeee
   eeeee
   ddddd
+  ..7..
+  ..8..
   ..8..
   ..7..
 `;
 
 const MARKED_WIDTH = 14;
-const MARKED_HEIGHT = 13;
 const PLANT_CENTER_X = 9;
 
 /** Returns `plant` with a marker that shows `emblem` behind it on the left. */
 export function addMarker(plant: Raster, emblem: Raster): Raster {
   const marker = addRampOutline(drawGrid(MARKER_GRID, RAMPS.cream).drawRaster(emblem, 1, 1));
-  const result = new Raster(MARKED_WIDTH, MARKED_HEIGHT);
-  return result.drawRaster(marker).drawAnchored(plant, PLANT_CENTER_X, MARKED_HEIGHT);
+  const result = new Raster(MARKED_WIDTH, marker.height);
+  return result.drawRaster(marker).drawAnchored(plant, PLANT_CENTER_X, marker.height);
 }
