@@ -246,6 +246,13 @@ describe('midnight', () => {
     await waitFor(() => expect(server.getRequestBodies(route)).toHaveLength(requestCount + 1));
   });
 
+  it("follows the server's date while the phone's clock is behind", async () => {
+    renderActivity({ today: createDailyStat('2027-04-29', null) });
+
+    expect(await screen.findByText('Thursday, April 29')).toBeVisible();
+    expect(screen.queryByText('Wednesday, April 28')).toBeNull();
+  });
+
   it("fetches again until the server's date changes too", async () => {
     const { server } = renderActivity(createActivity(createTestContext().server.state));
     await screen.findByText('Mar 29 – Apr 28');

@@ -9,34 +9,48 @@ import { pressButton } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
 const WAITING_SESSION = createAgentSession({ state: 'waiting', reason: 'permission' });
+const FINISHED_TURN_SESSION = createAgentSession({
+  id: 'finished',
+  state: 'waiting',
+  reason: 'turn_finished',
+});
+const PARALLEL_SESSIONS = createParallelSessions([...'abcdefghijklmnopqrst']);
 
 function setSessions(server, sessions) {
   server.handlers['GET /sessions'] = () => ({ sessions });
 }
 
-function renderSessions(sessions, tabName = 'Activity') {
+function renderSessions(sessions, tabName = 'Activity', params = undefined) {
   const context = createTestContext();
   setSessions(context.server, sessions);
-  return renderScreen(tabName, context);
+  return renderScreen(tabName, context, params);
 }
 
-async function emitWaitingEvent() {
+async function emitWaitingEvent(session) {
   const { server } = renderSessions([createAgentSession()]);
   await screen.findByText('Active');
-  setSessions(server, [WAITING_SESSION]);
-  await act(async () => server.realtime.emitServerEvent('session:waiting', WAITING_SESSION));
+  setSessions(server, [session]);
+  await act(async () => server.realtime.emitServerEvent('session:waiting', session));
 }
 
 it('changes the chip when a session starts waiting', async () => {
-  await emitWaitingEvent();
+  await emitWaitingEvent(WAITING_SESSION);
 
   expect(await screen.findByText('Waiting')).toBeVisible();
 });
 
 it('announces a new wait to screen readers', async () => {
-  await emitWaitingEvent();
+  await emitWaitingEvent(WAITING_SESSION);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Claude Code is waiting');
+});
+
+it('does not announce a finished turn', async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await emitWaitingEvent(FINISHED_TURN_SESSION);
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 it('counts waiting sessions on the Activity tab', async () => {
@@ -46,7 +60,7 @@ it('counts waiting sessions on the Activity tab', async () => {
 });
 
 it('shows a finished turn without a badge', async () => {
-  renderSessions([createAgentSession({ state: 'waiting', reason: 'turn_finished' })]);
+  renderSessions([FINISHED_TURN_SESSION]);
 
   expect(await screen.findByText('Your turn')).toBeVisible();
   expect(screen.queryByLabelText('Activity, 1 waiting')).toBeNull();
@@ -76,12 +90,7 @@ it('stops showing an agent as working once its cached state expires offline', as
 });
 
 it('opens the most urgent session from the bar on another tab', async () => {
-  const finishedSession = createAgentSession({
-    id: 'other',
-    state: 'waiting',
-    reason: 'turn_finished',
-  });
-  renderSessions([finishedSession, WAITING_SESSION], 'Forest');
+  renderSessions([FINISHED_TURN_SESSION, WAITING_SESSION], 'Forest');
 
   await pressButton(/Claude Code is waiting/);
 
@@ -97,7 +106,7 @@ it('lists earlier sessions on request', async () => {
 });
 
 it('collapses 20 sessions to the 5 most urgent', async () => {
-  renderSessions(createParallelSessions([...'abcdefghijklmnopqrst']));
+  renderSessions(PARALLEL_SESSIONS);
 
   const chips = await screen.findAllByText(/^(Waiting|Your turn|Active|Idle|Ended)$/);
 
@@ -108,4 +117,10 @@ it('collapses 20 sessions to the 5 most urgent', async () => {
     'Your turn',
     'Active',
   ]);
+});
+
+it('lists a requested session that is not among the most urgent', async () => {
+  renderSessions(PARALLEL_SESSIONS, 'Activity', { sessionId: 't' });
+
+  expect(await screen.findByText(/^Ran on build-server/)).toBeVisible();
 });

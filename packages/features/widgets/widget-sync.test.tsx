@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
@@ -32,6 +32,21 @@ describe('while the app is open', () => {
 
     await waitFor(() => expect(widgets.summary.slimeLayers).toContain('slime/hat_chef-1'));
   });
+});
+
+it('does not overwrite the widgets with the cached summary on an offline start', async () => {
+  const context = renderScreen('Privacy');
+  const { widgets, connectivity } = context.services;
+  await waitFor(() => expect(widgets.summary).not.toBeNull());
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await screen.unmountAsync();
+  connectivity.setOnline(false);
+  const saveSummary = jest.spyOn(widgets, 'saveSummary');
+
+  renderScreen('Privacy', context);
+  await screen.findByText(/^You’re offline/);
+
+  expect(saveSummary).not.toHaveBeenCalled();
 });
 
 describe('in the background', () => {
