@@ -10,6 +10,7 @@ import {
   waitForText,
   type Step,
 } from '../steps';
+
 import type { Tour } from './tour';
 
 /** The screens that load data. `lastSteps` run on each. */
