@@ -144,6 +144,17 @@ func TestSpoolIsKeptUnlessTheServerAcceptsOrNamesTheEvents(t *testing.T) {
 	}
 }
 
+func TestEventsAreNotSentToTheTargetOfARedirect(t *testing.T) {
+	c, portal := createPairedComputer(t), startFakeServer(t)
+	c.server.setOverride(http.RedirectHandler(portal.url+"/ingest", http.StatusTemporaryRedirect).ServeHTTP)
+	c.spoolEvents(1, time.Now())
+
+	c.runMossbit("flush")
+
+	assert.Len(t, c.server.listIngestRequests(), 1)
+	assert.Empty(t, portal.listIngestRequests())
+}
+
 func TestHookStartsNoUploaderAfterA401(t *testing.T) {
 	c := createPairedComputer(t)
 	c.server.setOverride(createFixedHandler(http.StatusUnauthorized, `{"code":"unauthorized"}`))

@@ -48,13 +48,15 @@ To remove it:         ~/.mossbit/bin/mossbit uninstall
 	assert.NoDirExists(t, c.home+"/.gemini")
 }
 
-func TestCredentialsArePrivateToTheUser(t *testing.T) {
+func TestFilesArePrivateToTheUser(t *testing.T) {
 	c := createPairedComputer(t)
 
-	info, err := os.Stat(c.paths.DataFile("credentials.json"))
+	for path, expected := range map[string]fs.FileMode{c.paths.DataDirectory(): 0o700, c.paths.DataFile("credentials.json"): 0o600} {
+		info, err := os.Stat(path)
 
-	require.NoError(t, err)
-	assert.Equal(t, fs.FileMode(0o600), info.Mode())
+		require.NoError(t, err)
+		assert.Equal(t, expected, info.Mode().Perm(), path)
+	}
 }
 
 func TestPairSkipsUnparsableSettingsAndSetsUpOtherTools(t *testing.T) {

@@ -186,6 +186,18 @@ func TestExcludedDirectoryReportsNothingHoweverItIsReached(t *testing.T) {
 	}
 }
 
+func TestCommitInAnExcludedWorkspaceDirectoryIsNotReported(t *testing.T) {
+	f := createFixture(t)
+	client := testutil.CreateRepository(t, f.home+"/client")
+	f.Privacy.AddExclusion(client)
+	observation := agent.Observation{WorkspaceDirectories: []string{f.shop, client}}
+	f.recordEvents(observation)
+
+	testutil.CreateCommit(t, client, "Fix")
+
+	assert.Empty(t, f.recordCommits(observation))
+}
+
 func TestExclusionDoesNotCoverASiblingWithTheSamePrefix(t *testing.T) {
 	f := createFixture(t)
 	f.Privacy.AddExclusion(f.shop)

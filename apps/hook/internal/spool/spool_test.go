@@ -42,6 +42,13 @@ func TestBatchHoldsTheOldest500Events(t *testing.T) {
 	assert.Equal(t, events[:500], readBatch(t, queue).Events)
 }
 
+func TestLineOverTheSizeLimitIsSkipped(t *testing.T) {
+	queue := createSpool(t)
+	require.NoError(t, queue.Append(createEvents(1, strings.Repeat("x", 2000))))
+
+	assert.Empty(t, readBatch(t, queue).Events)
+}
+
 func TestEventAppendedDuringAnUploadStays(t *testing.T) {
 	queue, laterEvents := createSpool(t), createEvents(1, "later")
 	require.NoError(t, queue.Append(createEvents(2, "shop")))

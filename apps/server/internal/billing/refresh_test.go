@@ -108,6 +108,18 @@ func TestLateRenewalRestoresProButNotTheEquipment(t *testing.T) {
 	assert.Nil(t, getHat(alice))
 }
 
+func TestPaymentThatRecoversWithin60DaysRestoresPro(t *testing.T) {
+	t.Parallel()
+	server := newTestServer(t)
+	alice := server.createSubscriber()
+	server.runRefreshJobAt(periodEnd.Add(59 * day))
+	server.setAppStorePayment(alice, periodEnd.Add(90*day))
+
+	server.runRefreshJobAt(periodEnd.Add(60 * day))
+
+	assert.True(t, getEntitlement(alice).IsPro)
+}
+
 func TestStoreOutageExtendsProByAtMostThreeDays(t *testing.T) {
 	t.Parallel()
 	server := newTestServer(t)

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"github.com/mossbit/mossbit/apps/server/dev/apitest"
+	"github.com/mossbit/mossbit/apps/server/dev/fakepush"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 )
 
@@ -52,4 +53,18 @@ func TestSenderWithoutANameIsCalledATeammate(t *testing.T) {
 	sender.SendKudos(sender.CreateTeam(f.alice), f.alice).RequireSuccess()
 
 	assert.Equal(t, "A teammate sent you kudos", f.alice.ListPushes()[0].Title)
+}
+
+func TestTeamAlertIsDroppedAfterAnOutageOfOverADay(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	bob := f.CreateUser("Bob")
+	attempts := f.setPushErrors(map[string]error{"phone": errUnavailable})
+	bob.SendKudos(bob.CreateTeam(f.alice), f.alice).RequireSuccess()
+	<-attempts
+
+	f.Push.SetResponse(fakepush.AcceptToken)
+	f.Clock.Advance(24*time.Hour + time.Second)
+
+	assert.Empty(t, f.alice.ListPushes())
 }

@@ -96,6 +96,37 @@ func TestGardenersPlantTheLeastPlantedKind(t *testing.T) {
 	assert.Equal(t, openapi.PlantKindDaisy, report.Actions[0].Plot.PlantKind)
 }
 
+func TestGardenersWaterTheOldestGrowingPlant(t *testing.T) {
+	state := NewState(1)
+	state.SeedCount, state.PlantCount = 0, 2
+	state.Plots[2] = Plot{PlantKind: "tulip", PlantNumber: 1}
+	state.Plots[3] = Plot{PlantKind: "daisy", PlantNumber: 0}
+
+	_, report := tickWithEnergy(state, 2)
+
+	assert.Equal(t, 3, report.Actions[0].PlotID)
+}
+
+func TestGardenersBuildTheLeastUsedDecor(t *testing.T) {
+	state := NewState(1)
+	state.Energy, state.PlantCount, state.NextActionKind = 25, 10, openapi.FocusDecor
+	state.Plots[5] = Plot{DecorItemID: "decor_bench"}
+
+	_, report := Tick(state, UnlockedItems{DecorItemIDs: []openapi.ItemID{"decor_bench", "decor_lantern"}})
+
+	assert.Equal(t, openapi.ItemIDDecorLantern, report.Actions[0].Plot.DecorItemID)
+}
+
+func TestPlacedDecorDoesNotCountTowardTheLimitOfBuiltDecor(t *testing.T) {
+	state := NewState(1)
+	state.PlantCount, state.NextActionKind = 5, openapi.FocusDecor
+	state.Plots[5] = Plot{DecorItemID: "decor_bench", IsFreeCopy: true}
+
+	_, report := tickWithEnergy(state, 25)
+
+	assert.Equal(t, 1, report.ActionCounts.Build)
+}
+
 func TestGardenSavesUpForSelectedDecor(t *testing.T) {
 	state := createGarden(5)
 	state.Energy, state.NextActionKind = 0, openapi.FocusDecor
