@@ -27,6 +27,9 @@ export function TeamDetail({ teamQuery }: { teamQuery: UseQueryResult<Team> }): 
   const getRecentMessages = useRecentMessages();
   const [selectedMember, setSelectedMember] = useState<TeamMember | null>(null);
   const team = teamQuery.data;
+  // A removed member's sheet stays open, to offer a new invite code.
+  const sheetMember =
+    team?.members.find(({ userId }) => userId === selectedMember?.userId) ?? selectedMember;
 
   if (isMembershipEnded(teamQuery)) return <MembershipEnded />;
   return (
@@ -52,8 +55,8 @@ export function TeamDetail({ teamQuery }: { teamQuery: UseQueryResult<Team> }): 
           </QueryView>
         }
       />
-      {team && selectedMember && (
-        <MemberSheet team={team} member={selectedMember} onClose={() => setSelectedMember(null)} />
+      {team && sheetMember && (
+        <MemberSheet team={team} member={sheetMember} onClose={() => setSelectedMember(null)} />
       )}
     </>
   );

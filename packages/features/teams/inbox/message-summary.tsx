@@ -35,7 +35,7 @@ export function MessageSummary({ group: { message, count } }: { group: MessageGr
       )}
       <View className="flex-1 gap-0.5 py-2">
         <Text variant="label">{t(titleKey, { name: message.fromDisplayName, value: count })}</Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={isCompactWidth ? 3 : 1}>
           {[formatTimeAgo(message.at, nowMs), message.teamName].filter(Boolean).join(' · ')}
         </Text>
       </View>
