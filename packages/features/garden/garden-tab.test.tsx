@@ -42,6 +42,7 @@ describe('states', () => {
   });
 
   it('shows the streak, the season and the weather', async () => {
+    jest.setSystemTime(new Date(2027, 3, 28, 12));
     renderScreen('Garden');
 
     expect(await screen.findByLabelText('12-day streak')).toBeVisible();

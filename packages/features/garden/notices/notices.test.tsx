@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createGarden, createTickResult } from '@/dev/in-memory-server/garden-fixtures';
 import { findButton, pressButton } from '@/dev/testing/actions';
-import { createContextWithNewItems, renderGarden } from '@/dev/testing/garden';
+import { advanceTime, createContextWithNewItems, renderGarden } from '@/dev/testing/garden';
 import { renderScreen } from '@/dev/testing/render-app';
 
 describe('the away summary', () => {
@@ -23,6 +23,16 @@ describe('the away summary', () => {
 
   it('is left out after a short absence', async () => {
     await renderAbsence(60);
+
+    expect(screen.queryByText('While you were away')).toBeNull();
+  });
+
+  it('does not return with a tick that runs while the garden is in view', async () => {
+    const server = await renderAbsence(3600);
+    await pressButton('Close');
+
+    await act(async () => server.realtime.emitServerEvent('garden:actions', { actions: [] }));
+    await advanceTime();
 
     expect(screen.queryByText('While you were away')).toBeNull();
   });

@@ -25,6 +25,8 @@ function resizeScene(layout: { width: number; height: number }) {
   });
 }
 
+beforeEach(() => jest.setSystemTime(new Date(2027, 3, 28, 12)));
+
 afterEach(() => jest.mocked(useReducedMotion).mockReturnValue(true));
 
 it('draws as many creatures as the server counts', async () => {
@@ -44,6 +46,17 @@ it('draws the other plants when one has a kind that this release does not know',
   await renderGarden(garden);
 
   expect(querySprites('sway/tulip')).toHaveLength(1);
+});
+
+it('lights the cottage when the clock reaches dusk', async () => {
+  jest.setSystemTime(new Date(2027, 3, 28, 16, 59));
+  await renderGarden();
+  expect(querySprites('light/cottage')).toHaveLength(0);
+
+  jest.setSystemTime(new Date(2027, 3, 28, 17, 0));
+  await advanceTime(1000);
+
+  expect(querySprites('light/cottage')).toHaveLength(1);
 });
 
 it('scrolls a selected plot back into view when its details cover it', async () => {
@@ -66,10 +79,10 @@ it('scrolls the first plots above a notice that would cover them', async () => {
 });
 
 describe('the highlight', () => {
-  function renderPlanting() {
+  function renderPlanting(summary = {}) {
     const garden = createGarden(1);
     return renderGarden(garden, () =>
-      createTickResult(garden, [{ kind: 'plant', plot: garden.plots[0] }]),
+      createTickResult(garden, [{ kind: 'plant', plot: garden.plots[0] }], summary),
     );
   }
 
@@ -79,6 +92,16 @@ describe('the highlight', () => {
 
     expect(await screen.findByLabelText('Your slime: Planting Tulip')).toBeVisible();
     expect(screen.getByLabelText('Empty plot, plot 1')).toBeVisible();
+  });
+
+  it('delays a notice until it ends', async () => {
+    enableMotion();
+    await renderPlanting({ previousSproutLevel: 1 });
+    expect(screen.queryByText('Your sprout grew!')).toBeNull();
+
+    await pressButton('Skip');
+
+    expect(screen.getByText('Your sprout grew!')).toBeVisible();
   });
 
   it('shows the result on a tap', async () => {
