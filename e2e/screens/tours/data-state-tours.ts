@@ -65,6 +65,7 @@ export const DATA_STATE_TOURS: Tour[] = [
   {
     name: 'loading',
     scenario: 'loading',
+    isFirstPageOnly: true,
     states: { ...listDataStates(), ...listNestedDataStates() },
   },
   {

@@ -8,7 +8,7 @@ export interface Tour {
   scenario: Scenario;
   /** True when other tours already show axe every control and text style of these states. */
   isVisualOnly?: boolean;
-  /** True when other tours already show what scrolling would reveal. */
+  /** True when scrolling would reveal nothing new. */
   isFirstPageOnly?: boolean;
   states: Record<string, Step[]>;
 }
