@@ -41,7 +41,7 @@ export function EmptyState({
       <Text role="heading" variant="subheading" className="mt-2 text-center">
         {title}
       </Text>
-      <Text className="mb-3 max-w-[320px] text-center text-muted">{message}</Text>
+      <Text className="mb-3 max-w-[340px] text-center text-muted">{message}</Text>
       {children}
     </View>
   );
