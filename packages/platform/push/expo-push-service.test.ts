@@ -10,11 +10,13 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const notifications = jest.requireMock('expo-notifications');
@@ -52,6 +54,13 @@ it("names Android's channels in the user's language", async () => {
     ['agents', { name: '에이전트 대기' }],
     ['teams', { name: '칭찬과 콕 찌르기' }],
   ]);
+});
+
+it('invalidates the token and removes the shown alerts on unregister', async () => {
+  await pushService.unregister();
+
+  expect(notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 it('reports the tap that launched the app only once', () => {
