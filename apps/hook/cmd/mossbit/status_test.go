@@ -99,6 +99,6 @@ func TestUsageErrorExitsWith1AndSuggestsTheHelp(t *testing.T) {
 		result := c.runMossbit(arguments...)
 
 		assert.Equal(t, 1, result.exitCode, arguments)
-		assert.Contains(t, result.stderr, "--help", arguments)
+		assert.Regexp(t, `~/.mossbit/bin/mossbit (status )?--help`, result.stderr)
 	}
 }

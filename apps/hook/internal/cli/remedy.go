@@ -4,6 +4,8 @@ import (
 	"errors"
 	"io/fs"
 
+	"github.com/spf13/cobra"
+
 	"github.com/mossbit/mossbit/apps/hook/internal/api"
 	"github.com/mossbit/mossbit/apps/hook/internal/config"
 )
@@ -35,4 +37,13 @@ func suggestRemedy(err error) string {
 	default:
 		return api.SuggestRemedy(err)
 	}
+}
+
+func suggestHelp(command *cobra.Command) string {
+	paths, _ := config.FindPaths() // The command line is only printed.
+	arguments := "--help"
+	if command.HasParent() {
+		arguments = command.Name() + " --help"
+	}
+	return "For help, run: " + formatCommandLine(paths, arguments)
 }

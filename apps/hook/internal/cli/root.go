@@ -18,7 +18,7 @@ func Run(version string) int {
 
 	if command, err := newRootCommand(version).ExecuteC(); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
-		fmt.Fprintln(os.Stderr, cmp.Or(suggestRemedy(err), "For help, run: "+command.CommandPath()+" --help"))
+		fmt.Fprintln(os.Stderr, cmp.Or(suggestRemedy(err), suggestHelp(command)))
 		return 1
 	}
 	return 0

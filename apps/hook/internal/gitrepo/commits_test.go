@@ -54,7 +54,7 @@ func TestInitialCommitCounts(t *testing.T) {
 	assert.Equal(t, []string{hash}, readNewHashes())
 }
 
-func TestOtherMovementsOfHeadAreNoCommits(t *testing.T) {
+func TestOtherMovementsOfHeadAreNotCommits(t *testing.T) {
 	for _, arguments := range [][]string{
 		{"commit", "--amend", "--message", "commit: amended"},
 		{"merge", "--no-edit", "feature"},
