@@ -20,9 +20,11 @@ function scrollToNextPage(page: Page) {
   return page.evaluate(() => {
     const MIN_DISTANCE = 24;
     const MAX_OFFSET = 2000;
-    const container = document
-      .elementsFromPoint(innerWidth / 2, innerHeight * 0.6)
-      .find((element) => getComputedStyle(element).overflowY === 'auto');
+    const sheet = document.querySelector('[aria-modal]');
+    const candidates = sheet
+      ? [...sheet.querySelectorAll('div')]
+      : document.elementsFromPoint(innerWidth / 2, innerHeight * 0.6);
+    const container = candidates.find((element) => getComputedStyle(element).overflowY === 'auto');
     if (!container || container.hasAttribute('data-captured')) return false;
 
     const offset = container.scrollTop;
