@@ -47,7 +47,7 @@ function CarouselTile({ item, isSelected, onPress }: CarouselTileProps): ReactNo
       })}
       onPress={handlePress}
       className={mergeClasses(
-        'h-[68px] w-[60px] items-center justify-end rounded-2xl border-2 pb-2 active:opacity-70',
+        'h-[68px] w-[66px] items-center justify-end rounded-2xl border-2 pb-1.5 active:opacity-70',
         isSelected ? 'border-primary bg-primary-tint' : 'border-track bg-track',
       )}
     >
