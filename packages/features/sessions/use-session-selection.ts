@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
 
 const SCROLL_MARGIN = 8;
 
@@ -16,7 +17,7 @@ interface SessionSelection {
 
 /** Expands the session that an alert or the agent bar requests, and scrolls to the list once. */
 export function useSessionSelection(request: SessionRequest): SessionSelection {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
   const scrolledRequestRef = useRef<SessionRequest>(undefined);
   const [listOffset, setListOffset] = useState<number>();
