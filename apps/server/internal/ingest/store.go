@@ -17,7 +17,6 @@ import (
 
 // storedBatch holds a batch's new events, with their owner and their sessions as they were before.
 type storedBatch struct {
-	// owner has only its ID, TimeZone and HasActivity.
 	owner     user.User
 	newEvents []openapi.ActivityEvent
 	sessions  map[string]agentsession.Session
@@ -30,7 +29,7 @@ func storeEvents(tx *gorm.DB, sender device.Device, events []openapi.ActivityEve
 	sessions := make([]agentsession.Session, 0, 1)
 	batch := database.NewBatch(tx)
 	err := database.RunBatch(
-		user.QueryLocked(batch, sender.UserID).Select("id", "time_zone", "has_activity").Find(&owner),
+		user.QueryLockedForIngest(batch, sender.UserID).Find(&owner),
 		activity.BuildEventInsert(batch, sender.UserID, sender.ID, events).Find(&insertedIDs),
 		agentsession.QueryAffected(batch, sender.UserID, events).Find(&sessions),
 	)

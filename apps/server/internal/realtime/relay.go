@@ -13,6 +13,8 @@ import (
 const (
 	channelPrefix  = "mossbit:realtime:"
 	publishTimeout = 250 * time.Millisecond
+	// publishInterval lets a busy replica collect several commands for each message.
+	publishInterval = 10 * time.Millisecond
 )
 
 // Relay connects a Hub to those of the other replicas. Hub holds no Redis client, because every
@@ -42,7 +44,6 @@ func (r Relay) runPublisher(ctx context.Context) {
 		case <-ctx.Done():
 			return
 		case cmd := <-r.hub.outbox:
-			// One message carries every command that is waiting.
 			commands := []command{cmd}
 			for range len(r.hub.outbox) {
 				commands = append(commands, <-r.hub.outbox)
@@ -50,6 +51,7 @@ func (r Relay) runPublisher(ctx context.Context) {
 			if err := r.publishCommands(ctx, commands); err != nil && ctx.Err() == nil {
 				r.hub.logger.Warn("realtime commands not relayed", "count", len(commands), "error", err)
 			}
+			time.Sleep(publishInterval)
 		}
 	}
 }

@@ -116,13 +116,15 @@ func (s *socketServer) listSockets() []*socket.Socket {
 }
 
 func (s *socketServer) applyCommand(cmd command) {
-	// Socket.IO treats an empty list of rooms as all sockets.
-	if len(cmd.Rooms) == 0 {
-		return
+	var rooms []socket.Room
+	for _, name := range cmd.Rooms {
+		if _, isOccupied := s.server.Sockets().Adapter().Rooms().Load(socket.Room(name)); isOccupied {
+			rooms = append(rooms, socket.Room(name))
+		}
 	}
-	rooms := make([]socket.Room, len(cmd.Rooms))
-	for i, room := range cmd.Rooms {
-		rooms[i] = socket.Room(room)
+	// Socket.IO treats an empty list of rooms as all sockets.
+	if len(rooms) == 0 {
+		return
 	}
 	recipients := s.server.To(rooms...)
 	if cmd.Disconnect {

@@ -30,6 +30,8 @@ type User struct {
 	CreatedAt   time.Time
 }
 
+const lockStrength = "NO KEY UPDATE"
+
 // ErrNotFound reports an unknown or deleted account.
 var ErrNotFound = apperror.New(openapi.ErrorCodeNotFound, "user not found")
 
@@ -67,12 +69,12 @@ func GetByEmail(db *gorm.DB, email string) (User, error) {
 // Lock returns a user and locks the row until tx ends. Every transaction that changes a user's
 // data starts with it, which serializes them. Other users' rows can still reference the locked one.
 func Lock(tx *gorm.DB, userID uuid.UUID) (User, error) {
-	return takeUser(QueryLocked(tx, userID))
+	return Get(tx.Clauses(clause.Locking{Strength: lockStrength}), userID)
 }
 
-// QueryLocked returns the query of Lock.
-func QueryLocked(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
-	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("id = ?", userID)
+// QueryLockedForIngest is Lock as a query that selects only ID, TimeZone and HasActivity.
+func QueryLockedForIngest(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
+	return tx.Raw("SELECT id, time_zone, has_activity FROM users WHERE id = ? FOR "+lockStrength, userID)
 }
 
 // SetTimeZone changes the zone in which later events are dated.
