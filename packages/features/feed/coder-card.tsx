@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,8 +20,18 @@ import { getSkyPhaseForId } from '@/packages/sprites/sky-phase-for-id';
 /** In art pixels. */
 const SCENE_HEIGHT = 54;
 
+interface CoderCardProps {
+  entry: FeedEntry;
+  scale: number;
+  isPaused?: boolean;
+}
+
 /** A coder's slime beside their agent, with their name, tool, country and session length. */
-export function CoderCard({ entry, scale }: { entry: FeedEntry; scale: number }): ReactNode {
+export const CoderCard = memo(function CoderCard({
+  entry,
+  scale,
+  isPaused,
+}: CoderCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const user = useUser();
@@ -35,12 +45,12 @@ export function CoderCard({ entry, scale }: { entry: FeedEntry; scale: number })
         scale={scale}
         height={SCENE_HEIGHT * scale}
       >
-        <AnimatedSlime slime={entry.slime} scale={scale} />
+        <AnimatedSlime slime={entry.slime} scale={scale} isPaused={isPaused} />
         <AgentAvatar tool={entry.tool} pose="work" scale={scale} />
       </Landscape>
       <View className="px-3 pb-3 pt-2">
-        <View className="min-h-[26px] flex-row items-center gap-1.5">
-          <Text variant="label" numberOfLines={1} className="shrink">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="label" numberOfLines={2} className="shrink py-[3px]">
             {entry.displayName}
           </Text>
           {entry.userId === user.id && <Chip label={t('feed.you')} />}
@@ -55,4 +65,4 @@ export function CoderCard({ entry, scale }: { entry: FeedEntry; scale: number })
       <SceneLabel text={formatDuration(entry.minutes)} />
     </Card>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewToken } from 'react-native';
 
 import { useLiveFeed } from '@/packages/api/queries/feed';
 import { useUser } from '@/packages/api/queries/user';
@@ -17,15 +17,27 @@ import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { CoderCard } from './coder-card';
 import { FeedHeader } from './feed-header';
 
-/** Each card animates and holds about 20 images, so few are mounted beyond the visible ones. */
+/** Each card holds about 20 images, so few are mounted beyond the visible ones. */
 const RENDER_LIMITS = { initialNumToRender: 5, windowSize: 5 };
+
+/** A row's key joins its items' keys, so keying by user would remount each row after a new coder. */
+function getIndexKey(_entry: FeedEntry, index: number): string {
+  return String(index);
+}
 
 export function FeedList(): ReactNode {
   const userId = useUser().id;
   const feedQuery = useLiveFeed(useIsFocused());
   const columnCount = useIsCompactWidth() ? 1 : 2;
   const [selectedEntry, setSelectedEntry] = useState<FeedEntry | null>(null);
+  const [visibleIndexes, setVisibleIndexes] = useState<ViewToken['index'][]>([]);
   const feed = feedQuery.data;
+
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+      setVisibleIndexes(viewableItems.map(({ index }) => index)),
+    [],
+  );
 
   return (
     <>
@@ -34,7 +46,8 @@ export function FeedList(): ReactNode {
         key={columnCount}
         numColumns={columnCount}
         data={feed?.entries}
-        keyExtractor={(entry) => entry.userId}
+        keyExtractor={getIndexKey}
+        onViewableItemsChanged={handleViewableItemsChanged}
         renderItem={({ item, index }) => (
           <Pressable
             role="button"
@@ -42,7 +55,7 @@ export function FeedList(): ReactNode {
             onPress={() => setSelectedEntry(item)}
             className={`pb-2 active:opacity-70 ${getColumnClasses(index, columnCount)}`}
           >
-            <CoderCard entry={item} scale={2} />
+            <CoderCard entry={item} scale={2} isPaused={!visibleIndexes.includes(index)} />
           </Pressable>
         )}
         ListHeaderComponent={<FeedHeader feedQuery={feedQuery} />}

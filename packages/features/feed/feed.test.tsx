@@ -1,7 +1,27 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { pressButton } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
+
+const ADA = {
+  userId: 'ada',
+  displayName: 'Ada',
+  slime: { color: 1, sproutLevel: 1 },
+  tool: 'codex',
+  minutes: 65,
+};
+const BO = { ...ADA, userId: 'bo', displayName: 'Bo', tool: 'cursor', minutes: 7 };
+
+afterEach(() => jest.mocked(useReducedMotion).mockReturnValue(true));
+
+async function emitFeed(server, entries) {
+  await act(async () => {
+    const feed = JSON.parse(JSON.stringify({ entries, totalCount: entries.length }));
+    server.realtime.emitServerEvent('feed:update', feed);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
 
 async function renderFeed() {
   const context = renderScreen('LiveFeed');
@@ -14,21 +34,47 @@ it.each([
   [undefined, 'AdaCodex1h 5m'],
 ])('shows a feed:update entry whose countryCode is %s', async (countryCode, expectedText) => {
   const { server } = await renderFeed();
-  const slime = { color: 1, sproutLevel: 1 };
-  const entry = {
-    userId: 'ada',
-    displayName: 'Ada',
-    slime,
-    tool: 'codex',
-    countryCode,
-    minutes: 65,
-  };
 
-  await act(async () =>
-    server.realtime.emitServerEvent('feed:update', { entries: [entry], totalCount: 1 }),
-  );
+  await emitFeed(server, [{ ...ADA, countryCode }]);
 
   expect(await screen.findByRole('button', { name: /^Ada/ })).toHaveTextContent(expectedText);
+});
+
+it('does not render an unchanged card again on feed:update', async () => {
+  const { server } = await renderFeed();
+  await emitFeed(server, [ADA, BO]);
+  const previousProps = screen.getByTestId('agent/codex-work', { hidden: true }).props;
+
+  await emitFeed(server, [ADA, { ...BO, minutes: 8 }]);
+
+  expect(screen.getByText('8m')).toBeVisible();
+  expect(screen.getByTestId('agent/codex-work', { hidden: true }).props).toBe(previousProps);
+});
+
+it('keeps the cards mounted when the ranking changes', async () => {
+  const { server } = await renderFeed();
+  await emitFeed(server, [ADA, BO]);
+  const firstCard = screen.getByRole('button', { name: /^Ada/ });
+
+  await emitFeed(server, [BO, ADA]);
+
+  expect(firstCard).toHaveTextContent(/^Bo/);
+});
+
+it('animates only the visible slimes', async () => {
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+  const { server } = await renderFeed();
+  await emitFeed(server, [ADA, BO]);
+
+  await fireEventAsync(screen.getByText('Bo'), 'viewableItemsChanged', {
+    viewableItems: [{ index: 1 }],
+  });
+  await act(() => jest.advanceTimersByTimeAsync(750));
+
+  const scales = screen
+    .getAllByTestId('animated-slime')
+    .map((slime) => getAnimatedStyle(slime).transform.at(-1).scaleY);
+  expect(scales).toEqual([1, expect.closeTo(0.95)]);
 });
 
 it('does not subscribe before the screen opens', async () => {
