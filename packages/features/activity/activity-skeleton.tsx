@@ -19,8 +19,8 @@ export function ActivitySkeleton(): ReactNode {
           </View>
         </View>
       </Card>
-      <Skeleton className="h-28 bg-surface" />
-      <Skeleton className="h-48 bg-surface" />
+      <Skeleton className="h-28" />
+      <Skeleton className="h-48" />
     </>
   );
 }

@@ -142,6 +142,14 @@ describe('summary', () => {
     expect(screen.getByLabelText('AI tools')).toHaveTextContent(/Gemini CLI1h 15m$/);
   });
 
+  it('shows a long count in a row, after its label', async () => {
+    renderToday({ commits: 1920, files: 14_580, edits: 0 });
+
+    await screen.findByText('14,580');
+
+    expect(screen.root).toHaveTextContent(/files14,580/);
+  });
+
   it('lists 20 more of 50 projects on request', async () => {
     const entries = Array.from({ length: 50 }, (_, index) => [`project-${index}`, 1]);
     renderToday({ byProject: Object.fromEntries(entries) });

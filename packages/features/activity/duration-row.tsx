@@ -25,9 +25,7 @@ export function DurationRow({ name, minutes, totalMinutes, leading }: DurationRo
       {leading}
       <View className="flex-1 gap-1">
         <ValueRow value={<Text variant="label">{formatDuration(minutes)}</Text>}>
-          <Text numberOfLines={1} ellipsizeMode="middle">
-            {name}
-          </Text>
+          <Text numberOfLines={2}>{name}</Text>
         </ValueRow>
         <ProgressBar fraction={Math.max(minutes / totalMinutes, MIN_FRACTION)} />
       </View>

@@ -59,9 +59,7 @@ function LegendRow({ name, count, fraction }: RankedCount): ReactNode {
             className="h-3 w-3 rounded-full"
             style={{ backgroundColor: getLanguageColor(name) }}
           />
-          <Text numberOfLines={1} className="flex-1">
-            {name}
-          </Text>
+          <Text className="flex-1">{name}</Text>
         </View>
       </ValueRow>
     </View>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useSeason } from '@/packages/api/queries/garden';
 import { useUser } from '@/packages/api/queries/user';
 import type { ForestTree } from '@/packages/api/types';
 import { CardSky } from '@/packages/components/share-card/card-sky';
+import { useThemeSkyPhase } from '@/packages/lib/use-theme-sky-phase';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
 import { Sprite } from '@/packages/sprites/sprite';
 import { TiledSprite } from '@/packages/sprites/tiled-sprite';
@@ -25,7 +26,7 @@ interface TodaySceneProps {
 export function TodayScene({ tree, children }: TodaySceneProps): ReactNode {
   const { slime } = useUser();
   const season = useSeason();
-  const skyPhase = useColorScheme() === 'dark' ? 'night' : 'day';
+  const skyPhase = useThemeSkyPhase();
 
   return (
     <View>

@@ -9,12 +9,9 @@ import { BreakdownCard } from './breakdown-card';
 import { DurationRow } from './duration-row';
 
 /** Each tool's robot and time, the most used first. */
-export function ToolBreakdown({
-  totals: { byTool, minutes },
-}: {
-  totals: PeriodTotals;
-}): ReactNode {
+export function ToolBreakdown({ totals }: { totals: PeriodTotals }): ReactNode {
   const { t } = useTranslation();
+  const { byTool, minutes } = totals;
   const tools = toolValues.filter((tool) => byTool[tool] > 0).sort((a, b) => byTool[b] - byTool[a]);
 
   return (

@@ -10,7 +10,6 @@ import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
 import { useFormatters } from '@/packages/lib/formatters';
 import { TOOL_NAMES } from '@/packages/lib/tool-names';
-import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { useNow } from '@/packages/lib/use-now';
 import { Sprite } from '@/packages/sprites/sprite';
 
@@ -27,7 +26,6 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
   const { formatDuration } = useFormatters();
   const status = getSessionStatus(session);
   const { tone, icon, pose } = STATUS_STYLES[status];
-  const isNameWrapped = useIsCompactWidth() || isExpanded;
 
   return (
     <Pressable
@@ -41,22 +39,20 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
     >
       <View className="flex-row items-center gap-2.5">
         <AgentAvatar tool={session.tool} pose={pose} scale={2} />
-        <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Text
-              variant="label"
-              numberOfLines={isNameWrapped ? undefined : 1}
-              ellipsizeMode="middle"
-              className={mergeClasses(
-                isNameWrapped ? 'max-w-full grow' : 'flex-1',
-                !isLiveSession(session) && 'text-muted',
-              )}
-            >
-              {session.project || t('sessions.noProject')}
-            </Text>
-            <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />
-          </View>
-          <Text variant="caption">
+        {/* The minimum widths keep the caption off the name's line. A long name moves the chip down. */}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Text
+            variant="label"
+            numberOfLines={isExpanded ? undefined : 2}
+            className={mergeClasses(
+              'min-w-[45%] max-w-full grow',
+              !isLiveSession(session) && 'text-muted',
+            )}
+          >
+            {session.project || t('sessions.noProject')}
+          </Text>
+          <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />
+          <Text variant="caption" className="min-w-[55%] max-w-full">
             {TOOL_NAMES[session.tool]} · {formatDuration(session.activeMinutes)}
           </Text>
         </View>
