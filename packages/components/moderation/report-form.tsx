@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useReportUser } from '@/packages/api/queries/moderation';
 import { abuseReasonValues, type AbuseReason } from '@/packages/api/types';
@@ -8,6 +7,7 @@ import { abuseReasonValues, type AbuseReason } from '@/packages/api/types';
 import { ErrorBanner } from '../error-banner';
 import { useShowToast } from '../toast';
 import { Button } from '../ui/button';
+import { Card } from '../ui/card';
 import { RadioRow } from '../ui/radio-row';
 import { Text } from '../ui/text';
 
@@ -31,7 +31,7 @@ export function ReportForm({ userId, onReported, onCancel }: ReportFormProps): R
   return (
     <>
       <Text className="text-muted">{t('feed.moderation.reportQuestion')}</Text>
-      <View role="radiogroup" aria-label={t('feed.moderation.report')}>
+      <Card role="radiogroup" aria-label={t('feed.moderation.report')} className="p-1">
         {abuseReasonValues.map((reason) => (
           <RadioRow
             key={reason}
@@ -40,7 +40,7 @@ export function ReportForm({ userId, onReported, onCancel }: ReportFormProps): R
             onSelect={() => setSelectedReason(reason)}
           />
         ))}
-      </View>
+      </Card>
       <ErrorBanner error={reportUser.error} />
       <Button
         label={t('feed.moderation.sendReport')}

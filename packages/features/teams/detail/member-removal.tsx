@@ -23,15 +23,14 @@ export function MemberRemoval({
 }: MemberRemovalProps): ReactNode {
   const { t } = useTranslation();
   const removeMember = useRemoveTeamMember(teamId, member.userId);
-  const name = member.displayName;
 
   if (removeMember.isSuccess) {
-    const message = t('teams.rotate.afterRemoval', { name });
+    const message = t('teams.rotate.afterRemoval', { name: member.displayName });
     return <CodeRotation teamId={teamId} message={message} onFinish={onFinish} />;
   }
   return (
     <Confirmation
-      message={t('teams.remove.message', { name })}
+      message={t('teams.remove.message')}
       confirmLabel={t('teams.remove.confirm')}
       mutation={removeMember}
       onConfirm={removeMember.mutate}

@@ -72,8 +72,8 @@ function MemberSummary({ member, isOwner }: { member: TeamMember; isOwner: boole
 
   return (
     <View className="flex-1 gap-0.5 py-1.5">
-      <View className="flex-row items-center gap-1.5">
-        <Text variant="subheading" numberOfLines={1} className="shrink">
+      <View className="flex-row items-center gap-1.5 pr-1">
+        <Text variant="label" numberOfLines={2} className="shrink">
           {member.displayName}
         </Text>
         {isOwner && (

@@ -27,10 +27,13 @@ export function MemberStatus({ member }: { member: TeamMember }): ReactNode {
     );
   }
   return (
-    <Text variant="caption">
-      {member.lastActiveAt
-        ? formatTimeAgo(member.lastActiveAt, nowMs)
-        : t('teams.member.neverActive')}
-    </Text>
+    <View className="max-w-full flex-row items-center gap-1">
+      <View className="-ml-0.5 h-[3px] w-[3px] rounded-full bg-muted" />
+      <Text variant="caption" className="shrink">
+        {member.lastActiveAt
+          ? formatTimeAgo(member.lastActiveAt, nowMs)
+          : t('teams.member.neverActive')}
+      </Text>
+    </View>
   );
 }

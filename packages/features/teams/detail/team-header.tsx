@@ -21,7 +21,7 @@ export function TeamHeader({ team }: { team: Team }): ReactNode {
   const hasTeammates = team.members.length > 1;
 
   return (
-    <View className="gap-3 pb-1">
+    <View className="gap-3 pb-2">
       <SceneCard
         stats={[
           { value: formatDuration(team.todayMinutes), label: t('teams.today') },

@@ -12,7 +12,7 @@ import { Sprite } from '@/packages/sprites/sprite';
 import { MESSAGE_GLYPHS } from '../messages/message-symbols';
 import { useRecentMessages } from '../messages/use-recent-messages';
 
-/** Two rows. A larger team's other members are shown as a count. */
+/** Two rows. */
 const MAX_SLIME_COUNT = 11;
 
 /** A slime hops at each message and shows the last one. An idle member's slime sleeps. */
@@ -30,7 +30,6 @@ export function TeamScene({ team }: { team: Team }): ReactNode {
   const members = team.members
     .slice(0, MAX_SLIME_COUNT)
     .map((member) => createGroupMember(member, getRecentMessages(member.userId)));
-  const hiddenCount = team.members.length - members.length;
 
   return (
     <View>
@@ -42,20 +41,22 @@ export function TeamScene({ team }: { team: Team }): ReactNode {
           className="rounded-none"
         />
       </View>
-      <View className="absolute inset-x-2.5 top-2.5 flex-row flex-wrap items-start justify-between gap-1">
-        <Chip
-          tone="warning"
-          leading={<Sprite name="glyph/flame" scale={1.5} />}
-          label={
-            team.streak > 0
-              ? t('teams.teamStreak', { value: team.streak })
-              : t('teams.noTeamStreak')
-          }
-        />
-        {hiddenCount > 0 && (
-          <Chip icon="people" label={t('teams.detail.moreCount', { value: hiddenCount })} />
-        )}
+      <View className="absolute inset-x-2.5 top-2.5 items-start">
+        <StreakChip streak={team.streak} />
       </View>
     </View>
+  );
+}
+
+function StreakChip({ streak }: { streak: number }): ReactNode {
+  const { t } = useTranslation();
+
+  if (streak === 0) return <Chip label={t('teams.noTeamStreak')} />;
+  return (
+    <Chip
+      tone="warning"
+      leading={<Sprite name="glyph/flame" scale={1.5} />}
+      label={t('teams.teamStreak', { value: streak })}
+    />
   );
 }

@@ -11,12 +11,13 @@ export interface MessageGroup {
 function isRepetition(newer: TeamMessage, older: TeamMessage): boolean {
   return (
     newer.fromUserId === older.fromUserId &&
+    newer.teamId === older.teamId &&
     newer.kind === older.kind &&
     Date.parse(newer.at) - Date.parse(older.at) <= MAX_GROUP_SPAN_MS
   );
 }
 
-/** Merges one sender's consecutive messages of one kind and hour. `messages` are newest first. */
+/** Merges consecutive messages of one sender, team, kind and hour. `messages` are newest first. */
 export function groupMessages(messages: TeamMessage[]): MessageGroup[] {
   const groups: MessageGroup[] = [];
   for (const message of messages) {

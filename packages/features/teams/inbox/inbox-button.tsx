@@ -20,13 +20,9 @@ export function InboxButton(): ReactNode {
       {unreadCount > 0 && (
         <View
           aria-hidden
-          className="pointer-events-none absolute -right-1 -top-1 min-w-[22px] items-center rounded-full border-2 border-background bg-primary px-1 py-0.5"
+          className="pointer-events-none absolute -right-1 -top-1 min-w-[22px] items-center rounded-full border-2 border-background bg-warning-fill px-1 py-0.5"
         >
-          <Text
-            variant="footnote"
-            maxFontSizeMultiplier={1.2}
-            className="font-bold text-on-primary"
-          >
+          <Text variant="footnote" maxFontSizeMultiplier={1.2} className="font-bold text-terminal">
             {unreadCount}
           </Text>
         </View>

@@ -89,7 +89,7 @@ function AddTeamForm({
 
   return (
     <>
-      {hasScene && <InvitationScene skyPhase={mode === 'create' ? 'dawn' : 'day'} />}
+      {hasScene && <InvitationScene />}
       <TextField
         autoFocus={initialText === ''}
         control={control}

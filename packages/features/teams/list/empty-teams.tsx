@@ -22,7 +22,7 @@ export function EmptyTeams(): ReactNode {
   const navigation = useNavigation();
   return (
     <View className="gap-4">
-      <InvitationScene skyPhase="day" />
+      <InvitationScene />
       <Text role="heading" variant="heading" className="text-center">
         {t('teams.empty.title')}
       </Text>

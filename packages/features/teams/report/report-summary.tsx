@@ -14,7 +14,7 @@ import type { SpriteName } from '@/packages/sprites/sprite';
 
 import { DayChart } from './day-chart';
 import { PodiumScene } from './podium-scene';
-import { calculateWeeklyChange } from './weekly-change';
+import { calculateWeeklyChange, hasPreviousActivity } from './weekly-change';
 
 const CHANGE_STYLES = {
   up: { tone: 'success', icon: 'trending-up' },
@@ -35,7 +35,7 @@ export function ReportSummary({ teamId, report, isPartialWeek }: ReportSummaryPr
       <Card className="overflow-hidden p-0">
         <PodiumScene teamId={teamId} members={report.members} />
         <View className="gap-4 p-4">
-          <TotalMinutes report={report} />
+          <TotalMinutes report={report} isPartialWeek={isPartialWeek} />
           <DayChart days={report.days} />
         </View>
       </Card>
@@ -43,19 +43,19 @@ export function ReportSummary({ teamId, report, isPartialWeek }: ReportSummaryPr
         <MetricCount report={report} metric="commits" glyph="glyph/commit" />
         <MetricCount report={report} metric="testsPassed" glyph="glyph/check" />
       </Card>
-      {isPartialWeek && (
+      {isPartialWeek && hasPreviousActivity(report) && (
         <Text variant="caption" className="text-center">
           {t('teams.report.partialWeekNote')}
         </Text>
       )}
-      <Text role="heading" variant="subheading" className="mt-2">
+      <Text role="heading" variant="subheading" className="-mb-1 mt-2">
         {t('teams.report.shares')}
       </Text>
     </>
   );
 }
 
-function TotalMinutes({ report }: { report: TeamReport }): ReactNode {
+function TotalMinutes({ report, isPartialWeek }: Omit<ReportSummaryProps, 'teamId'>): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const change = calculateWeeklyChange(report);
@@ -66,6 +66,9 @@ function TotalMinutes({ report }: { report: TeamReport }): ReactNode {
         {formatDateRange(report.days)}
       </Text>
       <PixelText size="display">{formatDuration(report.totals.minutes)}</PixelText>
+      {isPartialWeek && report.totals.minutes === 0 && (
+        <Text variant="caption">{t('teams.report.emptyWeek')}</Text>
+      )}
       {change && (
         <Chip
           {...CHANGE_STYLES[change.direction]}
@@ -85,12 +88,14 @@ interface MetricCountProps {
 function MetricCount({ report, metric, glyph }: MetricCountProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const value = formatNumber(report.previousTotals[metric]);
+
   return (
     <GlyphCount
       glyph={glyph}
       count={report.totals[metric]}
       label={t(`teams.report.${metric}`, { count: report.totals[metric] })}
-      detail={t('teams.report.weekBefore', { value: formatNumber(report.previousTotals[metric]) })}
+      detail={hasPreviousActivity(report) ? t('teams.report.weekBefore', { value }) : undefined}
     />
   );
 }

@@ -27,6 +27,14 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
+it('shows no comparison with a week that had no coding', async () => {
+  renderReport({ previousTotals: { minutes: 0, commits: 0, testsPassed: 0 } });
+
+  await screen.findByText('Apr 26 – May 2');
+
+  expect(screen.queryAllByText(/week before/i)).toEqual([]);
+});
+
 it('steps back to an earlier week', async () => {
   renderScreen('TeamReport', undefined, TEAM);
   await screen.findByText('Apr 26 – May 2');

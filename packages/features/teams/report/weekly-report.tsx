@@ -11,6 +11,7 @@ import { ListContent } from '@/packages/components/list-content';
 import { PeriodStepper } from '@/packages/components/period-stepper';
 import { QueryView } from '@/packages/components/query-view';
 import { RowSkeletons } from '@/packages/components/row-skeletons';
+import { Card } from '@/packages/components/ui/card';
 import { Skeleton } from '@/packages/components/ui/skeleton';
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '@/packages/lib/calendar-dates';
 import { formatDateRange } from '@/packages/lib/format-date-range';
@@ -43,8 +44,8 @@ export function WeeklyReport({ teamId }: { teamId: string }): ReactNode {
       keyExtractor={({ userId }) => userId}
       renderItem={report && (({ item }) => <MemberShareRow member={item} report={report} />)}
       ListHeaderComponent={
-        <View className="gap-3 pb-2">
-          <View className="rounded-2xl bg-surface">
+        <View className="gap-3 pb-3">
+          <Card className="rounded-2xl px-1 py-0.5">
             <PeriodStepper
               title={title}
               previousLabel={t('teams.report.previous')}
@@ -53,7 +54,7 @@ export function WeeklyReport({ teamId }: { teamId: string }): ReactNode {
               hasNext={weeksAgo > 0}
               onStep={(offset) => setWeeksAgo(weeksAgo - offset)}
             />
-          </View>
+          </Card>
           {report?.isEarlierWeekLocked && <LockedWeeksCard />}
           {report && (
             <ReportSummary teamId={teamId} report={report} isPartialWeek={weeksAgo === 0} />
