@@ -51,6 +51,20 @@ func TestAnyOrderBatchingAndRepetitionGivesTheSameResult(t *testing.T) {
 	}
 }
 
+func TestStoredRollupEqualsTheComputedOne(t *testing.T) {
+	t.Parallel()
+	random := rand.New(rand.NewPCG(1, 0))
+	alice := newCoder(t)
+	for _, batch := range shuffleIntoBatches(generateEvents(alice, random), random) {
+		alice.device.Ingest(batch...)
+	}
+	expected := alice.getActivity()
+
+	require.EqualValues(t, 1, alice.server.DB.Exec("DELETE FROM activity_rollups").RowsAffected)
+
+	assert.Equal(t, expected, alice.getActivity())
+}
+
 // generateEvents returns events, oldest first, in three half hours on different dates. Many share
 // a minute or an instant, and the edits of the last half hour exceed the daily cap.
 func generateEvents(owner coder, random *rand.Rand) []openapi.ActivityEvent {

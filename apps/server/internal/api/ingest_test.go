@@ -8,10 +8,12 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/text/unicode/norm"
 
 	"github.com/mossbit/mossbit/apps/server/dev/apitest"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/user"
 	"github.com/mossbit/mossbit/apps/server/internal/worker"
 )
 
@@ -48,6 +50,18 @@ func TestEventIDsAreUniquePerUser(t *testing.T) {
 
 	assert.Equal(t, 1, alice.getActivity().Today.Commits)
 	assert.Equal(t, 1, bob.getActivity().Today.Commits)
+}
+
+func TestBatchOfAnAccountDeletedAfterAuthenticationIsRefused(t *testing.T) {
+	t.Parallel()
+	alice := newCoder(t)
+	sender, err := alice.server.Devices.Authenticate(t.Context(), alice.device.Token)
+	require.NoError(t, err)
+	alice.Delete("/me").RequireSuccess()
+
+	_, err = alice.server.Ingest.Ingest(t.Context(), sender, openapi.IngestRequest{Events: alice.newEvents(1, openapi.EventKindEdit)})
+
+	assert.ErrorIs(t, err, user.ErrNotFound)
 }
 
 func TestInvalidBatchStoresNothingAndNamesEachInvalidEvent(t *testing.T) {
