@@ -27,7 +27,6 @@ export function ShowcaseScene({ showcase, scale }: ShowcaseSceneProps): ReactNod
 
   return (
     <>
-      {' '}
       <Landscape season="spring" skyPhase="night" height={SCENE_HEIGHT * scale} scale={scale}>
         <View className="flex-row items-end" style={{ gap: 2 * scale }}>
           <ItemSprite itemId={decor} scale={scale} />
