@@ -5,6 +5,7 @@ import type {
   Billing,
   Offer,
   PurchaseResult,
+  RestoreResult,
   StorePurchase,
 } from '@/packages/platform/billing/billing';
 
@@ -21,7 +22,7 @@ const PRICES_BY_LANGUAGE: Record<string, { currency: string } & Record<PlanId, n
 /** A store whose purchases live behind the `/dev/purchases` routes of either server. */
 export class FakeBilling implements Billing {
   readonly platform = 'ios';
-  /** What happens in the store's payment sheet. */
+  /** What happens in the store's payment sheet. `cancel` also dismisses its password prompt. */
   purchaseBehavior: PurchaseBehavior = 'succeed';
   pendingPurchase: { userId: string; planId: PlanId } | undefined;
   settingsOpenCount = 0;
@@ -60,8 +61,10 @@ export class FakeBilling implements Billing {
     }
   }
 
-  restore(userId: string): Promise<StorePurchase | null> {
-    return this.getEntitlement(userId);
+  async restore(userId: string): Promise<RestoreResult> {
+    const purchase = await this.getEntitlement(userId);
+    if (purchase) return { status: 'restored', purchase };
+    return { status: this.purchaseBehavior === 'cancel' ? 'canceled' : 'notFound' };
   }
 
   async getEntitlement(userId: string): Promise<StorePurchase | null> {

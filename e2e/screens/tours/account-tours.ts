@@ -176,6 +176,10 @@ export const ACCOUNT_TOURS: Tour[] = [
         waitForPrices,
       ],
       Canceled: [purchasePro('cancel', 'paywall.notices.canceled')],
+      'Restore canceled': [
+        pressButtons('paywall.restore'),
+        waitForText('paywall.notices.restoreCanceled'),
+      ],
       Pending: [purchasePro('defer', 'paywall.notices.pending')],
       'Nothing to restore': [
         pressButtons('paywall.restore'),

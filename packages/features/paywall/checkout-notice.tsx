@@ -13,6 +13,7 @@ const BANNER_STYLES = {
   pending: { tone: 'warning', icon: 'time-outline' },
   unverified: { tone: 'warning', icon: 'shield-checkmark-outline' },
   canceled: { tone: 'neutral', icon: 'information-circle-outline' },
+  restoreCanceled: { tone: 'neutral', icon: 'information-circle-outline' },
   expired: { tone: 'neutral', icon: 'information-circle-outline' },
   nothingToRestore: { tone: 'neutral', icon: 'search-outline' },
   failed: { tone: 'danger', icon: 'alert-circle-outline' },

@@ -189,6 +189,15 @@ describe('restore', () => {
     expect(await screen.findByText(/has no subscription to restore/)).toBeOnTheScreen();
   });
 
+  it('reports a dismissed password prompt as a cancellation', async () => {
+    const { services } = renderPaywall();
+    services.billing.setPurchaseBehavior('cancel');
+
+    await pressButton('Restore purchase');
+
+    expect(await screen.findByText(/^Restore canceled/)).toBeOnTheScreen();
+  });
+
   it('says when another account owns the purchase', async () => {
     const server = await renderWithStorePurchase();
     server.failRoute('POST /subscription', 409, 'purchase_claimed');

@@ -7,7 +7,8 @@ import { useServices } from '@/packages/platform/services';
 
 import { useDeliverPurchase, type DeliveryStatus } from './use-deliver-purchase';
 
-export type CheckoutOutcome = DeliveryStatus | 'pending' | 'canceled' | 'nothingToRestore';
+export type CheckoutOutcome =
+  DeliveryStatus | 'pending' | 'canceled' | 'nothingToRestore' | 'restoreCanceled';
 
 type CheckoutRequest = { kind: 'purchase'; planId: PlanId } | { kind: 'restore' };
 
@@ -36,8 +37,9 @@ export function useCheckout(): Checkout {
   }
 
   async function restorePurchase(): Promise<CheckoutOutcome> {
-    const purchase = await billing.restore(userId);
-    return purchase ? deliverPurchase(purchase) : 'nothingToRestore';
+    const result = await billing.restore(userId);
+    if (result.status === 'restored') return deliverPurchase(result.purchase);
+    return result.status === 'canceled' ? 'restoreCanceled' : 'nothingToRestore';
   }
 
   const { mutate, isPending, variables, data, error } = useMutation({

@@ -16,6 +16,9 @@ export interface StorePurchase extends Purchase {
 export type PurchaseResult =
   { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' | 'canceled' };
 
+export type RestoreResult =
+  { status: 'restored'; purchase: StorePurchase } | { status: 'notFound' | 'canceled' };
+
 /** The phone's app store. A purchase grants nothing until the server has verified it. */
 export interface Billing {
   readonly platform: MobilePlatform;
@@ -23,7 +26,7 @@ export interface Billing {
   getOffers(): Promise<Offer[]>;
   purchase(planId: PlanId, userId: string): Promise<PurchaseResult>;
   /** Like `getEntitlement`, after a refresh that may ask for the store's password. */
-  restore(userId: string): Promise<StorePurchase | null>;
+  restore(userId: string): Promise<RestoreResult>;
   /** The store account's subscription, preferring one that `userId` paid for. Shows no prompt. */
   getEntitlement(userId: string): Promise<StorePurchase | null>;
   /** Call it only after the server has recorded `purchase`. */

@@ -114,12 +114,27 @@ describe('getEntitlement', () => {
   });
 });
 
+describe('restore', () => {
+  it.each([
+    { syncStatus: 'completed', transactions: [], expected: 'notFound' },
+    { syncStatus: 'canceled', transactions: [], expected: 'canceled' },
+    { syncStatus: 'canceled', transactions: [TRANSACTION], expected: 'restored' },
+  ])('is $expected after a $syncStatus refresh', async ({ syncStatus, transactions, expected }) => {
+    const { billing, store } = createBilling({ platform: 'ios', transactions });
+    store.syncTransactions.mockResolvedValue(syncStatus);
+
+    expect(await billing.restore(USER_ID)).toMatchObject({ status: expected });
+  });
+});
+
 describe('restore after a failed App Store refresh', () => {
   it('returns the subscription that is already on the phone', async () => {
     const { billing, store } = createBilling({ platform: 'ios', transactions: [TRANSACTION] });
     store.syncTransactions.mockRejectedValue(new Error('offline'));
 
-    expect(await billing.restore(USER_ID)).toMatchObject({ purchaseToken: 'token-1' });
+    expect(await billing.restore(USER_ID)).toMatchObject({
+      purchase: { purchaseToken: 'token-1' },
+    });
   });
 
   it('fails instead of reporting that there is no subscription', async () => {

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import type { StoreBillingModule, StoreOffer, StoreTransaction } from '@/modules/store-billing';
 import { planIdValues, type MobilePlatform, type PlanId } from '@/packages/api/types';
 
-import type { Billing, Offer, PurchaseResult, StorePurchase } from './billing';
+import type { Billing, Offer, PurchaseResult, RestoreResult, StorePurchase } from './billing';
 
 const SUBSCRIPTION_SETTINGS_URLS: Record<MobilePlatform, string> = {
   ios: 'https://apps.apple.com/account/subscriptions',
@@ -57,14 +57,17 @@ export class StoreBilling implements Billing {
     return { status: 'purchased', purchase };
   }
 
-  async restore(userId: string): Promise<StorePurchase | null> {
+  async restore(userId: string): Promise<RestoreResult> {
+    let isCanceled = false;
     try {
-      if (this.platform === 'ios') await this.store.syncTransactions();
+      isCanceled = this.platform === 'ios' && (await this.store.syncTransactions()) === 'canceled';
     } catch (error) {
       // A subscription that is already on the phone needs no refresh.
       if (!(await this.getEntitlement(userId))) throw error;
     }
-    return this.getEntitlement(userId);
+    const purchase = await this.getEntitlement(userId);
+    if (purchase) return { status: 'restored', purchase };
+    return { status: isCanceled ? 'canceled' : 'notFound' };
   }
 
   async getEntitlement(userId: string): Promise<StorePurchase | null> {
