@@ -60,7 +60,7 @@ export const ACCOUNT_TOURS: Tour[] = [
       ],
       'No name': [selectOption('items.colors.pink'), pressButtons('common.continue')],
       Command: [
-        fillField('onboarding.nameLabel', 'Robin'),
+        fillField('common.displayName.label', 'Robin'),
         pressButtons('common.continue'),
         waitForText('devices.copy'),
       ],

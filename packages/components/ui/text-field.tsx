@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
-import { useAnnouncement } from '@/packages/lib/use-announcement';
 
-import { Text } from './text';
+import { FormField } from './form-field';
 
 interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -35,7 +34,6 @@ export function TextField<Values extends FieldValues>({
   const [submitCountAtEdit, setSubmitCountAtEdit] = useState<number>();
   const isEditedSinceSubmit = submitCountAtEdit === submitCount;
   const message = fieldState.error?.message ?? (isEditedSinceSubmit ? undefined : errorMessage);
-  useAnnouncement(message);
 
   function handleChangeText(text: string): void {
     setSubmitCountAtEdit(submitCount);
@@ -44,8 +42,7 @@ export function TextField<Values extends FieldValues>({
   }
 
   return (
-    <View className="gap-1.5">
-      <Text variant="label">{label}</Text>
+    <FormField label={label} errorMessage={message}>
       <TextInput
         ref={ref}
         aria-label={label}
@@ -60,11 +57,6 @@ export function TextField<Values extends FieldValues>({
         )}
         {...inputProps}
       />
-      {message !== undefined && (
-        <Text role="alert" variant="caption" className="text-danger">
-          {message}
-        </Text>
-      )}
-    </View>
+    </FormField>
   );
 }

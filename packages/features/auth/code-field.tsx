@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { FormField } from '@/packages/components/ui/form-field';
 import { PixelText } from '@/packages/components/ui/pixel-text';
-import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
-import { useAnnouncement } from '@/packages/lib/use-announcement';
 
 import { CODE_LENGTH, parseCodeInput } from './sign-in-code';
 
@@ -21,11 +20,9 @@ interface CodeFieldProps {
 /** One cell per digit. An invisible input covers them, so autofill and paste work as usual. */
 export function CodeField({ code, errorMessage, onChange }: CodeFieldProps): ReactNode {
   const { t } = useTranslation();
-  useAnnouncement(errorMessage);
 
   return (
-    <View className="gap-1.5">
-      <Text variant="label">{t('auth.codeLabel')}</Text>
+    <FormField label={t('auth.codeLabel')} errorMessage={errorMessage}>
       <View>
         <View aria-hidden className="flex-row gap-1.5">
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -53,11 +50,6 @@ export function CodeField({ code, errorMessage, onChange }: CodeFieldProps): Rea
           style={INVISIBLE_STYLE}
         />
       </View>
-      {errorMessage !== undefined && (
-        <Text role="alert" variant="caption" className="text-danger">
-          {errorMessage}
-        </Text>
-      )}
-    </View>
+    </FormField>
   );
 }

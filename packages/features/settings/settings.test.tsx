@@ -12,7 +12,7 @@ describe('name', () => {
     renderScreen('Settings');
 
     await pressButton('Edit name');
-    await fillField('Display name', 'Robin Moss');
+    await fillField('Your name', 'Robin Moss');
     await pressButton('Save');
 
     expect(await screen.findByText('Robin Moss')).toBeVisible();
@@ -22,11 +22,11 @@ describe('name', () => {
     renderScreen('Settings').server.failRoute('PATCH /me', 400, 'invalid_display_name');
 
     await pressButton('Edit name');
-    await fillField('Display name', 'R');
+    await fillField('Your name', 'R');
     await pressButton('Save');
 
     expect(await screen.findByText('Use 2 to 24 characters.')).toBeVisible();
-    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('R');
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('R');
   });
 });
 
