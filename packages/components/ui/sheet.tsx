@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { Motion } from './motion';
 import { Text } from './text';
+import { useSwipeToClose } from './use-swipe-to-close';
 
 interface SheetProps {
   title: string;
@@ -13,10 +15,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet, open for as long as it is mounted. */
+/** A modal bottom sheet, open for as long as it is mounted. Its header can be swiped down. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const swipe = useSwipeToClose(onClose);
 
   return (
     <Modal
@@ -39,8 +42,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 16 }}
       >
         <Motion animation="slideUp" style={{ flexShrink: 1 }}>
+<Animated.View style={[{ flexShrink: 1 }, swipe.style]}>
           <View className="w-full max-w-[430px] shrink self-center rounded-t-[28px] bg-background">
-            <View className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-4">
+            <View className="absolute top-2 h-1 w-9 self-center rounded-full bg-border" />
+<View {...swipe.responderProps} className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-4">
               <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3} className="flex-1">
                 {title}
               </Text>
@@ -57,6 +62,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
               </View>
             </ScrollView>
           </View>
+</Animated.View>
         </Motion>
       </KeyboardAvoidingView>
     </Modal>
