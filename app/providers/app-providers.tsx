@@ -11,6 +11,7 @@ import { CrashView } from '@/packages/components/crash-view';
 import { ToastProvider } from '@/packages/components/toast';
 import { FONT_ASSETS } from '@/packages/lib/fonts';
 import { i18n } from '@/packages/lib/i18n';
+import { ReducedMotionProvider } from '@/packages/lib/reduced-motion';
 import { ServicesContext, type Services } from '@/packages/platform/services';
 
 import { AuthProvider } from './auth-provider';
@@ -37,6 +38,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
+<ReducedMotionProvider>
           <ErrorBoundary FallbackComponent={CrashView} onError={handleCrash}>
             <ToastProvider>
               <AuthProvider>
@@ -46,6 +48,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
               </AuthProvider>
             </ToastProvider>
           </ErrorBoundary>
+</ReducedMotionProvider>
         </SafeAreaProvider>
       </I18nextProvider>
     </ServicesContext>

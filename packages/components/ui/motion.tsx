@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+
+import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
 
 const ANIMATIONS = {
   pulse: {
@@ -32,6 +34,6 @@ interface MotionProps {
 
 /** Starts `animation` on mount, unless Reduce Motion is on. */
 export function Motion({ animation, style, children }: MotionProps): ReactNode {
-  const animationStyle = useReducedMotion() ? undefined : ANIMATIONS[animation];
+  const animationStyle = useIsMotionReduced() ? undefined : ANIMATIONS[animation];
   return <Animated.View style={[style, animationStyle]}>{children}</Animated.View>;
 }
