@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { PairingCommands } from '@/packages/api/types';
 import { Card } from '@/packages/components/ui/card';
@@ -8,7 +8,11 @@ import { Text } from '@/packages/components/ui/text';
 import { useAnnouncement } from '@/packages/lib/use-announcement';
 import { Sprite } from '@/packages/sprites/sprite';
 
+import { getCommandFontSize } from './command-font-size';
 import { TerminalText } from './terminal-text';
+
+/** The screen's and the card's padding, on both sides. */
+const HORIZONTAL_PADDING = 72;
 
 export type Shell = keyof PairingCommands;
 
@@ -26,6 +30,7 @@ interface CommandCardProps {
 export function CommandCard({ shell, command, remainingSeconds }: CommandCardProps): ReactNode {
   const { t } = useTranslation();
   const tokenIndex = command.lastIndexOf(' ') + 1;
+  const fontSize = getCommandFontSize(command, useWindowDimensions().width - HORIZONTAL_PADDING);
 
   return (
     <Card className="gap-2 bg-terminal">
@@ -41,9 +46,9 @@ export function CommandCard({ shell, command, remainingSeconds }: CommandCardPro
           {t('devices.expiresIn', { time: formatCountdown(remainingSeconds) })}
         </Text>
       </View>
-      <TerminalText selectable>
+      <TerminalText selectable fontSize={fontSize}>
         {command.slice(0, tokenIndex)}
-        <TerminalText className="font-bold text-terminal-accent">
+        <TerminalText fontSize={fontSize} className="font-bold text-terminal-accent">
           {command.slice(tokenIndex)}
         </TerminalText>
       </TerminalText>

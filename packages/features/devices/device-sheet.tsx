@@ -1,15 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useRenameDevice, useRevokeDevice } from '@/packages/api/queries/devices';
 import type { Device } from '@/packages/api/types';
 import { Confirmation } from '@/packages/components/confirmation';
 import { ErrorBanner } from '@/packages/components/error-banner';
+import { MenuSheet, type MenuAction } from '@/packages/components/menu-sheet';
 import { Button } from '@/packages/components/ui/button';
-import { ListGroup, ListRow } from '@/packages/components/ui/list-row';
-import { Sheet } from '@/packages/components/ui/sheet';
+import { ListGroup } from '@/packages/components/ui/list-row';
 import { TextField } from '@/packages/components/ui/text-field';
 import { splitFormError } from '@/packages/lib/form-error';
 
@@ -21,57 +20,42 @@ interface DeviceSheetProps {
   onClose: () => void;
 }
 
-type SheetView = 'overview' | 'rename' | 'revoke';
-
 export function DeviceSheet({ device, onClose }: DeviceSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [view, setView] = useState<SheetView>('overview');
   const revokeDevice = useRevokeDevice(device.id);
 
-  if (view === 'rename') {
-    return (
-      <Sheet title={t('devices.rename')} onClose={onClose}>
-        <RenameForm device={device} onClose={onClose} />
-      </Sheet>
-    );
-  }
-  if (view === 'revoke') {
-    return (
-      <Sheet title={t('devices.revokeTitle', { name: device.name })} onClose={onClose}>
+  const actions: MenuAction[] = [
+    {
+      label: t('devices.rename'),
+      icon: 'create-outline',
+      renderContent: () => <RenameForm device={device} onClose={onClose} />,
+    },
+    {
+      label: t('devices.revoke'),
+      sheetTitle: t('devices.revokeTitle', { name: device.name }),
+      icon: 'unlink-outline',
+      isDestructive: true,
+      renderContent: (showMenu) => (
         <Confirmation
           message={t('devices.revokeMessage')}
           confirmLabel={t('devices.revokeConfirm')}
           mutation={revokeDevice}
           onConfirm={() => revokeDevice.mutate(undefined, { onSuccess: onClose })}
-          onCancel={() => setView('overview')}
+          onCancel={showMenu}
         >
           <HookCommand name="uninstall" />
         </Confirmation>
-      </Sheet>
-    );
-  }
+      ),
+    },
+  ];
+
   return (
-    <Sheet title={device.name} onClose={onClose}>
+    <MenuSheet title={device.name} actions={actions} onClose={onClose}>
       <ListGroup>
         <DeviceRow device={device} title={OPERATING_SYSTEMS[device.os].name} />
-        <View className="px-3 pb-1.5 pt-1">
-          <HookCommand name="status" />
-        </View>
       </ListGroup>
-      <ListGroup>
-        <ListRow
-          icon="create-outline"
-          title={t('devices.rename')}
-          onPress={() => setView('rename')}
-        />
-        <ListRow
-          isDestructive
-          icon="unlink-outline"
-          title={t('devices.revoke')}
-          onPress={() => setView('revoke')}
-        />
-      </ListGroup>
-    </Sheet>
+      <HookCommand name="status" />
+    </MenuSheet>
   );
 }
 

@@ -15,7 +15,7 @@ export function HookCommand({ name }: { name: 'status' | 'uninstall' }): ReactNo
     <View className="gap-1.5">
       <Text variant="caption">{t(`devices.commandHints.${name}`)}</Text>
       <View className="rounded-xl bg-terminal px-3 py-2">
-        <TerminalText selectable className="text-[13px] leading-[20px]">
+        <TerminalText selectable fontSize={13}>
           {`${HOOK_PATH} ${name}`}
         </TerminalText>
       </View>

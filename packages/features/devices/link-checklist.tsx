@@ -79,7 +79,7 @@ function DelayedHelp({ step }: { step: LinkStep }): ReactNode {
 
   if (!isVisible) return null;
   return (
-    <View className="mx-1.5 mt-1 gap-3 border-t border-border pb-1.5 pt-3">
+    <View className="mx-1.5 mt-1 gap-3 border-t border-border pb-2 pt-3">
       <Text role="heading" variant="label">
         {t('devices.helpTitle')}
       </Text>

@@ -4,13 +4,17 @@ import { Platform, type TextProps } from 'react-native';
 import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
 
-const MONOSPACE_STYLE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
+const FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
-export function TerminalText({ className, ...props }: TextProps): ReactNode {
+interface TerminalTextProps extends TextProps {
+  fontSize: number;
+}
+
+export function TerminalText({ fontSize, className, ...props }: TerminalTextProps): ReactNode {
   return (
     <Text
-      className={mergeClasses('text-sm leading-[22px] text-on-terminal', className)}
-      style={MONOSPACE_STYLE}
+      className={mergeClasses('text-on-terminal', className)}
+      style={{ fontFamily: FONT_FAMILY, fontSize }}
       {...props}
     />
   );
