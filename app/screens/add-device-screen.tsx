@@ -13,18 +13,20 @@ import { PairingCommand } from '@/packages/features/devices/pairing-command';
 import { useNewDevice } from '@/packages/features/devices/use-new-device';
 import { AgentLineup } from '@/packages/features/garden/intro/agent-lineup';
 import { EnergyRates } from '@/packages/features/garden/intro/energy-rates';
+import { useThemeSkyPhase } from '@/packages/lib/use-theme-sky-phase';
 import { Landscape } from '@/packages/sprites/landscape';
 
 export function AddDeviceScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const season = useSeason();
+  const skyPhase = useThemeSkyPhase();
   const device = useNewDevice();
 
   return (
     <StackScreen title={t('devices.add')} isRefreshable={false}>
       <View className="overflow-hidden rounded-3xl">
-        <Landscape season={season} height={132}>
+        <Landscape season={season} skyPhase={skyPhase} height={132}>
           <AgentLineup isAwake={device !== undefined} />
         </Landscape>
       </View>

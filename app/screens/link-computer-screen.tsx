@@ -36,9 +36,8 @@ export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): Reac
           <PushPermissionCard isVisibleWhenDenied={false} />
           <EnergyRates />
           <Button
-            variant="ghost"
-            size="compact"
-            className="mt-auto"
+            variant="secondary"
+            className="mb-4 mt-auto"
             label={t('onboarding.openGarden')}
             onPress={onFinish}
           />

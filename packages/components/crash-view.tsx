@@ -14,10 +14,11 @@ export function CrashView({ resetErrorBoundary }: FallbackProps): ReactNode {
       <ScrollContent isRefreshable={false}>
         <EmptyState
           slime={{ color: 0, sproutLevel: 1, hat: 'hat_builder', weapon: 'weapon_hammer' }}
+          island="rain"
           title={t('common.crashTitle')}
           message={t('common.crashMessage')}
         >
-          <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+          <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={resetErrorBoundary} />
         </EmptyState>
       </ScrollContent>
     </ScreenFrame>

@@ -30,7 +30,7 @@ export function LinkCard({
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-3xl px-4 py-3.5 active:opacity-70 ${isTinted ? 'bg-primary-tint' : 'bg-surface'}`}
     >
-      {!isCompact && leading}
+      {!isCompact && <View className="min-w-[33px] items-center">{leading}</View>}
       <View className="flex-1">
         <Text variant="subheading">{title}</Text>
         <Text variant="caption">{description}</Text>

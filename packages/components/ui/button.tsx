@@ -22,7 +22,6 @@ const buttonVariants = cva('flex-row items-center justify-center gap-2 active:op
       regular: 'min-h-[52px] rounded-2xl px-5 py-2',
       compact: 'min-h-11 rounded-[22px] px-4 py-1',
     },
-    isDisabled: { true: 'opacity-40' },
   },
 });
 
@@ -54,7 +53,7 @@ export function Button({
   isDisabled = false,
   className,
 }: ButtonProps): ReactNode {
-  const colorToken = CONTENT_COLORS[variant];
+  const colorToken = isDisabled ? 'muted' : CONTENT_COLORS[variant];
   const color = useColors()[colorToken];
   const isCompactWidth = useIsCompactWidth();
 
@@ -70,7 +69,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={handlePress}
-      className={mergeClasses(buttonVariants({ variant, size, isDisabled }), className)}
+      className={mergeClasses(buttonVariants({ variant, size }), isDisabled && variant !== 'ghost' && 'bg-track', className)}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {icon && !isLoading && !isCompactWidth && <Icon name={icon} color={colorToken} />}

@@ -7,10 +7,10 @@ import type { BlockedUser } from '@/packages/api/types';
 import { EmptyState } from '@/packages/components/empty-state';
 import { ListContent } from '@/packages/components/list-content';
 import { QueryView } from '@/packages/components/query-view';
-import { RowSkeletons } from '@/packages/components/row-skeletons';
 import { Button } from '@/packages/components/ui/button';
 import { Card } from '@/packages/components/ui/card';
 import { ListRow } from '@/packages/components/ui/list-row';
+import { Skeleton } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
 
 export function BlockedUserList(): ReactNode {
@@ -30,7 +30,7 @@ export function BlockedUserList(): ReactNode {
         ) : null
       }
       ListEmptyComponent={
-        <QueryView query={blockedUsersQuery} skeleton={<RowSkeletons rowCount={3} />}>
+        <QueryView query={blockedUsersQuery} skeleton={<BlockedUsersSkeleton />}>
           {() => (
             <EmptyState
               slime={{ ...slime, eyes: 'eyes_happy' }}
@@ -41,6 +41,17 @@ export function BlockedUserList(): ReactNode {
         </QueryView>
       }
     />
+  );
+}
+
+function BlockedUsersSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton className="mt-1 h-3.5" />
+      <Skeleton className="mb-1 h-3.5 w-3/4" />
+      <Skeleton className="h-[68px]" />
+      <Skeleton className="h-[68px]" />
+    </>
   );
 }
 

@@ -8,6 +8,7 @@ import { useUser } from '@/packages/api/queries/user';
 import { Card } from '@/packages/components/ui/card';
 import { IconButton } from '@/packages/components/ui/icon-button';
 import { Text } from '@/packages/components/ui/text';
+import { useThemeSkyPhase } from '@/packages/lib/use-theme-sky-phase';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 import { Landscape } from '@/packages/sprites/landscape';
 
@@ -17,12 +18,13 @@ export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, slime } = useUser();
   const season = useSeason();
+  const skyPhase = useThemeSkyPhase();
   const isFocused = useIsFocused();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <Card className="overflow-hidden p-0">
-      <Landscape season={season} height={132}>
+      <Landscape season={season} skyPhase={skyPhase} height={132}>
         <AnimatedSlime slime={slime} isPaused={!isFocused} />
       </Landscape>
       <View className="flex-row items-center gap-3 px-4 py-3">
