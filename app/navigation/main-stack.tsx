@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-
 import { AddDeviceScreen } from '../screens/add-device-screen';
 import { BlockedUsersScreen } from '../screens/blocked-users-screen';
 import { CountryScreen } from '../screens/country-screen';
