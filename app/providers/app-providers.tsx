@@ -38,17 +38,17 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-<ReducedMotionProvider>
-          <ErrorBoundary FallbackComponent={CrashView} onError={handleCrash}>
-            <ToastProvider>
-              <AuthProvider>
-                <QueryProvider hasCrashed={hasCrashed}>
-                  {(areFontsLoaded || fontError) && children}
-                </QueryProvider>
-              </AuthProvider>
-            </ToastProvider>
-          </ErrorBoundary>
-</ReducedMotionProvider>
+          <ReducedMotionProvider>
+            <ErrorBoundary FallbackComponent={CrashView} onError={handleCrash}>
+              <ToastProvider>
+                <AuthProvider>
+                  <QueryProvider hasCrashed={hasCrashed}>
+                    {(areFontsLoaded || fontError) && children}
+                  </QueryProvider>
+                </AuthProvider>
+              </ToastProvider>
+            </ErrorBoundary>
+          </ReducedMotionProvider>
         </SafeAreaProvider>
       </I18nextProvider>
     </ServicesContext>

@@ -18,7 +18,12 @@ export function CrashView({ resetErrorBoundary }: FallbackProps): ReactNode {
           title={t('common.crashTitle')}
           message={t('common.crashMessage')}
         >
-          <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={resetErrorBoundary} />
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={resetErrorBoundary}
+          />
         </EmptyState>
       </ScrollContent>
     </ScreenFrame>

@@ -69,7 +69,11 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={handlePress}
-      className={mergeClasses(buttonVariants({ variant, size }), isDisabled && variant !== 'ghost' && 'bg-track', className)}
+      className={mergeClasses(
+        buttonVariants({ variant, size }),
+        isDisabled && variant !== 'ghost' && 'bg-track',
+        className,
+      )}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {icon && !isLoading && !isCompactWidth && <Icon name={icon} color={colorToken} />}

@@ -42,27 +42,35 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 16 }}
       >
         <Motion animation="slideUp" style={{ flexShrink: 1 }}>
-<Animated.View style={[{ flexShrink: 1 }, swipe.style]}>
-          <View className="w-full max-w-[430px] shrink self-center rounded-t-[28px] bg-background">
-            <View className="absolute top-2 h-1 w-9 self-center rounded-full bg-border" />
-<View {...swipe.responderProps} className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-4">
-              <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3} className="flex-1">
-                {title}
-              </Text>
-              <IconButton
-                variant="ghost"
-                icon="close"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </View>
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-              <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
-                {children}
+          <Animated.View style={[{ flexShrink: 1 }, swipe.style]}>
+            <View className="w-full max-w-[430px] shrink self-center rounded-t-[28px] bg-background">
+              <View className="absolute top-2 h-1 w-9 self-center rounded-full bg-border" />
+              <View
+                {...swipe.responderProps}
+                className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-4"
+              >
+                <Text
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.3}
+                  className="flex-1"
+                >
+                  {title}
+                </Text>
+                <IconButton
+                  variant="ghost"
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
               </View>
-            </ScrollView>
-          </View>
-</Animated.View>
+              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+                  {children}
+                </View>
+              </ScrollView>
+            </View>
+          </Animated.View>
         </Motion>
       </KeyboardAvoidingView>
     </Modal>

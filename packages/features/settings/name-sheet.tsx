@@ -17,7 +17,12 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <Sheet title={t('settings.profile.editName')} onClose={onClose}>
-      <DisplayNameField autoFocus control={control} error={updateUser.error} onSubmitEditing={submitForm} />
+      <DisplayNameField
+        autoFocus
+        control={control}
+        error={updateUser.error}
+        onSubmitEditing={submitForm}
+      />
       <Button label={t('common.save')} isLoading={updateUser.isPending} onPress={submitForm} />
     </Sheet>
   );
