@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
               <View className="absolute top-2 h-1 w-9 self-center rounded-full bg-border" />
               <View
                 {...swipe.responderProps}
-                className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-4"
+                className="flex-row items-center gap-2 pb-2 pl-5 pr-3 pt-5"
               >
                 <Text
                   role="heading"
