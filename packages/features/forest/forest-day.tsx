@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Forest, Season } from '@/packages/api/types';
+import type { Forest } from '@/packages/api/types';
 import { DayButton } from '@/packages/components/day-button';
 import { PixelText } from '@/packages/components/ui/pixel-text';
 import { getDayOfMonth } from '@/packages/lib/calendar-dates';
@@ -21,6 +21,8 @@ const SCENERY_BY_DAY: Partial<Record<number, 'grass' | 'animal' | 'rock'>> = {
   26: 'rock',
   30: 'grass',
 };
+const SILHOUETTE_SHAPES = ['oak-L', 'pine-L', 'birch-L', 'oak-M', 'cypress-L'] as const;
+const SILHOUETTE_STYLE = { tintColor: '#1c5470', opacity: 0.35 };
 
 interface ForestDayProps {
   forest: Forest;
@@ -35,7 +37,7 @@ export function ForestDay({ forest, date, today }: ForestDayProps): ReactNode {
 
   function renderSprite(): ReactNode {
     if (tree) return <TreeSprite {...tree} />;
-    if (isLocked) return <LockedTree season={forest.season} />;
+    if (isLocked) return <TreeSilhouette date={date} />;
     if (date === today) return <Sprite name="glyph/seed" />;
     const scenery = SCENERY_BY_DAY[getDayOfMonth(date)];
     return scenery && <Sprite name={`wild/${scenery}-${forest.season}`} />;
@@ -62,14 +64,10 @@ export function ForestDay({ forest, date, today }: ForestDayProps): ReactNode {
   );
 }
 
-/** The same faint tree for every locked day, since the server withholds its size and species. */
-function LockedTree({ season }: { season: Season }): ReactNode {
-  return (
-    <View className="items-center">
-      <Sprite name={`tree/${season}-oak-L`} style={{ opacity: 0.35 }} />
-      <Sprite name="glyph/lock" scale={2} style={{ position: 'absolute', bottom: 27 }} />
-    </View>
-  );
+/** The server withholds a locked day's tree, so `date` selects the silhouette's shape. */
+function TreeSilhouette({ date }: { date: string }): ReactNode {
+  const shape = SILHOUETTE_SHAPES[getDayOfMonth(date) % SILHOUETTE_SHAPES.length];
+  return <Sprite name={`tree/summer-${shape}`} style={SILHOUETTE_STYLE} />;
 }
 
 function DayNumber({ date, isToday }: { date: string; isToday: boolean }): ReactNode {

@@ -44,6 +44,16 @@ it('shows a tree dated after today, as after a flight west', async () => {
   expect(screen.getByLabelText('Thursday, April 29, 3h 20m, Large oak')).toBeVisible();
 });
 
+it('shows a silhouette on a locked day', async () => {
+  await renderForest({ trees: [], lockedDates: ['2027-04-01'] });
+
+  const day = screen.getByLabelText(/^Thursday, April 1,/);
+
+  expect(within(day).getByTestId(/^tree\//, { includeHiddenElements: true })).toHaveStyle({
+    opacity: 0.35,
+  });
+});
+
 it('opens the stats of a tapped tree', async () => {
   await renderForest();
 
