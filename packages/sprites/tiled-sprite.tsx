@@ -21,7 +21,8 @@ export function TiledSprite({ name, scale, style }: TiledSpriteProps): ReactNode
 
   // `onLayout` comes after the first frame, which would show a single tile.
   useLayoutEffect(() => {
-    viewRef.current?.measure((_x, _y, width, height) => setAreaSize({ width, height }));
+    const view = viewRef.current;
+    if (view) setAreaSize({ width: view.offsetWidth, height: view.offsetHeight });
   }, []);
 
   return (
