@@ -30,14 +30,14 @@ export function RecapChart({ recap }: { recap: WeeklyRecap }): ReactNode {
   // The trees have their own layer, so that a taller neighboring bar does not cover them.
   return (
     <>
-      <View className="absolute inset-x-3 bottom-0 flex-row items-end">
+      <View className="absolute inset-x-0 bottom-0 flex-row items-end">
         {bars.map(({ date, height }, index) => (
           <SoilColumn key={date} season={recap.season} height={height} index={index}>
             <CardText>{formatDate(date, 'weekdayNarrow')}</CardText>
           </SoilColumn>
         ))}
       </View>
-      <View className="absolute inset-x-3 -bottom-[9px] flex-row items-end">
+      <View className="absolute inset-x-0 -bottom-[9px] flex-row items-end">
         {bars.map(({ date, height, tree }) => (
           <View key={date} className="flex-1 items-center" style={{ paddingBottom: height }}>
             {tree && <TreeSprite {...tree} />}

@@ -19,13 +19,15 @@ export function RecapHighlights({ recap }: { recap: WeeklyRecap }): ReactNode {
 
   return (
     <Card className="gap-3">
-      <HighlightRow
-        glyph="glyph/clock"
-        title={t('recap.change')}
-        description={t('recap.changeDescription')}
-      >
-        <DurationChange minutes={recap.minutes - recap.previousMinutes} />
-      </HighlightRow>
+      {recap.previousMinutes > 0 && (
+        <HighlightRow
+          glyph="glyph/clock"
+          title={t('recap.change')}
+          description={t('recap.changeDescription')}
+        >
+          <DurationChange minutes={recap.minutes - recap.previousMinutes} />
+        </HighlightRow>
+      )}
       <HighlightRow
         glyph="glyph/trophy"
         title={t('recap.bestDay')}

@@ -38,6 +38,23 @@ it('opens on last week while this week has no coding', async () => {
   expect(await screen.findByRole('radio', { name: 'Last week', checked: true })).toBeVisible();
 });
 
+it.each([
+  [60, 1],
+  [0, 0],
+])('after a week of %i minutes, shows %i comparisons', async (previousMinutes, expectedCount) => {
+  const context = createTestContext();
+  const { handlers, state } = context.server;
+  handlers['GET /recaps'] = () => ({
+    thisWeek: { ...createWeeklyRecap(state, '2027-04-28'), previousMinutes },
+    lastWeek: createWeeklyRecap(state, '2027-04-25'),
+  });
+
+  renderScreen('WeeklyRecap', context);
+  await screen.findByText('Best day');
+
+  expect(screen.queryAllByText('Versus the week before')).toHaveLength(expectedCount);
+});
+
 it('offers no card for a week without coding', async () => {
   renderScreen('WeeklyRecap', createTestContext({ scenario: 'empty' }));
 
