@@ -23,7 +23,7 @@ function ActionCount({ kind, count }: { kind: GardenActionKind; count: number })
 
   return (
     <View accessible role="img" aria-label={`${value} ${label}`} className="grow">
-      <View className="min-h-7 flex-row items-center gap-0.5">
+      <View className="min-h-7 flex-row items-center gap-1">
         {!isCompact && <SpriteAnimation name={`equipment/${kind}`} scale={2} frameDuration={4} />}
         <PixelText>{value}</PixelText>
       </View>
