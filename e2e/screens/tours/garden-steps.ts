@@ -2,12 +2,15 @@ import { createGarden, createTickResult } from '@/dev/in-memory-server/garden-fi
 import { createItems } from '@/dev/in-memory-server/item-fixtures';
 import { createUser } from '@/dev/in-memory-server/user-handlers';
 import type { Garden, GardenAction, ItemId } from '@/packages/api/types';
+import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
 
 import type { AppDriver } from '../app-driver';
 import type { Step } from '../steps';
 
 /** Each phase of the highlight sets its timer after a render, so the clock advances in steps. */
 const CLOCK_STEP_MS = 50;
+const AREA_HEIGHT_POINTS = AREA_HEIGHT * 3;
+const FIRST_AREA_OFFSET = 150;
 
 /** Reopens the Garden tab at `time`, on a garden with the given fields. */
 export function showGarden({ time, plantCount, summary, ...fields }): Step {
@@ -21,6 +24,14 @@ export function showGarden({ time, plantCount, summary, ...fields }): Step {
     });
     await app.openTab('garden');
   };
+}
+
+export function scrollToArea(areaIndex: number): Step {
+  const offset = FIRST_AREA_OFFSET + areaIndex * AREA_HEIGHT_POINTS;
+  return (app) =>
+    app.page.getByTestId('garden-scroll-view').evaluate((element, scrollTop) => {
+      element.scrollTop = scrollTop;
+    }, offset);
 }
 
 export function setNewItems(itemIds: ItemId[]): Step {
