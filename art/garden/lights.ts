@@ -14,8 +14,8 @@ import { plantSprites } from './plants';
 import { SEASON_PALETTES } from './seasons';
 
 const { gold, indigo, leaf, orange, purple, scarlet, slate, teal, water } = RAMPS;
-const WARM_GLOW = '#ffc24a1a';
-const WINDOW_GLOW = '#ffc24a12';
+const WARM_GLOW = '#ffb02e1f';
+const WINDOW_GLOW = '#ff9a2e14';
 const COOL_GLOW = '#9fdcff14';
 const GLOW_RADII = [17, 13, 9, 6];
 

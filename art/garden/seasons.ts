@@ -44,7 +44,7 @@ export const SEASON_PALETTES: Record<Season, SeasonPalette> = {
   },
   autumn: {
     hasSnow: false,
-    ground: createRamp('#728a42', '#94ab53', '#a6b85c', '#b7c266', '#dcd982'),
+    ground: createRamp('#66923f', '#8cb54c', '#9ec353', '#b1cb5c', '#dfdf80'),
     path: createRamp('#8f6544', '#c79a66', '#e6c48e', '#f0d6a4', '#faeac4'),
     water,
     hedge: createRamp('#35402c', '#566b35', '#7f913c', '#b0b64c', '#e3d873'),

@@ -26,7 +26,7 @@ export const SKY_PALETTES = {
     starCount: 0,
   },
   dusk: {
-    bands: ['#8a6cb8', '#c47fab', '#f29a8f', '#fab98c', '#ffdca3'],
+    bands: ['#7f61b0', '#c47fab', '#f29a8f', '#fab98c', '#ffdca3'],
     cloud: { light: '#ffe3c7', shadow: '#f5ab9e' },
     ambientLight: '#fad2cc',
     starCount: 0,

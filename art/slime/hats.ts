@@ -59,7 +59,7 @@ export const HATS = {
     .aaa.................aaa.
     `,
     RAMPS.red,
-    RAMPS.charcoal,
+    RAMPS.stone,
   ),
   hat_cap: drawHat(
     4,
@@ -193,6 +193,6 @@ export const HATS = {
     ..ayyyyyyyyyyyyggggga..
     ...aaaaaaaaaaaaaaaaa...
     `,
-    RAMPS.charcoal,
+    RAMPS.crimson,
   ),
 };

@@ -116,7 +116,7 @@ export const WEAPONS = {
     .....mom.....
     ......m......
     `,
-    RAMPS.charcoal,
+    RAMPS.slate,
     RAMPS.red,
   ),
   weapon_heart_wand: drawWeapon(

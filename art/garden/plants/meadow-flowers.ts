@@ -241,7 +241,7 @@ export const dandelion: PlantSource = {
   seedlingType: 'blade',
   primary: RAMPS.yellow,
   secondary: RAMPS.white,
-  emblem: 'c.c .b. c2c .2.',
+  emblem: 'bcb .b. .2. 222',
   young: `
     ....dc....
     ....32....

@@ -8,8 +8,8 @@ export const LIGHTING_TINTS: Record<Lighting, { ground?: string; plots?: string 
   dawn: { ground: '#ff8f8f24' },
   day: {},
   overcast: { ground: '#2c3e661f' },
-  dusk: { ground: '#4a148c24', plots: '#ff7a2e0d' },
-  night: { ground: '#001a847a', plots: '#06146024' },
+  dusk: { ground: '#b8281c21', plots: '#ff7a2e0d' },
+  night: { ground: '#002c9063', plots: '#000c3821' },
 };
 
 export function getSkyPhase(hour: number): SkyPhase {
