@@ -39,23 +39,25 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
     >
       <View className="flex-row items-center gap-2.5">
         <AgentAvatar tool={session.tool} pose={pose} scale={2} />
-        {/* The minimum widths keep the caption off the name's line. A long name moves the chip down. */}
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text
-            variant="label"
-            numberOfLines={isExpanded ? undefined : 2}
-            className={mergeClasses(
-              'min-w-[45%] max-w-full grow',
-              !isLiveSession(session) && 'text-muted',
-            )}
-          >
-            {session.project || t('sessions.noProject')}
-          </Text>
-          <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />
-          <Text variant="caption" className="min-w-[55%] max-w-full">
-            {TOOL_NAMES[session.tool]} · {formatDuration(session.activeMinutes)}
-          </Text>
-        </View>
+        <View className="flex-1">
+          {/* A long name moves the chip down. The minimum widths keep the caption below the name. */}
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+            <Text
+              variant="label"
+              numberOfLines={isExpanded ? undefined : 2}
+              className={mergeClasses(
+                'min-w-[45%] max-w-full grow',
+                !isLiveSession(session) && 'text-muted',
+              )}
+            >
+              {session.project || t('sessions.noProject')}
+            </Text>
+            <Chip tone={tone} icon={icon} label={t(`sessions.status.${status}`)} />
+            <Text variant="caption" className="min-w-[55%] max-w-full">
+              {TOOL_NAMES[session.tool]} · {formatDuration(session.activeMinutes)}
+            </Text>
+          </View>
+        </View>{' '}
       </View>
       {isExpanded && <SessionDetails session={session} />}
     </Pressable>
