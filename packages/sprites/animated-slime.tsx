@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useDerivedValue,
-  useReducedMotion,
-} from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import type { Slime } from '@/packages/api/types';
+import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
 
 import { getSlimeLayers, LayerStack } from './slime-layers';
 import { DEFAULT_SCALE, getSpriteSize, Sprite } from './sprite';
@@ -38,7 +34,7 @@ export function AnimatedSlime({
   isPaused = false,
   hopCount = 0,
 }: AnimatedSlimeProps): ReactNode {
-  const isAnimated = !useReducedMotion() && !isPaused;
+  const isAnimated = !useIsMotionReduced() && !isPaused;
   const idleProgress = useIdleProgress(isAnimated);
   const hopProgress = useHopProgress(hopCount, isAnimated);
 

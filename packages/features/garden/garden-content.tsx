@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAgentSessions } from '@/packages/api/queries/sessions';
 import type { Garden, ItemId } from '@/packages/api/types';
+import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
 import { playSelectionHaptic } from '@/packages/platform/haptics';
 import type { SkyPhase } from '@/packages/sprites/landscape';
 
@@ -44,7 +44,7 @@ export function GardenContent({
   onPlacementEnd,
   installCard,
 }: GardenContentProps): ReactNode {
-  const isAnimated = !useReducedMotion() && isVisible;
+  const isAnimated = !useIsMotionReduced() && isVisible;
   const sessions = useAgentSessions().data ?? [];
   const [selection, setSelection] = useState<Selection>();
   if (selection && !isVisible) setSelection(undefined);

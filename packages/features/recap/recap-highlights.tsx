@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { WeeklyRecap } from '@/packages/api/types';
 import { DurationChange } from '@/packages/components/duration-change';
+import { GlyphRow } from '@/packages/components/glyph-row';
 import { Card } from '@/packages/components/ui/card';
 import { PixelText } from '@/packages/components/ui/pixel-text';
-import { Text } from '@/packages/components/ui/text';
-import { ValueRow } from '@/packages/components/value-row';
 import { useFormatters } from '@/packages/lib/formatters';
-import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
 
 /** The figures that are for the user alone, and so are not on the card. */
 export function RecapHighlights({ recap }: { recap: WeeklyRecap }): ReactNode {
@@ -20,51 +17,27 @@ export function RecapHighlights({ recap }: { recap: WeeklyRecap }): ReactNode {
   return (
     <Card className="gap-3">
       {recap.previousMinutes > 0 && (
-        <HighlightRow
+        <GlyphRow
           glyph="glyph/clock"
           title={t('recap.change')}
           description={t('recap.changeDescription')}
         >
           <DurationChange minutes={recap.minutes - recap.previousMinutes} />
-        </HighlightRow>
+        </GlyphRow>
       )}
-      <HighlightRow
+      <GlyphRow
         glyph="glyph/trophy"
         title={t('recap.bestDay')}
         description={formatDate(bestDay.date, 'weekday')}
       >
         <PixelText>{formatDuration(bestDay.minutes)}</PixelText>
-      </HighlightRow>
-      <HighlightRow glyph="glyph/file" title={t('recap.filesEdited')}>
+      </GlyphRow>
+      <GlyphRow glyph="glyph/file" title={t('recap.filesEdited')}>
         <PixelText>{formatNumber(recap.files)}</PixelText>
-      </HighlightRow>
-      <HighlightRow glyph="glyph/bolt" title={t('recap.energyEarned')}>
+      </GlyphRow>
+      <GlyphRow glyph="glyph/bolt" title={t('recap.energyEarned')}>
         <PixelText>{formatNumber(recap.energy)}</PixelText>
-      </HighlightRow>
+      </GlyphRow>
     </Card>
-  );
-}
-
-interface HighlightRowProps {
-  glyph: SpriteName;
-  title: string;
-  description?: string;
-  /** The figure, at the end of the row. */
-  children: ReactNode;
-}
-
-function HighlightRow({ glyph, title, description, children }: HighlightRowProps): ReactNode {
-  return (
-    <View accessible className="min-h-9 flex-row items-center gap-x-2.5">
-      <View className="w-6 items-center">
-        <Sprite name={glyph} scale={2} />
-      </View>
-      <View className="flex-1">
-        <ValueRow value={children}>
-          <Text variant="label">{title}</Text>
-          {description !== undefined && <Text variant="caption">{description}</Text>}
-        </ValueRow>
-      </View>
-    </View>
   );
 }

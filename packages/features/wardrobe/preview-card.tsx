@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useSeason } from '@/packages/api/queries/garden';
 import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
+import { useThemeSkyPhase } from '@/packages/lib/use-theme-sky-phase';
 import { Landscape } from '@/packages/sprites/landscape';
 
 const HEIGHT_IN_ART_PIXELS = 46;
@@ -21,7 +22,7 @@ interface PreviewCardProps {
 export function PreviewCard({ overlay, children }: PreviewCardProps): ReactNode {
   const scale = usePreviewScale();
   const season = useSeason();
-  const skyPhase = useColorScheme() === 'dark' ? 'night' : 'day';
+  const skyPhase = useThemeSkyPhase();
   return (
     <View className="overflow-hidden rounded-3xl">
       <Landscape

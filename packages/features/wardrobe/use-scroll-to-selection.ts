@@ -1,8 +1,8 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ItemId } from '@/packages/api/types';
+import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
 
 const BOTTOM_MARGIN = 8;
 
@@ -13,7 +13,7 @@ interface SelectionRefs {
 
 /** Scrolls the selected tile into view if the detail panel opens over it. */
 export function useScrollToSelection(selectedItemId: ItemId | undefined): SelectionRefs {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
   const selectedTileRef = useRef<View>(null);
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useUser } from '@/packages/api/queries/user';
 import type { Tool } from '@/packages/api/types';
+import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 
 import { SceneClockProvider } from '../scene/scene-clock';
@@ -15,7 +15,7 @@ const RIGHT_TOOLS: Tool[] = ['codex', 'gemini_cli'];
 /** The user's slime between one gardener per tool. They nap until `isAwake`, and then wave. */
 export function AgentLineup({ isAwake }: { isAwake: boolean }): ReactNode {
   const { slime } = useUser();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   function renderAgent(tool: Tool, index: number): ReactNode {
     return (

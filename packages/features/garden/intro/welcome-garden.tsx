@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Area, Creature, PlantKind, Slime } from '@/packages/api/types';
+import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
 import { AnimatedSlime } from '@/packages/sprites/animated-slime';
 import { AREA_WIDTH, type Point } from '@/packages/sprites/garden-layout';
 import { getSpriteSize, Sprite } from '@/packages/sprites/sprite';
@@ -87,7 +87,7 @@ function Gardeners(): ReactNode {
 /** The wordmark above a garden in bloom. `height` is in points. */
 export function WelcomeGarden({ height }: { height: number }): ReactNode {
   const isFocused = useIsFocused();
-  const isAnimated = !useReducedMotion() && isFocused;
+  const isAnimated = !useIsMotionReduced() && isFocused;
   const zoom = Math.min(1, height / MIN_HEIGHT);
   const size = { width: useWindowDimensions().width / zoom, height: height / zoom };
   const skyHeight = Math.round(size.height * SKY_HEIGHT_RATIO);

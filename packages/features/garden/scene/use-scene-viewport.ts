@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
 import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
 
 import { toPoints } from './geometry';
@@ -40,7 +40,7 @@ export interface SceneViewport {
 export function useSceneViewport(skyHeight: number, areaCount: number): SceneViewport {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [{ width, height }, setSize] = useState({ width: 0, height: windowSize.height / 2 });
   const [steppedOffset, setSteppedOffset] = useState(0);
   const offsetRef = useRef(0);
