@@ -110,10 +110,13 @@ func TestCommitPostedTenTimesAtOnceCountsOnce(t *testing.T) {
 func TestConcurrentBatchesLoseNoEvent(t *testing.T) {
 	t.Parallel()
 	alice := newCoder(t)
+	// A first batch updates the user's row, which would serialize the requests even without the lock.
+	alice.ingestEvent(openapi.EventKindPrompt)
 
 	apitest.SendConcurrently(10, func(int) apitest.Response {
 		return alice.device.Post("/ingest", apitest.JSON{"events": alice.newEvents(2, openapi.EventKindCommit)})
 	})
 
+	assert.Equal(t, 20, alice.getActivity().Today.Commits)
 	assert.Equal(t, 20*20+1, alice.getEnergy())
 }
