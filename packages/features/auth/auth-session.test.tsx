@@ -32,7 +32,7 @@ it('shows a banner while the server is unreachable', async () => {
 
   act(() => server.realtime.emitServerEvent('disconnect'));
 
-  expect(await screen.findByText('Can’t reach Mossbit. Showing saved data.')).toBeVisible();
+  expect(await screen.findByText('Can’t reach Mossbit. Updates are paused.')).toBeVisible();
 });
 
 it('keeps cached data across a restart after its refetch failed', async () => {
