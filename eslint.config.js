@@ -45,6 +45,21 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-nested-ternary': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native-reanimated',
+          importNames: ['useReducedMotion'],
+          message: 'It reads the setting only at launch: use useIsMotionReduced.',
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXExpressionContainer > Literal[value=" "]',
+          message: 'Only the browser accepts a space outside <Text>.',
+        },
+      ],
     },
   },
   {

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+// eslint-disable-next-line no-restricted-imports
 import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
 
 /** Undefined until the setting changes. Reanimated reads it only at launch. */
