@@ -1,5 +1,6 @@
 /** A larger group uses smaller slimes and longer rows. */
-const MAX_SMALL_GROUP_SIZE = 9;
+const MAX_SMALL_GROUP_SIZES = { narrow: 4, regular: 9 };
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 const DENSITIES = {
   small: { scale: 3, maxColumnCount: 5 },
   large: { scale: 2, maxColumnCount: 7 },
@@ -38,9 +39,10 @@ function listPositions(slimeCount: number, columnCount: number): GroupPosition[]
 }
 
 /** Arranges `slimeCount` slimes in rows, from the front and from the center outward. */
-export function calculateGroupLayout(slimeCount: number): GroupLayout {
+export function calculateGroupLayout(slimeCount: number, windowWidth: number): GroupLayout {
+  const widthClass = windowWidth < MIN_REGULAR_WINDOW_WIDTH ? 'narrow' : 'regular';
   const { scale, maxColumnCount } =
-    slimeCount <= MAX_SMALL_GROUP_SIZE ? DENSITIES.small : DENSITIES.large;
+    slimeCount <= MAX_SMALL_GROUP_SIZES[widthClass] ? DENSITIES.small : DENSITIES.large;
   const columnCount =
     slimeCount <= maxColumnCount
       ? slimeCount

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Season, Slime } from '@/packages/api/types';
 import { mergeClasses } from '@/packages/lib/class-names';
@@ -35,7 +35,8 @@ interface GroupSceneProps {
 /** Slimes standing together in a landscape. The ground grows with each row. */
 export function GroupScene({ members, season, skyPhase, className }: GroupSceneProps): ReactNode {
   const isFocused = useIsFocused();
-  const { scale, rowCount, positions } = calculateGroupLayout(members.length);
+  const { width } = useWindowDimensions();
+  const { scale, rowCount, positions } = calculateGroupLayout(members.length, width);
 
   return (
     <View className={mergeClasses('self-stretch overflow-hidden rounded-3xl', className)}>
