@@ -32,7 +32,11 @@ export function GardenTab(props: GardenTabProps): ReactNode {
 
   return (
     <View className="flex-1 bg-background">
-      <GardenHeader garden={query.data} isNight={skyPhase === 'night'} />
+      <GardenHeader
+        garden={query.data}
+        isNight={skyPhase === 'night'}
+        isOverScene={!isUnavailable}
+      />
       {isUnavailable ? (
         <ScreenFrame>
           <View className="flex-1 pt-14">

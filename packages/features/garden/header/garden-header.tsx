@@ -15,13 +15,15 @@ interface GardenHeaderProps {
   /** Absent until the garden has loaded. */
   garden: Garden | undefined;
   isNight: boolean;
+  /** False over the plain page of an error or offline state. */
+  isOverScene: boolean;
 }
 
-export function GardenHeader({ garden, isNight }: GardenHeaderProps): ReactNode {
+export function GardenHeader({ garden, isNight, isOverScene }: GardenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const variant = garden ? 'overlay' : 'tinted';
+  const variant = isOverScene ? 'overlay' : 'tinted';
 
   return (
     <View

@@ -22,14 +22,12 @@ export function EnergyRates(): ReactNode {
       <View className="-m-1 flex-row flex-wrap">
         {garden.energyToday.sources.map(({ kind, unitCount, unitEnergy }) => (
           <View key={kind} className="w-1/2 p-1">
-            <Card accessible className="grow flex-row items-center gap-1.5 py-3 pl-2.5 pr-1">
-              <View className="w-9 items-center">
-                <Sprite name={ENERGY_SOURCE_SPRITES[kind]} />
-              </View>
-              <View className="shrink">
+            <Card accessible className="grow px-3.5 py-3">
+              <View className="flex-row items-center gap-1.5">
+                <Sprite name={ENERGY_SOURCE_SPRITES[kind]} scale={2} />
                 <PixelText className="text-warning">+{unitEnergy}</PixelText>
-                <Text variant="caption">{t(`garden.energy.units.${kind}`, { unitCount })}</Text>
               </View>
+              <Text variant="caption">{t(`garden.energy.units.${kind}`, { unitCount })}</Text>
             </Card>
           </View>
         ))}

@@ -23,6 +23,8 @@ import { Sky } from '../scene/sky';
 const MIN_HEIGHT = toPoints(134);
 const SKY_HEIGHT_RATIO = 0.42;
 const WORDMARK_ALTITUDE = toPoints(53);
+/** Fills the seams that a fractional zoom leaves between tiles. */
+const LAWN_COLOR = '#8ed06b';
 
 const AREA: Area = { index: 0, theme: 'cottage' };
 const SLIME: Slime = { color: 0, sproutLevel: 5, eyes: 'eyes_happy' };
@@ -30,7 +32,6 @@ const SLIME_STYLE = getAnchoredStyle({ x: 0, y: 52 }, getSpriteSize('slime/shado
 const CREATURES: Creature[] = [
   { kind: 'butterfly', count: 2 },
   { kind: 'bee', count: 1 },
-  { kind: 'bird', count: 1 },
 ];
 const PLANTS: (Point & { kind: PlantKind })[] = [
   { x: -48, y: 66, kind: 'sunflower' },
@@ -93,10 +94,16 @@ export function WelcomeGarden({ height }: { height: number }): ReactNode {
   const skyHeight = Math.round(size.height * SKY_HEIGHT_RATIO);
 
   return (
-    <View accessible role="img" aria-label="Mossbit" className="overflow-hidden" style={{ height }}>
+    <View
+      accessible
+      role="img"
+      aria-label="Mossbit"
+      className="overflow-hidden"
+      style={{ height, backgroundColor: LAWN_COLOR }}
+    >
       <View style={[size, { transform: [{ scale: zoom }], transformOrigin: 'left top' }]}>
         <SceneClockProvider isRunning={isAnimated}>
-          <Sky height={skyHeight} season="spring" weather="sun" lighting="day" />
+          <Sky height={skyHeight} season="spring" weather="cloud" lighting="day" />
           <Layer top={skyHeight}>
             <AreaScenery
               area={AREA}
