@@ -44,7 +44,6 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <Text
               variant="label"
-              numberOfLines={isExpanded ? undefined : 2}
               className={mergeClasses(
                 'min-w-[45%] max-w-full grow',
                 !isLiveSession(session) && 'text-muted',
@@ -57,7 +56,7 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
               {TOOL_NAMES[session.tool]} · {formatDuration(session.activeMinutes)}
             </Text>
           </View>
-        </View>{' '}
+        </View>
       </View>
       {isExpanded && <SessionDetails session={session} />}
     </Pressable>
