@@ -4,7 +4,7 @@ import { useUser } from '@/packages/api/queries/user';
 import type { AgentSession, Area, Garden, GardenActionKind } from '@/packages/api/types';
 import type { Point } from '@/packages/sprites/garden-layout';
 
-import type { Highlight } from '../highlight/use-highlight';
+import { PHASE_DURATIONS_MS, type Highlight } from '../highlight/use-highlight';
 import { getSceneLayout } from '../scene/geometry';
 import { useSceneClock } from '../scene/scene-clock';
 import type { Selection } from '../selection';
@@ -70,9 +70,11 @@ export function Actors({
   function getAssignment(actorIndex: number, offset = NO_OFFSET): Assignment {
     const { x, y } = restPoints[actorIndex];
     const workAssignment = highlight && getWorkAssignment(actorIndex, highlight, garden.areas);
+    // The previous actor leaves the aisle before the next one starts to work.
+    const maxDurationMs = highlight && PHASE_DURATIONS_MS.travel;
     return (
       workAssignment ?? {
-        destination: { x: x + offset.x, y: y + offset.y, pathX },
+        destination: { x: x + offset.x, y: y + offset.y, pathX, maxDurationMs },
         direction: x < pathX ? -1 : 1,
       }
     );

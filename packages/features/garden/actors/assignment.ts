@@ -16,19 +16,18 @@ export interface Assignment {
   action?: GardenAction;
 }
 
-/** Returns the actor's part in the current or the next step of `highlight`, if it has one. */
+/** Returns the actor's part in the current step of `highlight`, if it has one. */
 export function getWorkAssignment(
   actorIndex: number,
   highlight: Highlight,
   areas: Area[],
 ): Assignment | undefined {
-  const step = highlight.steps.slice(0, 2).find((candidate) => candidate.actorIndex === actorIndex);
-  if (!step) return undefined;
+  const step = highlight.steps.at(0);
+  if (step?.actorIndex !== actorIndex) return undefined;
 
   const layout = getSceneLayout(areas[step.plot.areaIndex]);
   const { x, y } = getPlotPoint(layout, step.plot);
   const direction = x < layout.pathX ? -1 : 1;
-  const isWorking = step === highlight.steps[0] && highlight.phase !== 'travel';
   return {
     destination: {
       x: x - direction * WORK_OFFSET.x,
@@ -37,6 +36,6 @@ export function getWorkAssignment(
       maxDurationMs: PHASE_DURATIONS_MS.travel,
     },
     direction,
-    action: isWorking ? step : undefined,
+    action: highlight.phase === 'travel' ? undefined : step,
   };
 }
