@@ -25,10 +25,13 @@ interface MemberSheetProps {
 export function MemberSheet({ team, member, onClose }: MemberSheetProps): ReactNode {
   const { t } = useTranslation();
   const isOwner = team.ownerId === useUser().id;
+  const isRemoved = !team.members.some(({ userId }) => userId === member.userId);
 
   const removeAction: MenuAction = {
     label: t('teams.remove.action'),
-    sheetTitle: t('teams.remove.title', { name: member.displayName }),
+    sheetTitle: isRemoved
+      ? t('teams.rotate.title')
+      : t('teams.remove.title', { name: member.displayName }),
     icon: 'person-remove-outline',
     isDestructive: true,
     isHidden: !isOwner,

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { TeamReport, TeamReportMember } from '@/packages/api/types';
 import { PixelText } from '@/packages/components/ui/pixel-text';
-import { ProgressBar } from '@/packages/components/ui/progress-bar';
 import { Text } from '@/packages/components/ui/text';
 import { useFormatters } from '@/packages/lib/formatters';
 import { SlimeAvatar } from '@/packages/sprites/slime-avatar';
@@ -20,6 +19,7 @@ export function MemberShareRow({ member, report }: MemberShareRowProps): ReactNo
   const { formatDuration } = useFormatters();
   const { minutes, commits } = member.totals;
   const percent = Math.round((minutes / Math.max(report.totals.minutes, 1)) * 100);
+  const barPercent = (minutes / Math.max(report.members[0].totals.minutes, 1)) * 100;
 
   return (
     <View accessible className="flex-row items-center gap-2 py-2">
@@ -33,7 +33,7 @@ export function MemberShareRow({ member, report }: MemberShareRowProps): ReactNo
           </Text>
           <PixelText>{formatDuration(minutes)}</PixelText>
         </View>
-        <ProgressBar fraction={minutes / Math.max(report.members[0].totals.minutes, 1)} />
+        <View className="h-2 rounded-full bg-success-fill" style={{ width: `${barPercent}%` }} />
         <Text variant="caption">{t('teams.report.share', { percent, count: commits })}</Text>
       </View>
     </View>
