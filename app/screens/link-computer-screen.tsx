@@ -28,7 +28,7 @@ export function LinkComputerScreen({ onFinish }: { onFinish: () => void }): Reac
           <AgentLineup isAwake={device !== undefined} />
         </OnboardingScene>
       }
-      onSkip={device ? undefined : onFinish}
+      onSkip={onFinish}
     >
       {device ? (
         <>
