@@ -117,9 +117,10 @@ export function createWeeklyRecap(state: ServerState, date: string): WeeklyRecap
   const dates = listWeekDates(date);
   const previousDates = dates.filter((day) => day <= getLocalDate()).map((day) => addDays(day, -7));
   const { minutes, commits, testsPassed, files, energy } = calculateTotals(state, dates);
+  const trees = listUnlockedStats(state, dates).flatMap((stat) => stat.tree ?? []);
   return {
     days: listDayMinutes(state, dates),
-    trees: listUnlockedStats(state, dates).flatMap((stat) => stat.tree ?? []),
+    trees,
     season: getSeason(date),
     minutes,
     previousMinutes: calculateTotals(state, previousDates).minutes,
@@ -128,7 +129,7 @@ export function createWeeklyRecap(state: ServerState, date: string): WeeklyRecap
     files,
     energy,
     streak: listDates(getDateDaysAgo(getCodingProfile(state).streak - 1), date).length,
-    ...(minutes > 0 && { topTool: 'claude_code', topLanguage: 'TypeScript' }),
+    ...(minutes > 0 && { topTool: 'claude_code', topLanguage: trees.at(-1)?.language }),
   };
 }
 
