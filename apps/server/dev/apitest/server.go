@@ -54,13 +54,16 @@ func NewServerWithSettings(t testing.TB, variables map[string]string) *Server {
 	return &Server{Server: devServer, Client: NewClient(t, url), queryCounter: counter}
 }
 
-// StartReplica starts a second server on the same database and Redis, and returns a client for it.
+// StartReplica starts a second server on the same database and Redis, and returns a client for
+// it once the two receive each other's socket events.
 func (s *Server) StartReplica() Client {
 	s.t.Helper()
 	replica, err := s.NewReplica()
 	require.NoError(s.t, err)
 	listener, url := listenOnLoopback(s.t)
 	runUntilCleanup(s.t, replica.Run, listener)
+	areBothSubscribed := func() bool { return s.Redis.PubSubNumPat() == 2 }
+	require.Eventually(s.t, areBothSubscribed, socketReadTimeout, time.Millisecond)
 	return NewClient(s.t, url)
 }
 

@@ -52,7 +52,12 @@ func (c Client) TryConnectSocket() (*Socket, error) {
 	socket := &Socket{t: c.t, conn: conn}
 	socket.waitForPacket(packetOpen)
 	socket.writePacket(fmt.Sprintf(`%s{"token":%q}`, packetConnect, c.Token))
-	if packet := socket.readPacket(); !strings.HasPrefix(packet, packetConnect) {
+	packet := socket.readPacket()
+	// An event that is emitted during the handshake can precede the connect packet.
+	for strings.HasPrefix(packet, packetEvent) {
+		packet = socket.readPacket()
+	}
+	if !strings.HasPrefix(packet, packetConnect) {
 		return nil, fmt.Errorf("socket rejected: %s", packet)
 	}
 	return socket, nil
