@@ -5,6 +5,7 @@ import (
 
 	"github.com/mossbit/mossbit/apps/server/internal/agentsession"
 	"github.com/mossbit/mossbit/apps/server/internal/device"
+	"github.com/mossbit/mossbit/apps/server/internal/notification"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
 	"github.com/mossbit/mossbit/apps/server/internal/realtime"
 )
@@ -33,8 +34,7 @@ func (s *Service) publishSessionUpdate(sender device.Device, update agentsession
 	if update.IsNewWait() && session.State == openapi.AgentSessionStateWaiting {
 		s.hub.Emit(sender.UserID, realtime.EventSessionWaiting, session)
 	}
-	// Only this kind of alert is due at once.
-	if update.IsNewWait() && update.Session.Reason == openapi.WaitReasonPermission {
+	if update.IsNewWait() && notification.IsDueImmediately(update.Session.Reason) {
 		s.wakeAlertDispatcher()
 	}
 }

@@ -28,7 +28,7 @@ type Service struct {
 	wakeAlertDispatcher func()
 }
 
-// NewService returns a Service that calls wakeAlertDispatcher after it has scheduled an alert.
+// NewService returns a Service that calls wakeAlertDispatcher after it has scheduled an immediate alert.
 func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, wakeAlertDispatcher func()) *Service {
 	return &Service{db: db, clock: clock, hub: hub, wakeAlertDispatcher: wakeAlertDispatcher}
 }

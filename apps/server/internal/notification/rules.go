@@ -21,8 +21,13 @@ const (
 	maxRetryDelay  = 5 * time.Minute
 )
 
+// IsDueImmediately reports whether the alert of a wait has no delay.
+func IsDueImmediately(reason openapi.WaitReason) bool {
+	return reason != openapi.WaitReasonTurnFinished
+}
+
 func calculateDueTime(wait Wait, now time.Time) time.Time {
-	if wait.Reason != openapi.WaitReasonTurnFinished {
+	if IsDueImmediately(wait.Reason) {
 		return now
 	}
 	elapsed := max(now.Sub(wait.At), 0)
