@@ -23,23 +23,13 @@ type LifetimeTotals struct {
 	LastActiveAt *time.Time
 }
 
-// ListLifetimeTotals returns the totals of those users who have any activity.
-func ListLifetimeTotals(db *gorm.DB, userIDs []uuid.UUID) (map[uuid.UUID]LifetimeTotals, error) {
-	var rows []LifetimeTotals
-	if err := db.Where("user_id IN ?", userIDs).Find(&rows).Error; err != nil {
-		return nil, fmt.Errorf("list lifetime totals: %w", err)
-	}
-	totalsByUser := make(map[uuid.UUID]LifetimeTotals, len(rows))
-	for _, totals := range rows {
-		totalsByUser[totals.UserID] = totals
-	}
-	return totalsByUser, nil
-}
-
 // GetLifetimeTotals returns a user's totals, all zero if there is no activity.
 func GetLifetimeTotals(db *gorm.DB, userID uuid.UUID) (LifetimeTotals, error) {
-	totalsByUser, err := ListLifetimeTotals(db, []uuid.UUID{userID})
-	return totalsByUser[userID], err
+	var totals LifetimeTotals
+	if err := db.Where("user_id = ?", userID).Find(&totals).Error; err != nil {
+		return LifetimeTotals{}, fmt.Errorf("read lifetime totals: %w", err)
+	}
+	return totals, nil
 }
 
 func (t LifetimeTotals) isZero() bool {

@@ -91,8 +91,11 @@ func saveAggregates(tx *gorm.DB, aggregates *aggregator) (Change, error) {
 			return Change{}, fmt.Errorf("save active minutes: %w", err)
 		}
 	}
-	if err := addLifetimeTotals(tx, lifetime); err != nil || !aggregates.isRollupStale() {
-		return change, err
+	if err := addLifetimeTotals(tx, lifetime); err != nil {
+		return Change{}, err
+	}
+	if !aggregates.isRollupStale() {
+		return change, nil
 	}
 	return change, refreshRollup(tx, aggregates.owner.ID, aggregates.getNewestDate())
 }
