@@ -10,9 +10,11 @@ import { addMarker, SEED_GRID, SEEDLING_GRIDS } from './early-stages';
 import * as meadowFlowers from './meadow-flowers';
 import type { PlantSource } from './plant-source';
 import { bonsai, crystalBloom, flytrap, lotus, moonflower, orchid } from './rare-plants';
+import * as woodlandPlants from './woodland-plants';
 
 const PLANT_SOURCES: Record<PlantKind, PlantSource> = {
   ...meadowFlowers,
+  ...woodlandPlants,
   ...borderFlowers,
   ...crops,
   lotus,

@@ -1,0 +1,89 @@
+import { RAMPS } from '../../palette';
+
+import type { PlantSource } from './plant-source';
+
+export const fern: PlantSource = {
+  seedlingType: 'vine',
+  primary: RAMPS.green,
+  emblem: '.22 2.2 2.. 121',
+  young: `
+    ..4443..
+    .4...32.
+    .3.43.2.
+    ..33..2.
+    .....32.
+    ddd..2.d
+    .cdd2dcb
+    ..c.2b..
+  `,
+  budding: `
+    ....4443....
+    ...4...32...
+    ...3.43.2...
+    ....33..2...
+    .......32...
+    ddd...32..dc
+    d.ddd.3.ddcb
+    ..c.dd2dc.b.
+    ....cc2cb...
+    .....b1.....
+  `,
+  mature: `
+    .....4443.....
+    ....4...32....
+    ....3.43.2....
+    dd...33..2..dd
+    .ddd....32.ddc
+    ddddd..32.ddcb
+    ..dcdd.3.ddcb.
+    .ddccd.3.dccbb
+    ...ccdd2ddcb..
+    ..dcbcd2dcbbb.
+    ....bcc2ccb...
+    .ddd.bc2cb.dc.
+    dcccddb2bdccbb
+    c.c.cbb1bcb.b.
+    ......21......
+  `,
+};
+
+export const mushroom: PlantSource = {
+  seedlingType: 'fungus',
+  primary: RAMPS.scarlet,
+  secondary: RAMPS.cream,
+  isRigid: true,
+  emblem: 'dcb cwb .B. .B.',
+  young: `
+    .ddcc....
+    dwdccb...
+    cccwbb...
+    .BBBB..dc
+    .EDDC.dwb
+    .EDCC..D.
+  `,
+  budding: `
+    ..dddc......
+    .dwwdcc.....
+    ddwdcwcb....
+    dccccccb....
+    ccwccbwb....
+    .BBBBBB.dc..
+    ..EDDC.dwcb.
+    ..EDDC.ccbb.
+    ..EDCB..DC..
+  `,
+  mature: `
+    ...dddcc......
+    ..dwwdccc.....
+    .ddwwccwcb....
+    ddcccccccbb...
+    dwccwwccbwb...
+    ccccwwcbbbb...
+    .bbbbbbbbb....
+    ...BBBBB..dcc.
+    ....EDC..dwccb
+    ....EDC..ccbwb
+    ...EEDCC..EC..
+    ...EDDCB..DC..
+  `,
+};
