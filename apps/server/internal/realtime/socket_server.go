@@ -64,7 +64,20 @@ func (s *socketServer) acceptSocket(client *socket.Socket, next func(*socket.Ext
 		client.Conn().Close(true)
 		return
 	}
-	next(nil)
+	completeHandshake(client, next)
+}
+
+// completeHandshake accepts client, and blocks the connection's reader until the library has
+// registered it. The library sends the connect packet first, from the socket's task queue, and
+// closes the connection if the reader gets an event before the registration.
+func completeHandshake(client *socket.Socket, next func(*socket.ExtendedError)) {
+	registered := make(chan struct{})
+	// One task enqueues both, because the task of next can close the queue.
+	client.Enqueue(func() {
+		next(nil)
+		client.Enqueue(func() { close(registered) })
+	})
+	<-registered
 }
 
 func (s *socketServer) authenticateSocket(client *socket.Socket) (Identity, error) {

@@ -4,8 +4,12 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"github.com/mossbit/mossbit/apps/server/dev/apitest"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
+	"github.com/mossbit/mossbit/apps/server/internal/realtime"
 )
 
 func TestReauthenticationClosesOnlySocketsWithAnExpiredToken(t *testing.T) {
@@ -21,4 +25,16 @@ func TestReauthenticationClosesOnlySocketsWithAnExpiredToken(t *testing.T) {
 	expiredSocket.WaitForDisconnect()
 	server.Hub.EmitResourceChange(bob.ID, openapi.ResourceTeams)
 	validSocket.WaitForResourceChange(openapi.ResourceTeams)
+}
+
+func TestEventSentImmediatelyAfterTheConnectPacketIsHandled(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	require.NoError(t, server.Hub.DelayAfterEachPacket(100*time.Millisecond))
+	socket := server.CreateUser("Alice").ConnectSocket()
+
+	socket.Emit("feed:subscribe")
+
+	event, _ := socket.ReadEvent()
+	assert.Equal(t, realtime.EventFeedUpdate, event)
 }
