@@ -30,7 +30,7 @@ func createDeployment(t *testing.T) *deployment {
 	d := &deployment{
 		t:        t,
 		database: createDatabase(t),
-		redis:    startRedis(t, findFreePort(t)),
+		redis:    startRedis(t, findFreePort()),
 		smtp:     smtpmock.StartServer(t),
 		apns:     startAPNsMock(t),
 	}
@@ -94,7 +94,7 @@ type replica struct {
 
 func (d *deployment) startReplica() replica {
 	d.t.Helper()
-	return d.startReplicaOnPort(findFreePort(d.t))
+	return d.startReplicaOnPort(findFreePort())
 }
 
 func (d *deployment) startReplicaOnPort(port string) replica {
@@ -107,7 +107,7 @@ func (d *deployment) startReplicaOnPort(port string) replica {
 // startTwoReplicas starts both at the same time.
 func (d *deployment) startTwoReplicas() (first, second replica) {
 	d.t.Helper()
-	first, second = d.spawnReplica(findFreePort(d.t)), d.spawnReplica(findFreePort(d.t))
+	first, second = d.spawnReplica(findFreePort()), d.spawnReplica(findFreePort())
 	first.waitUntilListening(first.port)
 	second.waitUntilListening(second.port)
 	d.redis.waitForSubscribers(2)

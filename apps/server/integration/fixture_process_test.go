@@ -3,11 +3,9 @@
 package integration
 
 import (
-	"net"
 	"os"
 	"os/exec"
 	"path/filepath"
-	"strconv"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -89,20 +87,4 @@ func (p *process) readOutput() string {
 	output, err := os.ReadFile(p.outputPath)
 	require.NoError(p.t, err)
 	return string(output)
-}
-
-func findFreePort(t *testing.T) string {
-	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
-}
-
-func isListening(port string) bool {
-	conn, err := net.Dial("tcp", "127.0.0.1:"+port)
-	if err == nil {
-		conn.Close()
-	}
-	return err == nil
 }

@@ -38,7 +38,7 @@ func TestInvalidSettingIsNamedWithoutItsSecret(t *testing.T) {
 		"GOOGLE_PLAY_SERVICE_ACCOUNT_JSON": "hunter2",
 	} {
 		settings := maps.Clone(d.settings)
-		settings["PORT"], settings[name] = findFreePort(t), value
+		settings["PORT"], settings[name] = findFreePort(), value
 
 		server := startProcess(t, settings, serverBinaryPath)
 
