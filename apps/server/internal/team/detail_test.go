@@ -82,6 +82,19 @@ func TestTeamStreakDayNeedsOneMemberAt15Minutes(t *testing.T) {
 	assert.Equal(t, 3, f.alice.GetTeam(f.team).Streak)
 }
 
+func TestTeamStreakOfAlternatingMembersCountsEveryDayUpTo40(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	laptops := []*apitest.Device{f.alice.PairDevice(), f.bob.PairDevice()}
+
+	for expected := 1; expected <= 40; expected++ {
+		laptops[expected%2].IngestMinutes(15)
+		assert.Equal(t, expected, f.alice.GetTeam(f.team).Streak, "on the streak's last date")
+		f.Clock.Advance(oneDay)
+		assert.Equal(t, expected, f.alice.GetTeam(f.team).Streak, "on the next date")
+	}
+}
+
 func TestTeamStreakLastsUntilTheDateEndsForEveryMember(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
