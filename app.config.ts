@@ -6,8 +6,18 @@ import en from './packages/lib/i18n/locales/en/widgets.json';
 import ja from './packages/lib/i18n/locales/ja/widgets.json';
 import ko from './packages/lib/i18n/locales/ko/widgets.json';
 
+type IntentFilters = NonNullable<ExpoConfig['android']>['intentFilters'];
+
 const APPLICATION_ID = 'app.mossbit';
 const BUILD_NUMBER = 1;
+/** Satisfies `@bacons/apple-targets`, which warns without a team. Xcode can sign nothing with it. */
+const PLACEHOLDER_APPLE_TEAM_ID = 'XXXXXXXXXX';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim();
+/** Without a server address only the dev entry point can start, so the build is no release. */
+const defaultAppleTeamId = apiUrl ? undefined : PLACEHOLDER_APPLE_TEAM_ID;
+/** The host whose invite links open the app. Both systems verify it only over HTTPS. */
+const inviteHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
 
 const ANDROID_WIDGET: Widget = {
   name: 'Summary',
@@ -22,6 +32,17 @@ const ANDROID_WIDGET: Widget = {
   // The shortest period that Android allows. A redraw selects the current date's entry.
   updatePeriodMillis: 30 * 60_000,
 };
+
+function createInviteIntentFilters(host: string): IntentFilters {
+  return [
+    {
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: ['https', 'http'].map((scheme) => ({ scheme, host, path: '/join' })),
+    },
+  ];
+}
 
 function createWidgetStrings(messages: {
   name: string;
@@ -57,7 +78,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     icon: { light: './assets/images/icon.png', dark: './assets/images/splash-icon.png' },
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID || defaultAppleTeamId,
+    associatedDomains: inviteHost ? [`applinks:${inviteHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
@@ -82,6 +104,7 @@ const config: ExpoConfig = {
       backgroundImage: './assets/images/adaptive-icon-background.png',
     },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    intentFilters: inviteHost ? createInviteIntentFilters(inviteHost) : undefined,
   },
   plugins: [
     'expo-secure-store',
