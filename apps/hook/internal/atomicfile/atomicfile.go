@@ -21,11 +21,12 @@ func WriteUnsynced(path string, content []byte, mode fs.FileMode) error {
 
 func replaceFile(path string, content []byte, mode fs.FileMode, shouldSync bool) error {
 	targetPath, err := filepath.EvalSymlinks(path)
-	if errors.Is(err, fs.ErrNotExist) {
-		// There is no old content to protect, and WriteFile follows a dangling link.
-		return os.WriteFile(path, content, mode)
-	}
-	if err != nil {
+	switch {
+	case errors.Is(err, fs.ErrNotExist) && isSymbolicLink(path):
+		return os.WriteFile(path, content, mode) // This creates the target of a dangling link.
+	case errors.Is(err, fs.ErrNotExist):
+		targetPath = path
+	case err != nil:
 		return err
 	}
 
@@ -44,4 +45,9 @@ func replaceFile(path string, content []byte, mode fs.FileMode, shouldSync bool)
 		return errors.Join(err, os.Remove(file.Name()))
 	}
 	return nil
+}
+
+func isSymbolicLink(path string) bool {
+	_, err := os.Readlink(path)
+	return err == nil
 }

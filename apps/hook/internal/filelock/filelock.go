@@ -11,8 +11,10 @@ import (
 )
 
 const (
-	pollInterval      = time.Millisecond
-	bestEffortTimeout = 500 * time.Millisecond
+	// HookCallTimeout is the timeout for a lock within a hook call. It is short, so that a stalled
+	// process that holds the lock does not block an agent.
+	HookCallTimeout = 500 * time.Millisecond
+	pollInterval    = time.Millisecond
 )
 
 // Acquire waits up to timeout for the lock file at path.
@@ -25,16 +27,6 @@ func Acquire(path string, timeout time.Duration) (release func(), err error) {
 		return nil, fmt.Errorf("lock %s: %w", path, err)
 	}
 	return func() { _ = lock.Unlock() }, nil
-}
-
-// AcquireBestEffort waits up to bestEffortTimeout for the lock file at path, and then returns
-// without it, so that a suspended process that holds the lock neither blocks an agent nor drops its events.
-func AcquireBestEffort(path string) (release func()) {
-	release, err := Acquire(path, bestEffortTimeout)
-	if err != nil {
-		return func() {}
-	}
-	return release
 }
 
 // TryAcquire takes the lock file at path only if it is free.

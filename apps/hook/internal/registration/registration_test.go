@@ -116,6 +116,16 @@ func TestRegisterKeepsThePermissionsOfTheFile(t *testing.T) {
 	assert.Equal(t, fs.FileMode(0o400), info.Mode())
 }
 
+func TestRegisterCreatesTheTargetOfADanglingLink(t *testing.T) {
+	subject, targetPath := createRegistration(t, ""), t.TempDir()+"/dotfiles.json"
+	require.NoError(t, os.Remove(subject.SettingsPath))
+	require.NoError(t, os.Symlink(targetPath, subject.SettingsPath))
+
+	editSettings(t, subject, subject.Register)
+
+	assert.Contains(t, testutil.ReadFile(t, targetPath), "hook codex")
+}
+
 func TestUnusableFileIsUntouchedAndItsLineIsNamed(t *testing.T) {
 	for content, expected := range map[string]string{
 		"{\n  \"a\": 1\n  \"b\": 2\n}":       "line 3",

@@ -36,8 +36,10 @@ func (s Store) Update(tool api.Tool, sessionID uuid.UUID, update func(state *Sta
 	if err := os.MkdirAll(s.directory, config.PrivateDirectoryMode); err != nil {
 		return err
 	}
-	release := filelock.AcquireBestEffort(s.lockPath)
-	defer release()
+	// After a lock timeout the update still runs. At worst, an edited file is then counted twice.
+	if release, err := filelock.Acquire(s.lockPath, filelock.HookCallTimeout); err == nil {
+		defer release()
+	}
 
 	path := filepath.Join(s.directory, string(tool)+"-"+sessionID.String()+".json")
 	var state State

@@ -28,8 +28,9 @@ const (
 
 // Spool is one user's event queue.
 type Spool struct {
-	path     string
-	lockPath string
+	path              string
+	lockPath          string
+	overflowDirectory string
 }
 
 // Batch is the oldest events of a spool.
@@ -41,7 +42,11 @@ type Batch struct {
 
 // New returns the spool in the data directory of paths.
 func New(paths config.Paths) Spool {
-	return Spool{path: paths.DataFile("spool.jsonl"), lockPath: paths.DataFile("spool.lock")}
+	return Spool{
+		path:              paths.DataFile("spool.jsonl"),
+		lockPath:          paths.DataFile("spool.lock"),
+		overflowDirectory: paths.DataFile("spool-overflow"),
+	}
 }
 
 // Exists reports whether anything was appended since the last Delete.
@@ -53,12 +58,12 @@ func (s Spool) Exists() bool {
 // IsEmpty reports whether there is nothing to upload.
 func (s Spool) IsEmpty() bool {
 	info, err := os.Stat(s.path)
-	return err != nil || info.Size() == 0
+	return (err != nil || info.Size() == 0) && len(s.listOverflowFiles()) == 0
 }
 
 // CountEvents returns the number of queued events.
 func (s Spool) CountEvents() (int, error) {
-	content, err := s.readFile()
+	content, err := s.readAllLines()
 	return bytes.Count(content, []byte("\n")), err
 }
 
@@ -71,7 +76,10 @@ func (s Spool) Append(events []api.ActivityEvent) error {
 		}
 	}
 
-	release := filelock.AcquireBestEffort(s.lockPath)
+	release, err := filelock.Acquire(s.lockPath, filelock.HookCallTimeout)
+	if err != nil {
+		return s.writeOverflowFile(lines.Bytes())
+	}
 	defer release()
 	size, err := appendLines(s.path, lines.Bytes())
 	if err != nil || size <= maxSpoolBytes {
@@ -85,12 +93,7 @@ func (s Spool) Append(events []api.ActivityEvent) error {
 
 // ReadBatch returns the oldest events without removing them. It skips malformed lines.
 func (s Spool) ReadBatch() (Batch, error) {
-	// The lock ensures that an unterminated last line is from a killed writer, not a running one.
-	var content []byte
-	err := s.runLocked(func() (err error) {
-		content, err = s.readFile()
-		return err
-	})
+	content, err := s.readAllLines()
 
 	var batch Batch
 	for line := range bytes.Lines(content) {
@@ -115,7 +118,19 @@ func (s Spool) RemoveBatch(batch Batch) error {
 
 // Delete deletes the spool with all its events.
 func (s Spool) Delete() error {
-	return s.runLocked(func() error { return os.RemoveAll(s.path) })
+	return s.runLocked(func() error { return errors.Join(os.RemoveAll(s.overflowDirectory), os.RemoveAll(s.path)) })
+}
+
+// readAllLines holds the lock, so that an unterminated last line is from a killed writer, not a running one.
+func (s Spool) readAllLines() (content []byte, err error) {
+	err = s.runLocked(func() error {
+		if err := s.mergeOverflowFiles(); err != nil {
+			return err
+		}
+		content, err = s.readFile()
+		return err
+	})
+	return content, err
 }
 
 func (s Spool) runLocked(run func() error) error {

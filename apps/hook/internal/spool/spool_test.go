@@ -60,6 +60,36 @@ func TestEventAppendedDuringAnUploadStays(t *testing.T) {
 	assert.Equal(t, laterEvents, readBatch(t, queue).Events)
 }
 
+// appendDuringRewrite appends events while the lock's holder is between reading the spool and emptying it.
+func appendDuringRewrite(t *testing.T, queue Spool, events []api.ActivityEvent) {
+	t.Helper()
+	require.NoError(t, queue.Append(createEvents(1, "uploaded")))
+	require.NoError(t, queue.runLocked(func() error {
+		return queue.rewriteFile(func([]byte) []byte {
+			require.NoError(t, queue.Append(events))
+			return nil
+		})
+	}))
+}
+
+func TestEventAppendedDuringAStalledRewriteStays(t *testing.T) {
+	queue, events := createSpool(t), createEvents(1, "later")
+
+	appendDuringRewrite(t, queue, events)
+
+	assert.False(t, queue.IsEmpty())
+	assert.Equal(t, events, readBatch(t, queue).Events)
+}
+
+func TestDeleteDiscardsAnEventAppendedDuringAStalledRewrite(t *testing.T) {
+	queue := createSpool(t)
+	appendDuringRewrite(t, queue, createEvents(1, "later"))
+
+	require.NoError(t, queue.Delete())
+
+	assert.True(t, queue.IsEmpty())
+}
+
 func TestRemovingAStaleBatchKeepsNewerEvents(t *testing.T) {
 	queue, laterEvents := createSpool(t), createEvents(3, "later")
 	require.NoError(t, queue.Append(createEvents(2, "shop")))
