@@ -7,6 +7,7 @@ import (
 	"os/exec"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -84,8 +85,10 @@ func TestUnpairedHookWritesNothing(t *testing.T) {
 }
 
 func TestHookReturnsWhenStandardInputStaysOpen(t *testing.T) {
+	c := createComputer(t)
+	c.hookTimeout = time.Millisecond
 	command := exec.CommandContext(t.Context(), executablePath, "hook", "codex")
-	command.Env = createComputer(t).buildEnvironment()
+	command.Env = c.buildEnvironment()
 	_, err := command.StdinPipe()
 	require.NoError(t, err)
 

@@ -3,13 +3,17 @@ package main
 
 import (
 	"os"
+	"time"
 
 	"github.com/mossbit/mossbit/apps/hook/internal/cli"
 )
+
+// hookTimeout ends a hook call whose standard input stays open or whose disk hangs.
+const hookTimeout = 2 * time.Second
 
 // version is set by the linker in a release build.
 var version = "dev"
 
 func main() {
-	os.Exit(cli.Run(version))
+	os.Exit(cli.Run(version, hookTimeout))
 }

@@ -7,6 +7,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"fmt"
+	"io"
 	"log"
 	"os"
 	"os/exec"
@@ -19,16 +20,19 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"github.com/mossbit/mossbit/apps/hook/internal/api"
+	"github.com/mossbit/mossbit/apps/hook/internal/cli"
 	"github.com/mossbit/mossbit/apps/hook/internal/config"
-	"github.com/mossbit/mossbit/apps/hook/internal/filelock"
 	"github.com/mossbit/mossbit/apps/hook/internal/spool"
 	"github.com/mossbit/mossbit/apps/hook/internal/testutil"
 	"github.com/mossbit/mossbit/apps/hook/internal/upload"
 )
 
 const (
-	waitTimeout  = 30 * time.Second
+	// waitTimeout only ends a test that would otherwise hang.
+	waitTimeout  = 2 * time.Minute
 	pollInterval = 5 * time.Millisecond
+	// hookTimeoutVariable passes computer.hookTimeout to the test binary that acts as the program.
+	hookTimeoutVariable = "TEST_HOOK_TIMEOUT"
 )
 
 var executablePath string
@@ -38,8 +42,11 @@ var executablePath string
 func TestMain(m *testing.M) {
 	const programName = "mossbit"
 	if filepath.Base(os.Args[0]) == programName {
-		version = "1.2.3"
-		main()
+		timeout, err := time.ParseDuration(os.Getenv(hookTimeoutVariable))
+		if err != nil {
+			log.Fatal(err)
+		}
+		os.Exit(cli.Run("1.2.3", timeout))
 	}
 
 	outputDirectory, err := os.MkdirTemp("", "mossbit-test-")
@@ -79,15 +86,26 @@ type computer struct {
 	paths       config.Paths
 	environment []string
 	server      *fakeServer
+	// hookTimeout is waitTimeout by default, so that a call on a busy machine does not drop its event.
+	hookTimeout time.Duration
+	// Every process inherits exitWriter, detached uploaders included. exitReader reaches EOF once all have exited.
+	exitReader, exitWriter *os.File
 }
 
 func createComputer(t *testing.T) *computer {
 	t.Helper()
 	home := testutil.CreateTempDirectory(t) + "/O'Neil 김"
 	testutil.CreateDirectory(t, home+"/.claude")
-	c := &computer{t: t, home: home, paths: config.Paths{HomeDirectory: home}, environment: []string{"HOME=" + home}}
-	t.Cleanup(c.stopUploader)
-	c.server = startFakeServer(t)
+	exitReader, exitWriter, err := os.Pipe()
+	require.NoError(t, err)
+	c := &computer{
+		t: t, home: home, paths: config.Paths{HomeDirectory: home}, environment: []string{"HOME=" + home},
+		server: startFakeServer(t), hookTimeout: waitTimeout, exitReader: exitReader, exitWriter: exitWriter,
+	}
+	t.Cleanup(func() {
+		defer exitReader.Close()
+		c.stopUploaders()
+	})
 	return c
 }
 
@@ -101,13 +119,15 @@ func createPairedComputer(t *testing.T) *computer {
 
 // buildEnvironment keeps a binary built with -cover or -race from printing a warning or sleeping at exit.
 func (c *computer) buildEnvironment() []string {
-	return append([]string{"GOCOVERDIR=" + os.Getenv("GOCOVERDIR"), "GORACE=atexit_sleep_ms=0"}, c.environment...)
+	return append([]string{
+		"GOCOVERDIR=" + os.Getenv("GOCOVERDIR"), "GORACE=atexit_sleep_ms=0", hookTimeoutVariable + "=" + c.hookTimeout.String(),
+	}, c.environment...)
 }
 
 func (c *computer) runProgram(input, program string, arguments ...string) commandResult {
 	var stdout, stderr bytes.Buffer
 	command := exec.CommandContext(c.t.Context(), program, arguments...)
-	command.Env, command.Dir = c.buildEnvironment(), c.home
+	command.Env, command.Dir, command.ExtraFiles = c.buildEnvironment(), c.home, []*os.File{c.exitWriter}
 	command.Stdin, command.Stdout, command.Stderr = strings.NewReader(input), &stdout, &stderr
 	_ = command.Run() // The exit code is -1 if the program did not start.
 	return commandResult{stdout: stdout.String(), stderr: stderr.String(), exitCode: command.ProcessState.ExitCode()}
@@ -165,18 +185,20 @@ func (c *computer) readRegisteredCommand() string {
 	return settings.Hooks["UserPromptSubmit"][0].Hooks[0].Command
 }
 
-// countUploaders counts the background uploaders of all tests, which therefore do not run in parallel.
-func (c *computer) countUploaders() int {
-	return strings.Count(c.runProgram("", "ps", "-A", "-ww", "-o", "args").stdout, executablePath+" flush --background")
+// waitForUploaders waits until every background uploader has exited. No program can be run afterwards.
+func (c *computer) waitForUploaders() {
+	c.t.Helper()
+	_ = c.exitWriter.Close() // It is already closed on a second call.
+	require.NoError(c.t, c.exitReader.SetReadDeadline(time.Now().Add(waitTimeout)))
+	_, err := io.ReadAll(c.exitReader)
+	require.NoError(c.t, err)
 }
 
-// stopUploader deletes the spool, which ends a background uploader, and waits for its lock.
-func (c *computer) stopUploader() {
+// stopUploaders deletes the spool, which ends every background uploader.
+func (c *computer) stopUploaders() {
 	testutil.CreateDirectory(c.t, c.paths.DataDirectory())
 	require.NoError(c.t, upload.DiscardEvents(c.paths))
-	release, err := filelock.Acquire(c.paths.DataFile("uploader.lock"), waitTimeout)
-	require.NoError(c.t, err)
-	release()
+	c.waitForUploaders()
 }
 
 func formatPromptPayload(directory string) string {

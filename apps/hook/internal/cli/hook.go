@@ -1,6 +1,7 @@
 package cli
 
 import (
+	"context"
 	"fmt"
 	"os"
 	"os/signal"
@@ -15,42 +16,42 @@ import (
 	"github.com/mossbit/mossbit/apps/hook/internal/upload"
 )
 
-const (
-	// hookResponse tells every tool to continue. Any other output could reach the model or the user.
-	hookResponse = "{}"
-	// hookTimeout ends a call whose standard input stays open or whose disk hangs.
-	hookTimeout = 2 * time.Second
-)
+// hookResponse tells every tool to continue. Any other output could reach the model or the user.
+const hookResponse = "{}"
 
-func newHookCommand() *cobra.Command {
+func newHookCommand(timeout time.Duration) *cobra.Command {
 	return &cobra.Command{
 		Use:                "hook TOOL",
 		Short:              "Record one event from standard input (your coding tools call this)",
 		DisableFlagParsing: true,
-		Run:                func(_ *cobra.Command, arguments []string) { runHook(arguments) },
+		Run:                func(command *cobra.Command, arguments []string) { runHook(command.Context(), arguments, timeout) },
 	}
 }
 
-// runHook prints hookResponse and returns, also after an error, a panic or hookTimeout.
+// runHook prints hookResponse and returns, also after an error, a panic or timeout.
 // Errors must not reach the tool; `mossbit status` reports the ones that the user can fix.
-func runHook(arguments []string) {
+func runHook(ctx context.Context, arguments []string, timeout time.Duration) {
+	// A hanging git process is killed early enough for the event to be recorded.
+	ctx, cancel := context.WithTimeout(ctx, timeout/2)
+	defer cancel()
+
 	done := make(chan struct{})
 	go func() {
 		defer close(done)
 		defer func() { _ = recover() }() // A panic would exit with code 2.
 		if len(arguments) > 0 {
-			_ = recordPayload(arguments[0])
+			_ = recordPayload(ctx, arguments[0])
 		}
 	}()
 	select {
 	case <-done:
-	case <-time.After(hookTimeout):
+	case <-time.After(timeout):
 	}
 	signal.Ignore(syscall.SIGPIPE)
 	fmt.Print(hookResponse)
 }
 
-func recordPayload(toolID string) error {
+func recordPayload(ctx context.Context, toolID string) error {
 	now := time.Now()
 	tool, isKnown := agent.FindTool(toolID)
 	if !isKnown {
@@ -72,7 +73,7 @@ func recordPayload(toolID string) error {
 		return err
 	}
 	eventRecorder := recorder.Recorder{Tool: tool.ID, Paths: paths, Privacy: privacy, DeviceToken: credentials.DeviceToken}
-	if err := eventRecorder.Record(observation, now); err != nil {
+	if err := eventRecorder.Record(ctx, observation, now); err != nil {
 		return err
 	}
 	return upload.StartUploader(paths, credentials, "flush", "--background")

@@ -89,7 +89,7 @@ func ensurePaired(ctx context.Context, paths config.Paths, options pairOptions) 
 	credentials, device, err := requestCredentials(ctx, current, options, getOperatingSystem())
 	if api.GetResponseError(err).Body.Code == api.ErrorCodeInvalidPairingToken && loadErr == nil {
 		// Running the same one-line command again is how the hook is upgraded.
-		if device, err := fetchDevice(ctx, current); err == nil {
+		if device, err := newClient(current).GetCurrentDevice(ctx); err == nil {
 			fmt.Printf("Mossbit is up to date. That code is not valid any more, so this computer stays linked as %q.\n", device.Name)
 			return nil
 		}
@@ -106,7 +106,7 @@ func ensurePaired(ctx context.Context, paths config.Paths, options pairOptions) 
 
 // confirmPairing fails only if the server refuses credentials, so that tools can be set up offline.
 func confirmPairing(ctx context.Context, credentials config.Credentials) error {
-	if _, err := fetchDevice(ctx, credentials); api.IsUnauthorized(err) {
+	if _, err := newClient(credentials).GetCurrentDevice(ctx); api.IsUnauthorized(err) {
 		return err
 	}
 	fmt.Printf("This computer stays linked to %s.\n", describeServer(credentials))

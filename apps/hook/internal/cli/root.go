@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"fmt"
 	"os"
+	"time"
 
 	"github.com/spf13/cobra"
 
@@ -12,11 +13,11 @@ import (
 )
 
 // Run executes the command line, and returns the exit code. That is never 2, on which agents block the user's prompt.
-func Run(version string) int {
+func Run(version string, hookTimeout time.Duration) int {
 	cobra.MousetrapHelpText = "" // Otherwise cobra lists all processes at each start on Windows.
 	cobra.EnableCommandSorting = false
 
-	if command, err := newRootCommand(version).ExecuteC(); err != nil {
+	if command, err := newRootCommand(version, hookTimeout).ExecuteC(); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
 		fmt.Fprintln(os.Stderr, cmp.Or(suggestRemedy(err), suggestHelp(command)))
 		return 1
@@ -24,7 +25,7 @@ func Run(version string) int {
 	return 0
 }
 
-func newRootCommand(version string) *cobra.Command {
+func newRootCommand(version string, hookTimeout time.Duration) *cobra.Command {
 	command := &cobra.Command{
 		Use: "mossbit",
 		Long: "Mossbit grows your garden from your work with Claude Code, Cursor, Codex and Gemini CLI.\n" +
@@ -43,7 +44,7 @@ func newRootCommand(version string) *cobra.Command {
 		},
 	}
 	command.AddCommand(newPairCommand(), newStatusCommand(), newExcludeCommand(), newAliasCommand(),
-		newFlushCommand(), newUninstallCommand(), newHookCommand())
+		newFlushCommand(), newUninstallCommand(), newHookCommand(hookTimeout))
 	return command
 }
 

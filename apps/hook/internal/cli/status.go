@@ -41,7 +41,7 @@ func printPairingStatus(ctx context.Context, paths config.Paths) (credentials co
 		printRow("Account", err.Error(), suggestRemedy(err))
 		return config.Credentials{}, false
 	}
-	device, err := fetchDevice(ctx, credentials)
+	device, err := newClient(credentials).GetCurrentDevice(ctx)
 	switch {
 	case err == nil:
 		printRow("Account", fmt.Sprintf("linked as %q to %s", device.Name, describeServer(credentials)))

@@ -1,6 +1,7 @@
 package gitrepo
 
 import (
+	"context"
 	"crypto/sha256"
 	"encoding/hex"
 	"fmt"
@@ -27,8 +28,8 @@ type ReflogCursor struct {
 
 // ReadNewCommits returns the commit entries added to the HEAD reflog after cursor, oldest first,
 // and the advanced cursor. If cursor marks no entry of the reflog, it returns those since notBefore.
-func (w Worktree) ReadNewCommits(cursor ReflogCursor, notBefore time.Time) ([]ReflogEntry, ReflogCursor, error) {
-	version, readEntries := w.openReflog()
+func (w Worktree) ReadNewCommits(ctx context.Context, cursor ReflogCursor, notBefore time.Time) ([]ReflogEntry, ReflogCursor, error) {
+	version, readEntries := w.openReflog(ctx)
 	if version == cursor.Version {
 		return nil, cursor, nil
 	}

@@ -21,7 +21,7 @@ func watchCommits(t *testing.T, directory string) (readNewHashes func() []string
 	var cursor gitrepo.ReflogCursor
 	startedAt := time.Now().Add(-time.Second) // Git reads a coarser clock, which can lag.
 	readNewHashes = func() []string {
-		commits, nextCursor, err := worktree.ReadNewCommits(cursor, startedAt)
+		commits, nextCursor, err := worktree.ReadNewCommits(t.Context(), cursor, startedAt)
 		require.NoError(t, err)
 		cursor = nextCursor
 		var hashes []string

@@ -17,16 +17,15 @@ const (
 	// maxReflogBytes and maxReflogEntries bound the entries that are read in one hook call.
 	maxReflogBytes   = 256 << 10
 	maxReflogEntries = 1000
-	gitTimeout       = time.Second
 )
 
 // openReflog returns the HEAD reflog's version, and the reader for the repository's ref storage format.
-func (w Worktree) openReflog() (version string, readEntries func() ([]ReflogEntry, error)) {
+func (w Worktree) openReflog(ctx context.Context) (version string, readEntries func() ([]ReflogEntry, error)) {
 	if info, err := os.Stat(w.gitDirectory + "/logs/HEAD"); err == nil {
 		return fmt.Sprintf("%d-%d", info.Size(), info.ModTime().UnixNano()), w.readReflogFile
 	}
 	if tableNames, err := os.ReadFile(w.gitDirectory + "/reftable/tables.list"); err == nil {
-		return string(tableNames), w.readReftable
+		return string(tableNames), func() ([]ReflogEntry, error) { return w.readReftable(ctx) }
 	}
 	return "", func() ([]ReflogEntry, error) { return nil, nil }
 }
@@ -49,9 +48,7 @@ func (w Worktree) readReflogFile() ([]ReflogEntry, error) {
 
 // readReftable runs git, because the reftable format is binary. It parses lines of the form
 // "NEW HEAD@{SECONDS} MESSAGE".
-func (w Worktree) readReftable() ([]ReflogEntry, error) {
-	ctx, cancel := context.WithTimeout(context.Background(), gitTimeout)
-	defer cancel()
+func (w Worktree) readReftable(ctx context.Context) ([]ReflogEntry, error) {
 	output, err := exec.CommandContext(ctx, "git", "--git-dir="+w.gitDirectory, "log", "--walk-reflogs",
 		"--ignore-missing", "--no-show-signature", "--date=unix", "--format=%H %gd %gs",
 		"--max-count="+strconv.Itoa(maxReflogEntries), "HEAD", "--").Output()

@@ -3,6 +3,7 @@
 package recorder
 
 import (
+	"context"
 	"slices"
 	"time"
 
@@ -31,14 +32,15 @@ type Recorder struct {
 }
 
 // Record spools the event of observation, after any commits made since the session's previous event.
-func (r Recorder) Record(observation agent.Observation, now time.Time) error {
+// ctx bounds only the reading of commits, which the next call repeats after a timeout.
+func (r Recorder) Record(ctx context.Context, observation agent.Observation, now time.Time) error {
 	observation, isReportable := r.applyExclusions(observation)
 	if !isReportable || observation.Kind == "" || observation.SessionID == "" {
 		return nil
 	}
 	sessionID := convertSessionID(observation.SessionID)
 	return session.NewStore(r.Paths).Update(r.Tool, sessionID, func(state *session.State) error {
-		events := r.buildEvents(state, observation, now)
+		events := r.buildEvents(ctx, state, observation, now)
 		for index := range events {
 			events[index].Tool = r.Tool
 			events[index].SessionID = sessionID.String()
@@ -56,12 +58,12 @@ func (r Recorder) applyExclusions(observation agent.Observation) (agent.Observat
 	return observation, observation.Kind != api.EventKindEdit || len(observation.EditedPaths) > 0
 }
 
-func (r Recorder) buildEvents(state *session.State, observation agent.Observation, now time.Time) []api.ActivityEvent {
+func (r Recorder) buildEvents(ctx context.Context, state *session.State, observation agent.Observation, now time.Time) []api.ActivityEvent {
 	isFirstEvent := state.StartedAt.IsZero()
 	if isFirstEvent {
 		state.StartedAt, state.StartDirectory = now.UTC(), observation.ProjectDirectory
 	}
-	events := r.buildCommitEvents(state, observation)
+	events := r.buildCommitEvents(ctx, state, observation)
 	if isFirstEvent {
 		events = nil // The first event only sets the reflog cursors.
 	}
@@ -79,7 +81,7 @@ func (r Recorder) buildEvents(state *session.State, observation agent.Observatio
 	})
 }
 
-func (r Recorder) buildCommitEvents(state *session.State, observation agent.Observation) []api.ActivityEvent {
+func (r Recorder) buildCommitEvents(ctx context.Context, state *session.State, observation agent.Observation) []api.ActivityEvent {
 	var events []api.ActivityEvent
 	directories := append([]string{observation.ProjectDirectory, observation.WorkingDirectory}, observation.WorkspaceDirectories...)
 	for _, directory := range slices.Compact(directories) {
@@ -87,7 +89,7 @@ func (r Recorder) buildCommitEvents(state *session.State, observation agent.Obse
 		if !isInWorktree || r.Privacy.IsExcluded(directory) {
 			continue
 		}
-		for _, commit := range state.ReadNewCommits(worktree) {
+		for _, commit := range state.ReadNewCommits(ctx, worktree) {
 			events = append(events, api.ActivityEvent{
 				// Parallel sessions derive the same ID, and the server cannot recover the commit hash from it.
 				ID:      deriveUUID(r.DeviceToken + " " + commit.CommitHash).String(),

@@ -48,7 +48,7 @@ func (f *fixture) recordEvents(observation agent.Observation) []api.ActivityEven
 	observation.SessionID = cmp.Or(observation.SessionID, "session")
 	observation.ProjectDirectory = cmp.Or(observation.ProjectDirectory, f.shop)
 	testutil.CreateDirectory(f.t, f.Paths.DataDirectory())
-	require.NoError(f.t, f.Record(observation, f.now))
+	require.NoError(f.t, f.Record(f.t.Context(), observation, f.now))
 
 	queue := spool.New(f.Paths)
 	batch, err := queue.ReadBatch()

@@ -2,6 +2,7 @@
 package session
 
 import (
+	"context"
 	"crypto/sha256"
 	"encoding/hex"
 	"slices"
@@ -56,8 +57,8 @@ func (s *State) ApplyEvent(kind api.EventKind, waitReason api.WaitReason, now ti
 
 // ReadNewCommits returns the commits made in worktree since the session's previous read,
 // or since StartedAt on its first.
-func (s *State) ReadNewCommits(worktree gitrepo.Worktree) []gitrepo.ReflogEntry {
-	commits, cursor, err := worktree.ReadNewCommits(s.ReflogCursors[worktree.Directory], s.StartedAt)
+func (s *State) ReadNewCommits(ctx context.Context, worktree gitrepo.Worktree) []gitrepo.ReflogEntry {
+	commits, cursor, err := worktree.ReadNewCommits(ctx, s.ReflogCursors[worktree.Directory], s.StartedAt)
 	if err != nil {
 		return nil // The cursor stays, so the next call reads these entries again.
 	}

@@ -107,14 +107,15 @@ func flushWithRetries(ctx context.Context, paths config.Paths) error {
 	}
 }
 
-// waitForRetry waits for retryDelay and for the last failure's RetryAt. It returns early if a
-// successful manual flush, pairing again or uninstalling deletes that failure.
+// waitForRetry waits for retryDelay and for the last failure's RetryAt. It returns early after a
+// successful manual flush, pairing again or uninstalling.
 func waitForRetry(paths config.Paths, retryDelay time.Duration) {
 	credentials, _ := config.LoadCredentials(paths) // No failure matches empty credentials.
 	startTime := time.Now()
 	waitUntil(func() bool {
 		failure, hasFailed := FindFailure(paths, credentials)
-		return !hasFailed || time.Since(startTime) >= retryDelay && !time.Now().Before(failure.RetryAt)
+		isRetryDue := time.Since(startTime) >= retryDelay && !time.Now().Before(failure.RetryAt)
+		return !hasFailed || isRetryDue || spool.New(paths).IsEmpty()
 	}, maxRetryAfterDelay)
 }
 

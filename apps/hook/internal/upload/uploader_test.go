@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"net/http"
 	"net/http/httptest"
+	"sync"
 	"testing"
 	"testing/synctest"
 	"time"
@@ -87,4 +88,32 @@ func TestNewUploaderWaitsForTheRetryAfterOfAnEarlierFlush(t *testing.T) {
 	})
 
 	assert.Equal(t, []float64{90}, f.listDelaySeconds())
+}
+
+func TestSecondUploaderSendsNoRequestDuringTheBackoff(t *testing.T) {
+	f := createFixture(t, 2, "")
+
+	synctest.Test(t, func(t *testing.T) {
+		var firstUploader sync.WaitGroup
+		firstUploader.Go(func() { assert.NoError(t, upload.RunUploader(t.Context(), f.paths)) })
+		synctest.Wait()
+
+		require.NoError(t, upload.RunUploader(t.Context(), f.paths))
+		firstUploader.Wait()
+	})
+
+	assert.Equal(t, []float64{1, 2}, f.listDelaySeconds())
+}
+
+func TestUploaderStopsWaitingForRetryAfterOnceTheSpoolIsDeleted(t *testing.T) {
+	f := createFixture(t, 1, "3600")
+
+	synctest.Test(t, func(t *testing.T) {
+		startTime := time.Now()
+		time.AfterFunc(time.Second, func() { assert.NoError(t, spool.New(f.paths).Delete()) })
+
+		require.NoError(t, upload.RunUploader(t.Context(), f.paths))
+
+		assert.Equal(t, time.Second, time.Since(startTime).Truncate(time.Second))
+	})
 }
