@@ -22,6 +22,8 @@ var claudeCode = Tool{
 	ParsePayload:      parseClaudeCodePayload,
 }
 
+// buildClaudeCodeRegistration leaves out StopFailure: Claude Code before 2.1.78 would ignore the
+// whole settings file, including the user's permission rules. idle_prompt reports that wait instead.
 func buildClaudeCodeRegistration(host Host) registration.Registration {
 	configDirectory := cmp.Or(host.Getenv("CLAUDE_CONFIG_DIR"), filepath.Join(host.HomeDirectory, ".claude"))
 	handler := registration.Handler{Type: "command", Command: host.formatGuardedCommand(api.ToolClaudeCode), Timeout: 5}
@@ -87,8 +89,8 @@ func (p *claudeCodePayload) observeEvent() Observation {
 		return p.observeToolSuccess()
 	case p.EventName == "PostToolUseFailure":
 		return p.observeToolFailure()
-	case p.EventName == "Notification" && p.isRequestForInput():
-		return observeWait(api.WaitReasonPermission)
+	case p.EventName == "Notification":
+		return p.observeNotification()
 	case p.EventName == "Stop" && !slices.Contains(p.BackgroundTasks, claudeCodeTask{Type: "subagent", Status: "running"}):
 		return observeWait(api.WaitReasonTurnFinished)
 	case p.EventName == "SessionEnd":
@@ -98,9 +100,15 @@ func (p *claudeCodePayload) observeEvent() Observation {
 	}
 }
 
-// isRequestForInput is false for idle_prompt, which repeats the wait that Stop reported.
-func (p *claudeCodePayload) isRequestForInput() bool {
-	return slices.Contains([]string{"permission_prompt", "elicitation_dialog", "agent_needs_input"}, p.NotificationType)
+func (p *claudeCodePayload) observeNotification() Observation {
+	switch p.NotificationType {
+	case "permission_prompt", "elicitation_dialog", "elicitation_url_dialog", "agent_needs_input", "quota_auto_resume_stale":
+		return observeWait(api.WaitReasonPermission)
+	case "idle_prompt", "quota_auto_resume_disabled":
+		return Observation{Kind: api.EventKindWaiting, WaitReason: api.WaitReasonTurnFinished, IsIdleNotification: true}
+	default:
+		return Observation{}
+	}
 }
 
 func (p *claudeCodePayload) isShellTool() bool {

@@ -24,10 +24,11 @@ func parsePayload(tool Tool, payload string) Observation {
 }
 
 // describeEvents lists the kind of each event among payloads, or its reason if it is a wait.
+// It leaves out idle notifications, whose effect depends on the session's state.
 func describeEvents(tool Tool, payloads []string) string {
 	var descriptions []string
 	for _, payload := range payloads {
-		if observation := parsePayload(tool, payload); observation.Kind != "" {
+		if observation := parsePayload(tool, payload); observation.Kind != "" && !observation.IsIdleNotification {
 			descriptions = append(descriptions, cmp.Or(string(observation.WaitReason), string(observation.Kind)))
 		}
 	}
@@ -93,6 +94,20 @@ func TestClaudeCodeIgnoresInternalForeignAndMalformedPayloads(t *testing.T) {
 		`{"hook_event_name":"Stop"`,
 	} {
 		assert.Empty(t, parsePayload(claudeCode, payload).Kind, payload)
+	}
+}
+
+func TestClaudeCodeNotificationIsAWaitOnlyIfItNeedsTheUser(t *testing.T) {
+	for notificationType, expected := range map[string]api.WaitReason{
+		"elicitation_url_dialog":     api.WaitReasonPermission,
+		"quota_auto_resume_stale":    api.WaitReasonPermission,
+		"quota_auto_resume_disabled": api.WaitReasonTurnFinished,
+		"quota_auto_resume_fired":    "",
+		"auth_success":               "",
+	} {
+		observation := parsePayload(claudeCode, `{"hook_event_name":"Notification","notification_type":"`+notificationType+`"}`)
+
+		assert.Equal(t, expected, observation.WaitReason, notificationType)
 	}
 }
 

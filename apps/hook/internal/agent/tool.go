@@ -30,7 +30,9 @@ type Tool struct {
 type Observation struct {
 	Kind       api.EventKind
 	WaitReason api.WaitReason
-	SessionID  string
+	// IsIdleNotification marks a wait that counts only if no event has ended the turn, as after an API error.
+	IsIdleNotification bool
+	SessionID          string
 	// ProjectDirectory determines the event's project. It is empty if the tool reports none.
 	ProjectDirectory string
 	// WorkingDirectory is where the agent is working, if that can differ from ProjectDirectory.

@@ -59,6 +59,14 @@ func (r Recorder) applyExclusions(observation agent.Observation) (agent.Observat
 }
 
 func (r Recorder) buildEvents(ctx context.Context, state *session.State, observation agent.Observation, now time.Time) []api.ActivityEvent {
+	// A repeat reads no commits either: the server would take a lone commit for the end of the wait.
+	if observation.IsIdleNotification && !state.IsTurnActive {
+		return nil
+	}
+	if isRepeat := state.ApplyEvent(observation.Kind, observation.WaitReason, now); isRepeat {
+		return nil
+	}
+
 	isFirstEvent := state.StartedAt.IsZero()
 	if isFirstEvent {
 		state.StartedAt, state.StartDirectory = now.UTC(), observation.ProjectDirectory
@@ -66,9 +74,6 @@ func (r Recorder) buildEvents(ctx context.Context, state *session.State, observa
 	events := r.buildCommitEvents(ctx, state, observation)
 	if isFirstEvent {
 		events = nil // The first event only sets the reflog cursors.
-	}
-	if isRepeat := state.ApplyEvent(observation.Kind, observation.WaitReason, now); isRepeat {
-		return events
 	}
 	return append(events, api.ActivityEvent{
 		ID:       uuid.NewString(),

@@ -5,6 +5,7 @@ import (
 	"os"
 	"slices"
 	"strconv"
+	"strings"
 	"testing"
 	"time"
 
@@ -65,6 +66,22 @@ func (f *fixture) recordCommits(observation agent.Observation) []api.ActivityEve
 func (f *fixture) recordEdit(paths ...string) []api.ActivityEvent {
 	f.t.Helper()
 	return f.recordEvents(agent.Observation{Kind: api.EventKindEdit, EditedPaths: paths})
+}
+
+// replayClaudeCodeScenario records captured payloads a minute apart, and returns the kinds of their events.
+func (f *fixture) replayClaudeCodeScenario(scenario string) []api.EventKind {
+	f.t.Helper()
+	tool, _ := agent.FindTool(string(api.ToolClaudeCode))
+	var kinds []api.EventKind
+	for _, payload := range testutil.ReadLines(f.t, "../agent/testdata/claude_code/"+scenario+".jsonl") {
+		f.now = f.now.Add(time.Minute)
+		if observation := tool.ParsePayload(strings.NewReader(payload)); observation.Kind != "" {
+			for _, event := range f.recordEvents(observation) {
+				kinds = append(kinds, event.Kind)
+			}
+		}
+	}
+	return kinds
 }
 
 func TestFilesCountsOnlyThoseNewToTheSession(t *testing.T) {
@@ -166,6 +183,49 @@ func TestWaitThatIsReportedAgainAfter10SecondsIsANewWait(t *testing.T) {
 	f.now = f.now.Add(10 * time.Second)
 
 	assert.Len(t, f.recordEvents(wait), 1)
+}
+
+func TestCommitDuringAWaitIsSentWithTheNextEventThatIsNotARepeat(t *testing.T) {
+	f := createFixture(t)
+	wait := agent.Observation{Kind: api.EventKindWaiting, WaitReason: api.WaitReasonPermission}
+	f.recordEvents(wait)
+
+	testutil.CreateCommit(t, f.shop, "Fix")
+
+	assert.Empty(t, f.recordEvents(wait))
+	assert.Len(t, f.recordCommits(agent.Observation{}), 1)
+}
+
+func TestWaitAfterTheClockWasSetBackIsANewWait(t *testing.T) {
+	f := createFixture(t)
+	wait := agent.Observation{Kind: api.EventKindWaiting, WaitReason: api.WaitReasonPermission}
+	f.recordEvents(wait)
+
+	f.now = f.now.Add(-time.Hour)
+
+	assert.Len(t, f.recordEvents(wait), 1)
+}
+
+func TestIdleNotificationAfterAnAPIErrorIsAWait(t *testing.T) {
+	kinds := createFixture(t).replayClaudeCodeScenario("rate_limit")
+
+	assert.Equal(t, []api.EventKind{"session_start", "prompt", "waiting", "session_end"}, kinds)
+}
+
+func TestIdleNotificationInAClearedSessionIsNotAWait(t *testing.T) {
+	kinds := createFixture(t).replayClaudeCodeScenario("clear")
+
+	assert.Equal(t, []api.EventKind{"session_start", "prompt", "waiting", "session_end", "session_start", "session_end"}, kinds)
+}
+
+func TestIdleNotificationDoesNotRepeatAFinishedTurn(t *testing.T) {
+	f := createFixture(t)
+	wait := agent.Observation{Kind: api.EventKindWaiting, WaitReason: api.WaitReasonTurnFinished}
+	f.recordEvents(wait)
+
+	f.now, wait.IsIdleNotification = f.now.Add(time.Minute), true
+
+	assert.Empty(t, f.recordEvents(wait))
 }
 
 func TestExcludedDirectoryReportsNothingHoweverItIsReached(t *testing.T) {

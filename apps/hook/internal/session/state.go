@@ -26,6 +26,8 @@ type State struct {
 	WaitReason        api.WaitReason                  `json:"waitReason,omitempty"`
 	WaitStartedAt     time.Time                       `json:"waitStartedAt,omitzero"`
 	IsEnded           bool                            `json:"isEnded,omitempty"`
+	// IsTurnActive is set from a turn's first event until one reports its end, or the session starts or ends.
+	IsTurnActive bool `json:"isTurnActive,omitempty"`
 }
 
 // AddEditedPaths returns how many of paths the session had not edited before.
@@ -41,14 +43,15 @@ func (s *State) AddEditedPaths(paths []string) (newPathCount int) {
 	return newPathCount
 }
 
-// ApplyEvent updates the wait and end state, unless the event repeats the previous wait or end.
+// ApplyEvent updates the turn, wait and end state, unless the event repeats the previous wait or end.
 func (s *State) ApplyEvent(kind api.EventKind, waitReason api.WaitReason, now time.Time) (isRepeat bool) {
 	isEnd, isWait := kind == api.EventKindSessionEnd, kind == api.EventKindWaiting
-	isRepeatedWait := isWait && waitReason == s.WaitReason && now.Sub(s.WaitStartedAt) < repeatedWaitWindow
+	isRepeatedWait := isWait && waitReason == s.WaitReason && now.Sub(s.WaitStartedAt).Abs() < repeatedWaitWindow
 	if isRepeatedWait || isEnd && s.IsEnded {
 		return true
 	}
 	s.WaitReason, s.IsEnded = waitReason, isEnd
+	s.IsTurnActive = kind != api.EventKindSessionStart && !isEnd && waitReason != api.WaitReasonTurnFinished
 	if isWait {
 		s.WaitStartedAt = now
 	}
