@@ -133,7 +133,7 @@ func TestEventsAreNotSentToTheTargetOfARedirect(t *testing.T) {
 	assert.Empty(t, portal.listIngestRequests())
 }
 
-func TestHookStartsNoUploaderAfterA401(t *testing.T) {
+func TestHookStartsNoUploaderAfterTheServerRefusedTheToken(t *testing.T) {
 	c := createPairedComputer(t)
 	c.server.setOverride(createFixedHandler(http.StatusUnauthorized, `{"code":"unauthorized"}`))
 	c.spoolEvents(1, time.Now())
@@ -143,4 +143,16 @@ func TestHookStartsNoUploaderAfterA401(t *testing.T) {
 
 	c.waitForUploaders()
 	assert.Len(t, c.server.listIngestRequests(), 1)
+}
+
+func TestUploadsResumeAfterA401FromAProxy(t *testing.T) {
+	c := createPairedComputer(t)
+	c.server.setOverride(createFixedHandler(http.StatusUnauthorized, "<html>Sign in to the network</html>"))
+	c.spoolEvents(1, time.Now())
+	c.runMossbit("flush")
+	c.server.setOverride(nil)
+
+	c.sendPrompt()
+
+	waitUntil(t, func() bool { return len(c.server.listEvents()) == 2 })
 }

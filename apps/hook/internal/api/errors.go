@@ -36,9 +36,10 @@ func GetResponseError(err error) ResponseError {
 	return ResponseError{}
 }
 
-// IsUnauthorized reports whether the server refused the device token.
+// IsUnauthorized reports whether the server refused the device token. It ignores the status,
+// because a proxy or a captive portal can also respond with 401.
 func IsUnauthorized(err error) bool {
-	return GetResponseError(err).StatusCode == http.StatusUnauthorized
+	return GetResponseError(err).Body.Code == ErrorCodeUnauthorized
 }
 
 func parseErrorResponse(response *http.Response, content []byte) error {

@@ -31,9 +31,10 @@ func (e *ResponseError) suggestRemedy() string {
 		return "A code works once, for 15 minutes. Get a new command in the Mossbit app, under Settings."
 	case e.Body.Code == ErrorCodeDeviceLimitReached:
 		return "Remove a computer that you no longer use in the Mossbit app, under Settings, and try again."
-	case e.StatusCode == http.StatusUnauthorized:
+	case e.Body.Code == ErrorCodeUnauthorized:
 		return "This computer was unlinked. To link it again, get a new command in the Mossbit app, under Settings."
-	case e.StatusCode == http.StatusForbidden, e.StatusCode == http.StatusNotFound, e.StatusCode == http.StatusProxyAuthRequired:
+	case e.StatusCode == http.StatusUnauthorized, e.StatusCode == http.StatusForbidden,
+		e.StatusCode == http.StatusNotFound, e.StatusCode == http.StatusProxyAuthRequired:
 		return "Check the server address, and that your proxy or firewall allows it."
 	case !e.RetryAt.IsZero():
 		return "Wait until " + e.RetryAt.Format(time.DateTime) + ", as the server asks."
