@@ -141,18 +141,21 @@ func TestInvalidPrivacyCommandNamesTheCause(t *testing.T) {
 func TestUnusablePrivacyFileStopsRecordingAndIsNamedByStatus(t *testing.T) {
 	c := createPairedComputer(t)
 
-	for _, content := range []string{
-		`{"excludedDirectories": [`,
-		`{"excludeDirectories": ["/shop"]}`,
-		`{"excludedDirectories": ["shop"]}`,
-		`{"excludedDirectories": "/shop"}`,
-		`{"excludedDirectories": ["~/shop"], "excludedDirectories": ["~/blog"]}`,
-		`{"projectAliases": {"shop": null}}`,
+	for expected, content := range map[string]string{
+		`line 2`:                                `{"excludedDirectories": [`,
+		`unknown field "excludeDirectories"`:    `{"excludeDirectories": ["/shop"]}`,
+		`expected an absolute path`:             `{"excludedDirectories": ["shop"]}`,
+		`unexpected string`:                     `{"excludedDirectories": "/shop"}`,
+		`duplicate field "excludedDirectories"`: `{"excludedDirectories": ["~/shop"], "excludedDirectories": ["~/blog"]}`,
+		`duplicate field "ExcludedDirectories"`: `{"excludedDirectories": ["~/shop"], "ExcludedDirectories": ["~/blog"]}`,
+		`project "shop": invalid alias ""`:      `{"projectAliases": {"shop": null}}`,
+		`expected no control characters`:        `{"projectAliases": {"shop": "\u001b[32mDay job"}}`,
+		`expected its name, not a path`:         `{"projectAliases": {"~/shop": "Day job"}}`,
 	} {
 		testutil.WriteFile(t, c.paths.DataFile("privacy.json"), content)
 		c.sendPrompt()
 
 		assert.Empty(t, c.flushEvents(), content)
-		assert.Regexp(t, `privacy.json: .*\n.*Nothing is recorded`, c.runMossbit("status").stdout)
+		assert.Regexp(t, `privacy.json: .*`+expected+`.*\n.*Nothing is recorded`, c.runMossbit("status").stdout)
 	}
 }

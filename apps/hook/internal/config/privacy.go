@@ -6,6 +6,7 @@ import (
 	"path/filepath"
 	"slices"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
@@ -52,8 +53,11 @@ func (p *Privacy) normalizeValues(paths Paths) (err error) {
 		p.ExcludedDirectories[index] = pathname.Normalize(directory)
 	}
 	for projectName, alias := range p.ProjectAliases {
+		if filepath.Base(projectName) != projectName {
+			return fmt.Errorf("invalid project %q: expected its name, not a path", projectName)
+		}
 		if p.ProjectAliases[projectName], err = ParseAlias(alias); err != nil {
-			return err
+			return fmt.Errorf("project %q: %w", projectName, err)
 		}
 	}
 	return nil
@@ -64,6 +68,9 @@ func ParseAlias(text string) (string, error) {
 	alias := normalizeName(text)
 	if alias == "" || utf8.RuneCountInString(alias) > maxAliasLength {
 		return "", fmt.Errorf("invalid alias %q: expected 1 to %d characters", text, maxAliasLength)
+	}
+	if strings.ContainsFunc(alias, unicode.IsControl) {
+		return "", fmt.Errorf("invalid alias %q: expected no control characters", text)
 	}
 	return alias, nil
 }
@@ -131,10 +138,11 @@ func (p *Privacy) RemoveAlias(projectName string) bool {
 }
 
 func isSameProjectName(first, second string) bool {
-	return strings.EqualFold(normalizeName(first), normalizeName(second))
+	return strings.EqualFold(strings.TrimSuffix(normalizeName(first), ".git"), strings.TrimSuffix(normalizeName(second), ".git"))
 }
 
-// normalizeName trims and composes a name, which macOS can store decomposed.
+// normalizeName trims a name, replaces each run of white space with one space, and composes it,
+// since macOS can store it decomposed.
 func normalizeName(name string) string {
-	return norm.NFC.String(strings.TrimSpace(name))
+	return norm.NFC.String(strings.Join(strings.Fields(name), " "))
 }

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strings"
 )
 
 // Unmarshal parses content and decodes it into target. A repeated member, or one that target
@@ -17,7 +18,8 @@ func Unmarshal(content []byte, target any) error {
 	}
 	memberNames := document.Root().MemberNames()
 	for index, name := range memberNames {
-		if slices.Contains(memberNames[:index], name) {
+		// encoding/json matches field names without case.
+		if slices.ContainsFunc(memberNames[:index], func(earlierName string) bool { return strings.EqualFold(earlierName, name) }) {
 			return fmt.Errorf("line %d: duplicate field %q", document.Root().Member(name).Line(), name)
 		}
 	}

@@ -281,6 +281,16 @@ func TestAliasMatchesADecomposedDirectoryName(t *testing.T) {
 	assert.Equal(t, "Side project", events[0].Project)
 }
 
+func TestAliasMatchesAProjectNameAsPeopleTypeIt(t *testing.T) {
+	f := createFixture(t)
+
+	for _, projectName := range []string{"my shop.git", "my\u00a0shop", " My  Shop "} {
+		f.Privacy.ProjectAliases = map[string]string{projectName: "Client"}
+
+		assert.Equal(t, "Client", f.recordEvents(agent.Observation{ProjectDirectory: f.home + "/my shop"})[0].Project, projectName)
+	}
+}
+
 func TestAliasAppliesToCommits(t *testing.T) {
 	f := createFixture(t)
 	f.Privacy.SetAlias("Shop", "Client")

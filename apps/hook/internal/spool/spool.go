@@ -64,7 +64,13 @@ func (s Spool) IsEmpty() bool {
 // CountEvents returns the number of queued events.
 func (s Spool) CountEvents() (int, error) {
 	content, err := s.readAllLines()
-	return bytes.Count(content, []byte("\n")), err
+	var eventCount int
+	for line := range bytes.Lines(content) {
+		if _, isValid := parseLine(line); isValid {
+			eventCount++
+		}
+	}
+	return eventCount, err
 }
 
 // Append queues events with a single write.
@@ -98,8 +104,7 @@ func (s Spool) ReadBatch() (Batch, error) {
 	var batch Batch
 	for line := range bytes.Lines(content) {
 		batch.prefix = content[:len(batch.prefix)+len(line)]
-		var event api.ActivityEvent
-		if len(line) <= maxLineBytes && json.Unmarshal(line, &event) == nil && event.ID != "" {
+		if event, isValid := parseLine(line); isValid {
 			batch.Events = append(batch.Events, event)
 		}
 		if len(batch.Events) == maxBatchEvents {
@@ -156,6 +161,11 @@ func (s Spool) readFile() ([]byte, error) {
 		return nil, nil
 	}
 	return content, err
+}
+
+func parseLine(line []byte) (event api.ActivityEvent, isValid bool) {
+	isValid = len(line) <= maxLineBytes && json.Unmarshal(line, &event) == nil && event.ID != ""
+	return event, isValid
 }
 
 // appendLines returns the new size of the file. It first ends any partial line that a killed writer left.

@@ -49,6 +49,16 @@ func TestLineOverTheSizeLimitIsSkipped(t *testing.T) {
 	assert.Empty(t, readBatch(t, queue).Events)
 }
 
+func TestBlankAndMalformedLinesAreNotCounted(t *testing.T) {
+	queue := createSpool(t)
+	testutil.WriteFile(t, queue.path, `{"id":"kill`+"\n\n"+`{"id":"1"}`)
+
+	eventCount, err := queue.CountEvents()
+
+	require.NoError(t, err)
+	assert.Equal(t, 1, eventCount)
+}
+
 func TestEventAppendedDuringAnUploadStays(t *testing.T) {
 	queue, laterEvents := createSpool(t), createEvents(1, "later")
 	require.NoError(t, queue.Append(createEvents(2, "shop")))
