@@ -19,6 +19,10 @@ var summaryFormats = []struct{ failure, pass string }{
 		failure: `(Tests|Test Files) +[1-9]\d* failed|Errors +[1-9]\d* errors?$`,
 		pass:    `Tests +[1-9]\d* passed.*\(\d+\)$`,
 	},
+	{ // Playwright. It lists failures before the passes, so a pass needs the blank or progress line above the summary.
+		failure: `[1-9]\d* failed$|[1-9]\d* errors? (was|were) not a part of any test`,
+		pass:    `(|[·°×±]+|\[\d+/\d+\] .*)\n([1-9]\d* flaky|(\d+ skipped\n)?[1-9]\d* passed \([\d.]+[a-z]+\))$`,
+	},
 	{ // node:test
 		failure: `[#ℹ] (fail|cancelled) [1-9]\d*$|✖ failing tests:$`, //nolint:misspell // node:test spells it so.
 		pass:    `[#ℹ] fail 0$`,
@@ -27,8 +31,12 @@ var summaryFormats = []struct{ failure, pass string }{
 		failure: `[1-9]\d* failing$`,
 		pass:    `[1-9]\d* passing \(\w+\)$`,
 	},
+	{ // AVA
+		failure: `[1-9]\d* ((test|hook)s? failed|unhandled rejections?|uncaught exceptions?)$`,
+		pass:    `[1-9]\d* tests? passed$`,
+	},
 	{ // Bun
-		failure: `[1-9]\d* fail$`,
+		failure: `[1-9]\d* fail$|0 fail\n[1-9]\d* errors?$`,
 		pass:    `0 fail$`,
 	},
 	{ // Deno
@@ -44,28 +52,33 @@ var summaryFormats = []struct{ failure, pass string }{
 		pass:    `(=+ )?[1-9]\d* passed(, \d+ [a-z ]+)* in \d`,
 	},
 	{ // go test
-		failure: `FAIL$|FAIL\s+\S+\s+([\d.]+s|\[\w+ failed\])$|--- FAIL: `,
-		pass:    `ok\s+\S+\s+([\d.]+s|\(cached\))(\s+coverage: .*)?$`,
+		failure: `FAIL$|FAIL[ \t]+\S+[ \t]+([\d.]+s|\[\w+ failed\])$|--- FAIL: `,
+		pass:    `ok[ \t]+\S+[ \t]+([\d.]+s|\(cached\))([ \t]+coverage: ([^[\n]+|\[no statements\]))?$`,
 	},
-	{ // Cargo and cargo-nextest
+	{ // Cargo and cargo-nextest. Cargo stops at a failure, so the empty doc-test result that ends most runs is a pass.
 		failure: `test result: FAILED\.|error: (doc)?test (run )?failed`,
-		pass:    `test result: ok\.|Summary \[.*\] \d+ tests? run: [1-9]\d* passed, \d+ skipped$`,
+		pass: `test result: ok\. ([1-9]|0 passed; 0 failed; 0 ignored; 0 measured; 0 filtered out)|` +
+			`Summary \[.*\] \d+ tests? run: [1-9]\d* passed( \([^)]+\))?, \d+ skipped$`,
 	},
 	{ // Gradle and Maven
-		failure: `BUILD FAILED in \d|\[INFO\] BUILD FAILURE$`,
+		failure: `BUILD FAILED in \d|\[INFO\] BUILD FAILURE$|\[ERROR\] \[Help 1\] http`,
 		pass:    `BUILD SUCCESSFUL in \d|\[INFO\] BUILD SUCCESS$`,
 	},
 	{ // dotnet test
 		failure: `Failed! +- Failed: +\d`,
 		pass:    `Passed! +- Failed: +0, `,
 	},
-	{ // RSpec, Minitest and ExUnit
-		failure: `\d+ (example|run|test|doctest)s?, (\d+ [a-z]+, )*[1-9]\d* (failures?|errors?|invalid)\b`,
-		pass:    `[1-9]\d* (example|run|test|doctest)s?, (\d+ [a-z]+, )*0 failures\b`,
+	{ // RSpec, Minitest, ExUnit and Jasmine
+		failure: `\d+ (example|run|test|doctest|spec)s?, (\d+ [a-z]+, )*[1-9]\d* (failures?|errors?|invalid)\b`,
+		pass:    `[1-9]\d* (example|run|test|doctest|spec)s?, (\d+ [a-z]+, )*0 failures\b`,
 	},
 	{ // PHPUnit and Pest. Jest's pattern matches a failure of Pest.
 		failure: `(FAILURES|ERRORS)!$`,
-		pass:    `OK \([1-9]\d* tests?, |Tests: +[1-9]\d* passed \(\d+ assertions?\)$`,
+		pass:    `OK \([1-9]\d* tests?, |OK, but .*!$|Tests: +[1-9]\d* passed \(\d+ assertions?\)$`,
+	},
+	{ // CTest
+		failure: `\d+% tests passed, [1-9]\d* tests failed|Errors while running CTest$`,
+		pass:    `100% tests passed\b`,
 	},
 	{ // xcodebuild
 		failure: `\*\* TEST FAILED \*\*`,
@@ -89,8 +102,8 @@ var getSummaryPatterns = sync.OnceValue(func() summaryPatterns {
 		passes = append(passes, format.pass)
 	}
 	return summaryPatterns{
-		failure:    regexp.MustCompile("^(" + strings.Join(failures, "|") + ")"),
-		pass:       regexp.MustCompile("^(" + strings.Join(passes, "|") + ")"),
+		failure:    regexp.MustCompile("(?m)^(" + strings.Join(failures, "|") + ")"),
+		pass:       regexp.MustCompile("(?m)^(" + strings.Join(passes, "|") + ")"),
 		ansiEscape: regexp.MustCompile(`\x1b\[[0-9;?]*[A-Za-z]`),
 	}
 })
@@ -100,15 +113,17 @@ func parseSummary(output string) Outcome {
 	patterns := getSummaryPatterns()
 	tail := output[max(0, len(output)-maxSummaryBytes):]
 
-	outcome := NotCounted
+	var trimmedLines []string
 	for line := range strings.Lines(patterns.ansiEscape.ReplaceAllString(tail, "")) {
-		line = strings.TrimSpace(line)
-		if patterns.failure.MatchString(line) {
-			return Failed
-		}
-		if patterns.pass.MatchString(line) {
-			outcome = Passed
-		}
+		trimmedLines = append(trimmedLines, strings.TrimSpace(line))
 	}
-	return outcome
+
+	switch text := strings.Join(trimmedLines, "\n"); {
+	case patterns.failure.MatchString(text):
+		return Failed
+	case patterns.pass.MatchString(text):
+		return Passed
+	default:
+		return NotCounted
+	}
 }

@@ -1,17 +1,51 @@
 package testrun_test
 
 import (
+	"path/filepath"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"github.com/mossbit/mossbit/apps/hook/internal/testrun"
+	"github.com/mossbit/mossbit/apps/hook/internal/testutil"
 )
+
+func readCapturedOutputs(t *testing.T, directory string) []string {
+	t.Helper()
+	paths, err := filepath.Glob(filepath.Join("testdata", directory, "*.txt"))
+	require.NoError(t, err)
+	require.NotEmpty(t, paths)
+	var outputs []string
+	for _, path := range paths {
+		outputs = append(outputs, testutil.ReadFile(t, path))
+	}
+	return outputs
+}
+
+func classifyPipedOutput(output string) testrun.Outcome {
+	return testrun.Classify(testrun.Execution{Command: "make test | tail", Output: output})
+}
 
 func assertPipedOutcome(t *testing.T, expected testrun.Outcome, outputs []string) {
 	t.Helper()
 	for _, output := range outputs {
-		assert.Equal(t, expected, testrun.Classify(testrun.Execution{Command: "make test | tail", Output: output}), output)
+		assert.Equal(t, expected, classifyPipedOutput(output), output)
+	}
+}
+
+func TestCapturedOutputGivesTheOutcomeOfItsRun(t *testing.T) {
+	assertPipedOutcome(t, testrun.Passed, readCapturedOutputs(t, "passed"))
+	assertPipedOutcome(t, testrun.Failed, readCapturedOutputs(t, "failed"))
+	assertPipedOutcome(t, testrun.NotCounted, readCapturedOutputs(t, "not_counted"))
+}
+
+func TestNoTailOfAFailedRunIsAPass(t *testing.T) {
+	for _, output := range readCapturedOutputs(t, "failed") {
+		for tail := output; tail != ""; _, tail, _ = strings.Cut(tail, "\n") {
+			assert.NotEqual(t, testrun.Passed, classifyPipedOutput(tail), tail)
+		}
 	}
 }
 
