@@ -87,6 +87,7 @@ func (s Spool) Append(events []api.ActivityEvent) error {
 		return s.writeOverflowFile(lines.Bytes())
 	}
 	defer release()
+	_ = s.mergeOverflowFiles() // This only keeps the order. A reader repeats it and reports the error.
 	size, err := appendLines(s.path, lines.Bytes())
 	if err != nil || size <= maxSpoolBytes {
 		return err

@@ -91,6 +91,15 @@ func TestEventAppendedDuringAStalledRewriteStays(t *testing.T) {
 	assert.Equal(t, events, readBatch(t, queue).Events)
 }
 
+func TestEventAppendedDuringAStalledRewritePrecedesLaterEvents(t *testing.T) {
+	queue, events := createSpool(t), createEvents(2, "shop")
+	appendDuringRewrite(t, queue, events[:1])
+
+	require.NoError(t, queue.Append(events[1:]))
+
+	assert.Equal(t, events, readBatch(t, queue).Events)
+}
+
 func TestDeleteDiscardsAnEventAppendedDuringAStalledRewrite(t *testing.T) {
 	queue := createSpool(t)
 	appendDuringRewrite(t, queue, createEvents(1, "later"))
