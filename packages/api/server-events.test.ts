@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
 import { FakeRealtimeService } from '@/dev/fakes/fake-realtime-service';
 
@@ -28,4 +28,30 @@ it.each([
   ['resource:change', { resources: ['unknown_resource'] }, []],
 ])('invalidates what %s %j outdates', (eventName, payload, expected) => {
   expect(listInvalidatedKeys(eventName, payload)).toEqual(expected);
+});
+
+describe.each([
+  ['first request', undefined],
+  ['refetch', 'cached'],
+])('a change during the %s of a query', (_name, initialData) => {
+  it.each(['connect', 'session:update', 'session:waiting'])(
+    'is fetched after %s',
+    async (eventName) => {
+      const queryClient = new QueryClient();
+      const realtime = new FakeRealtimeService();
+      realtime.connect();
+      applyServerEvents(realtime, queryClient);
+      let serverValue = 'outdated';
+      const queryFn = () => new Promise((resolve) => setTimeout(resolve, 100, serverValue));
+      new QueryObserver(queryClient, { queryKey: ['sessions'], queryFn, initialData }).subscribe(
+        jest.fn(),
+      );
+
+      serverValue = 'changed';
+      realtime.emitServerEvent(eventName, {});
+      await jest.runAllTimersAsync();
+
+      expect(queryClient.getQueryData(['sessions'])).toBe('changed');
+    },
+  );
 });

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { RealtimeService } from '@/packages/platform/realtime';
 
+import { invalidateAfterFetch } from './invalidate-after-fetch';
 import { createThrottledInvalidation } from './throttled-invalidation';
 import type { Resource } from './types';
 
@@ -26,9 +27,7 @@ export function applyServerEvents(realtime: RealtimeService, queryClient: QueryC
 
   const removeListeners = [
     // Events emitted before the connection are lost, so even a response of a moment ago is outdated.
-    realtime.addListener('connect', () => {
-      void queryClient.invalidateQueries({}, { cancelRefetch: false });
-    }),
+    realtime.addListener('connect', () => void invalidateAfterFetch(queryClient)),
     // The request tells a revoked sign-in from an unreachable server.
     realtime.addListener('disconnect', () => invalidateKeys(['user'])),
     realtime.addListener('resource:change', ({ resources }) =>
@@ -38,7 +37,7 @@ export function applyServerEvents(realtime: RealtimeService, queryClient: QueryC
     realtime.addListener('session:update', () => invalidateKeys(['sessions'])),
     // A new wait is never throttled.
     realtime.addListener('session:waiting', () => {
-      void queryClient.invalidateQueries({ queryKey: ['sessions'] });
+      void invalidateAfterFetch(queryClient, { queryKey: ['sessions'] });
     }),
     realtime.addListener('garden:actions', () => invalidateKeys(['garden'])),
     realtime.addListener('feed:update', (feed) => queryClient.setQueryData(['feed'], feed)),

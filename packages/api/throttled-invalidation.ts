@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { invalidateAfterFetch } from './invalidate-after-fetch';
+
 const MIN_INTERVAL_MS = 2000;
 
 /**
  * Returns a function that invalidates the queries whose key starts with `key`. The first call
  * refetches at once. Calls during that refetch, or within `MIN_INTERVAL_MS` of its start, share one
- * further refetch, so a stream of events cannot keep canceling a slow request.
+ * further refetch.
  */
 export function createThrottledInvalidation(queryClient: QueryClient): (key: string) => void {
   const throttledKeys = new Set<string>();
@@ -18,7 +20,7 @@ export function createThrottledInvalidation(queryClient: QueryClient): (key: str
     }
     throttledKeys.add(key);
     await Promise.all([
-      queryClient.invalidateQueries({ queryKey: [key] }),
+      invalidateAfterFetch(queryClient, { queryKey: [key] }),
       new Promise((resolve) => setTimeout(resolve, MIN_INTERVAL_MS)),
     ]);
     throttledKeys.delete(key);
