@@ -5,7 +5,7 @@ import { useRequestSignInCode } from '@/packages/api/queries/auth';
 import { ErrorBanner } from '@/packages/components/error-banner';
 import { useShowToast } from '@/packages/components/toast';
 import { Button } from '@/packages/components/ui/button';
-import { useClockValue } from '@/packages/lib/use-clock-value';
+import { useRemainingSeconds } from '@/packages/lib/use-remaining-seconds';
 
 /** An email gets 5 codes an hour and each voids the last, so repeated taps would lock it out. */
 const COOLDOWN_SECONDS = 30;
@@ -19,10 +19,10 @@ export function ResendButton({ email, onSent }: ResendButtonProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const requestCode = useRequestSignInCode();
-  const remainingSeconds = useClockValue(() => {
-    const elapsedSeconds = Math.floor((Date.now() - requestCode.submittedAt) / 1000);
-    return requestCode.isSuccess ? Math.max(COOLDOWN_SECONDS - elapsedSeconds, 0) : 0;
-  });
+  const remainingSeconds = useRemainingSeconds(
+    requestCode.submittedAt,
+    requestCode.isSuccess ? COOLDOWN_SECONDS : 0,
+  );
 
   function resendCode(): void {
     requestCode.mutate(email, {

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createAgentSession } from '@/dev/in-memory-server/agent-session-fixtures';
 import { createDevice } from '@/dev/in-memory-server/device-handlers';
 import { getTimestampMinutesAgo } from '@/dev/in-memory-server/timestamps';
-import { fillField, pressButton, selectOption } from '@/dev/testing/actions';
+import { fillField, findButton, pressButton, selectOption } from '@/dev/testing/actions';
 import { createTestContext, renderScreen } from '@/dev/testing/render-app';
 
 const UNIX_COMMAND = 'curl -fsSL https://mossbit.example/hook.sh | sh -s K7QM-2XPD';
@@ -78,6 +78,29 @@ describe('linking a computer', () => {
     renderScreen('AddDevice', context);
 
     expect(await screen.findByText(/You can’t link more computers/)).toBeVisible();
+  });
+
+  it('leads to the computer list at the computer limit', async () => {
+    const context = createTestContext();
+    context.server.failRoute('POST /devices/pairing', 409, 'device_limit_reached');
+    renderScreen('Settings', context);
+    await pressButton('Link a computer');
+
+    await pressButton('Manage computers');
+
+    expect(await findButton(/build-box/)).toBeVisible();
+  });
+
+  it('creates the command on Try again after a server error', async () => {
+    const context = createTestContext();
+    context.server.failRoute('POST /devices/pairing');
+    renderScreen('AddDevice', context);
+    await findButton('Try again');
+    context.server.restoreRoute('POST /devices/pairing');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(UNIX_COMMAND)).toBeVisible();
   });
 });
 

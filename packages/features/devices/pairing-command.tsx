@@ -1,7 +1,9 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getErrorCode } from '@/packages/api/api-error';
 import { useCreatePairing } from '@/packages/api/queries/devices';
 import { ErrorBanner } from '@/packages/components/error-banner';
 import { Button } from '@/packages/components/ui/button';
@@ -9,7 +11,7 @@ import { Icon } from '@/packages/components/ui/icon';
 import { SegmentedControl } from '@/packages/components/ui/segmented-control';
 import { Skeleton, SkeletonGroup } from '@/packages/components/ui/skeleton';
 import { Text } from '@/packages/components/ui/text';
-import { useClockValue } from '@/packages/lib/use-clock-value';
+import { useRemainingSeconds } from '@/packages/lib/use-remaining-seconds';
 
 import { CommandActions } from './command-actions';
 import { CommandCard, ExpiredCommandCard, type Shell } from './command-card';
@@ -20,11 +22,23 @@ const SHELL_OPTIONS: { value: Shell; label: string }[] = [
   { value: 'windows', label: 'Windows' },
 ];
 
+function ManageDevicesButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      icon="laptop-outline"
+      label={t('devices.manage')}
+      onPress={() => navigation.dispatch(StackActions.popTo('Settings'))}
+    />
+  );
+}
+
 /** Creates a pairing token, and shows its command until it expires. */
 function ShellCommand({ shell }: { shell: Shell }): ReactNode {
   const { t } = useTranslation();
   const { mutate: createPairing, data: pairing, error, submittedAt } = useCreatePairing();
-  const elapsedSeconds = useClockValue(() => Math.floor((Date.now() - submittedAt) / 1000));
+  const remainingSeconds = useRemainingSeconds(submittedAt, pairing?.expiresInSeconds ?? 0);
 
   useEffect(() => createPairing(), [createPairing]);
 
@@ -32,7 +46,11 @@ function ShellCommand({ shell }: { shell: Shell }): ReactNode {
     return (
       <>
         <ErrorBanner error={error} />
-        <Button icon="refresh" label={t('common.retry')} onPress={createPairing} />
+        {getErrorCode(error) === 'device_limit_reached' ? (
+          <ManageDevicesButton />
+        ) : (
+          <Button icon="refresh" label={t('common.retry')} onPress={createPairing} />
+        )}
       </>
     );
   }
@@ -49,7 +67,6 @@ function ShellCommand({ shell }: { shell: Shell }): ReactNode {
   }
 
   const command = pairing.commands[shell];
-  const remainingSeconds = pairing.expiresInSeconds - elapsedSeconds;
   if (remainingSeconds <= 0) {
     return (
       <>
