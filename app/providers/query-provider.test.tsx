@@ -4,6 +4,8 @@ import { act, renderHook, screen, waitFor } from '@testing-library/react-native'
 import { createTestContext, renderApp } from '@/dev/testing/render-app';
 import { useAuthSessionStore } from '@/packages/api/auth-context';
 import { TEAM_MESSAGE_MUTATION_KEY } from '@/packages/api/offline-queue';
+import { useSetting } from '@/packages/api/queries/account';
+import { useUpdateUser } from '@/packages/api/queries/user';
 
 import { AppProviders } from './app-providers';
 
@@ -12,6 +14,8 @@ async function renderProviders(services) {
     () => ({
       store: useAuthSessionStore(),
       sendMessage: useMutation({ mutationKey: TEAM_MESSAGE_MUTATION_KEY }).mutate,
+      setFeedVisible: useSetting({ createUpdate: (feedVisible) => ({ feedVisible }) })[1],
+      updateUser: useUpdateUser().mutate,
     }),
     { wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
   );
@@ -42,6 +46,36 @@ it("leaves none of the user's data in storage after the server ends the sign-in"
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
   expect([...services.cacheStorage.values.values()].join()).not.toContain('Robin');
+});
+
+it("does not send a waiting change with the next account's token", async () => {
+  const { server, services } = createTestContext();
+  const fetch = jest.fn(services.fetch);
+  const { store, setFeedVisible } = await renderProviders({ ...services, fetch });
+  server.stallRoute('PATCH /me');
+  await act(async () => [false, true].forEach((isVisible) => setFeedVisible(isVisible)));
+  await act(() => store.saveSession({ token: 'second-token', userId: 'user-2' }));
+
+  server.restoreRoute('PATCH /me');
+  await waitFor(() => expect(server.getRequestBodies('PATCH /me')).toHaveLength(2));
+
+  const [lastRequest] = fetch.mock.calls.findLast(([{ method }]) => method === 'PATCH');
+  expect(lastRequest.headers.get('Authorization')).toBeNull();
+});
+
+it('saves the later of two quick profile changes when the first is slower', async () => {
+  const { server, services } = createTestContext();
+  const fetch = jest.fn(services.fetch);
+  const { updateUser } = await renderProviders({ ...services, fetch });
+  fetch.mockImplementationOnce(async (...args) => {
+    await new Promise((resolve) => setTimeout(resolve, 500));
+    return services.fetch(...args);
+  });
+
+  await act(async () => [1, 2].forEach((slimeColor) => updateUser({ slimeColor })));
+  await waitFor(() => expect(server.getRequestBodies('PATCH /me')).toHaveLength(2));
+
+  expect(server.state.user.slimeColor).toBe(2);
 });
 
 describe('a retry that outlives its sign-in', () => {

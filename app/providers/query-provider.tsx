@@ -5,7 +5,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useAuthSessionStore, useSignedInUserId } from '@/packages/api/auth-context';
 import { createCachePersister } from '@/packages/api/cache-persister';
-import { createApiClient } from '@/packages/api/client';
 import {
   isQueuedMutation,
   registerQueuedMutations,
@@ -56,12 +55,11 @@ function AccountQueryProvider({
   persister,
   children,
 }: AccountQueryProviderProps): ReactNode {
-  const services = useServices();
   const store = useAuthSessionStore();
   const showToast = useShowToast();
 
   const [queryClient] = useState(() => {
-    // A retry can outlive its sign-in. It must not use the next account's token or sign it out.
+    // A retry can outlive its sign-in. Its failure must not affect the next account.
     const isCurrentAccount = (): boolean => store.getUserId() === userId;
     const client = createQueryClient({
       onUnauthorized() {
@@ -71,10 +69,7 @@ function AccountQueryProvider({
         if (isCurrentAccount()) showToast(translateError(error), 'error');
       },
     });
-    const api = createApiClient(services, () =>
-      isCurrentAccount() ? store.getToken() : undefined,
-    );
-    registerQueuedMutations(client, api);
+    registerQueuedMutations(client, store.getApi());
     return client;
   });
 

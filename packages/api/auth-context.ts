@@ -17,5 +17,5 @@ export function useSignedInUserId(): string | undefined {
 }
 
 export function useApi(): ApiClient {
-  return useAuthSessionStore().api;
+  return useAuthSessionStore().getApi();
 }

@@ -21,19 +21,20 @@ export function writeAuthSession(storage: KeyValueStorage, session: AuthSession)
 
 /** Holds the sign-in, and the tokens of sign-outs that have not reached the server yet. */
 export class AuthSessionStore {
-  /** A client that sends the current token. */
-  readonly api: ApiClient;
-
   private readonly transport: Transport;
   private readonly storage: KeyValueStorage;
   private readonly listeners = new Set<() => void>();
   private session: AuthSession | null = null;
+  private api: ApiClient;
 
   constructor(transport: Transport, storage: KeyValueStorage) {
     this.transport = transport;
     this.storage = storage;
-    this.api = createApiClient(transport, this.getToken);
+    this.api = this.createAccountClient(undefined);
   }
+
+  /** The signed-in account's client. It changes only when the account does. */
+  getApi = (): ApiClient => this.api;
 
   getToken = (): string | undefined => this.session?.token;
 
@@ -87,7 +88,15 @@ export class AuthSessionStore {
     }
   }
 
+  /** A retry or a waiting change can outlive its sign-in, and must not use the next account's token. */
+  private createAccountClient(userId: string | undefined): ApiClient {
+    return createApiClient(this.transport, () =>
+      this.getUserId() === userId ? this.getToken() : undefined,
+    );
+  }
+
   private setSession(session: AuthSession | null): void {
+    if (session?.userId !== this.getUserId()) this.api = this.createAccountClient(session?.userId);
     this.session = session;
     this.listeners.forEach((listener) => listener());
   }

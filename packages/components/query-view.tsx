@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isTransientError } from '@/packages/api/api-error';
 import type { Slime } from '@/packages/api/types';
 import { translateError } from '@/packages/lib/i18n/translate-error';
 
@@ -38,7 +39,13 @@ export function QueryView<Data>({
 
   const title = isOffline ? t('common.notCachedTitle') : t('common.errorTitle');
   const message = isOffline ? t('common.notCachedMessage') : translateError(query.error);
-  const retryProps = { icon: 'refresh', label: t('common.retry'), onPress: query.refetch } as const;
+  const canRetry = !isOffline && isTransientError(query.error);
+  const retryProps = {
+    icon: 'refresh',
+    label: t('common.retry'),
+    isLoading: query.isFetching,
+    onPress: query.refetch,
+  } as const;
 
   if (isInline) {
     return (
@@ -47,7 +54,7 @@ export function QueryView<Data>({
           icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
           title={title}
           description={message}
-          trailing={!isOffline && <IconButton {...retryProps} />}
+          trailing={canRetry && <IconButton {...retryProps} />}
         />
       </ListGroup>
     );
@@ -59,7 +66,7 @@ export function QueryView<Data>({
       title={title}
       message={message}
     >
-      {!isOffline && <Button variant="secondary" {...retryProps} />}
+      {canRetry && <Button variant="secondary" {...retryProps} />}
     </EmptyState>
   );
 }

@@ -6,7 +6,7 @@ import { useApi, useAuthSessionStore } from '../auth-context';
 import { unwrapResponse } from '../client';
 import type { UserUpdate } from '../types';
 
-import { USER_KEY } from './user';
+import { USER_KEY, USER_SCOPE } from './user';
 
 const EXPORT_FILE_NAME = 'mossbit-export.json';
 
@@ -28,8 +28,7 @@ export function useSetting<Value>({
   const api = useApi();
   const queryClient = useQueryClient();
   const mutation = useMutation({
-    // One request at a time, so that the last response holds every change.
-    scope: { id: 'settings' },
+    scope: USER_SCOPE,
     mutationFn: (value: Value) => unwrapResponse(api.PATCH('/me', { body: createUpdate(value) })),
     onSuccess: (user) => queryClient.setQueryData(USER_KEY, user),
     onError,
@@ -50,10 +49,11 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
 }
 
 export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void, Error, void> {
+  const api = useApi();
   const store = useAuthSessionStore();
   return useMutation({
     meta: { suppressErrorToast: true },
-    mutationFn: () => unwrapResponse(store.api.DELETE('/me')),
+    mutationFn: () => unwrapResponse(api.DELETE('/me')),
     async onSuccess() {
       await store.clearSession();
       onDeleted();

@@ -1,10 +1,11 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { useLocalDate } from '@/packages/lib/use-local-date';
 
 import { useApi } from '../auth-context';
 import { unwrapResponse, type ApiClient } from '../client';
 import type { Activity, DailyStat, Forest, Summary, WeeklyRecaps } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 export function createActivityQuery(api: ApiClient): UseQueryOptions<Activity> {
   return {
@@ -15,7 +16,7 @@ export function createActivityQuery(api: ApiClient): UseQueryOptions<Activity> {
 
 /** A cached `today` may be an earlier day: compare its `date` with `useToday()`. */
 export function useActivity(): UseQueryResult<Activity> {
-  return useQuery(createActivityQuery(useApi()));
+  return useApiQuery(createActivityQuery(useApi()));
 }
 
 /** The phone's date, or the server's if the phone's clock is behind. */
@@ -36,9 +37,9 @@ export function createDailyStatQuery(api: ApiClient, date: string): UseQueryOpti
 export function useDailyStat(date: string): UseQueryResult<DailyStat> {
   const api = useApi();
   const { queryKey, queryFn } = createActivityQuery(api);
-  const latestDayQuery = useQuery({ queryKey, queryFn, select: (activity) => activity.today });
+  const latestDayQuery = useApiQuery({ queryKey, queryFn, select: (activity) => activity.today });
   const isLatestDay = latestDayQuery.data?.date === date;
-  const dayQuery = useQuery({ ...createDailyStatQuery(api, date), enabled: !isLatestDay });
+  const dayQuery = useApiQuery({ ...createDailyStatQuery(api, date), enabled: !isLatestDay });
   return isLatestDay ? latestDayQuery : dayQuery;
 }
 
@@ -50,7 +51,7 @@ export function createForestQuery(api: ApiClient, month: string): UseQueryOption
 }
 
 export function useForest(month: string): UseQueryResult<Forest> {
-  return useQuery(createForestQuery(useApi(), month));
+  return useApiQuery(createForestQuery(useApi(), month));
 }
 
 export function createWeeklyRecapsQuery(api: ApiClient): UseQueryOptions<WeeklyRecaps> {
@@ -58,12 +59,12 @@ export function createWeeklyRecapsQuery(api: ApiClient): UseQueryOptions<WeeklyR
 }
 
 export function useWeeklyRecaps(): UseQueryResult<WeeklyRecaps> {
-  return useQuery(createWeeklyRecapsQuery(useApi()));
+  return useApiQuery(createWeeklyRecapsQuery(useApi()));
 }
 
 export function useSummary(): UseQueryResult<Summary> {
   const api = useApi();
-  return useQuery({
+  return useApiQuery({
     queryKey: ['activity', 'summary'],
     queryFn: () => unwrapResponse(api.GET('/summary')),
   });

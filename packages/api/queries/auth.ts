@@ -19,6 +19,7 @@ export function useRequestSignInCode(): UseMutationResult<void, Error, string> {
 }
 
 export function useSignIn(): UseMutationResult<SignInResult, Error, SignInRequest> {
+  const api = useApi();
   const store = useAuthSessionStore();
   const { localization } = useServices();
   return useMutation({
@@ -29,7 +30,7 @@ export function useSignIn(): UseMutationResult<SignInResult, Error, SignInReques
         locale: localization.getLocale(),
         timeZone: localization.getTimeZone(),
       };
-      return unwrapResponse(store.api.POST('/auth/verify', { body }));
+      return unwrapResponse(api.POST('/auth/verify', { body }));
     },
     onSuccess: ({ token, user }) => store.saveSession({ token, userId: user.id }),
   });

@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryOptions,
@@ -10,6 +9,7 @@ import {
 import { useApi } from '../auth-context';
 import { unwrapResponse, type ApiClient } from '../client';
 import type { Device, Pairing } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 const DEVICES_KEY = ['devices'];
 
@@ -21,7 +21,7 @@ export function createDevicesQuery(api: ApiClient): UseQueryOptions<Device[]> {
 }
 
 export function useDevices(): UseQueryResult<Device[]> {
-  return useQuery(createDevicesQuery(useApi()));
+  return useApiQuery(createDevicesQuery(useApi()));
 }
 
 /** A mutation, not a query, so that the token is never written to the persisted cache. */

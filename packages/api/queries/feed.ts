@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/packages/platform/services';
@@ -6,6 +6,7 @@ import { useServices } from '@/packages/platform/services';
 import { useApi } from '../auth-context';
 import { unwrapResponse, type ApiClient } from '../client';
 import type { Feed } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 export function createFeedQuery(api: ApiClient): UseQueryOptions<Feed> {
   return { queryKey: ['feed'], queryFn: () => unwrapResponse(api.GET('/feed')) };
@@ -28,5 +29,5 @@ export function useLiveFeed(isActive: boolean): UseQueryResult<Feed> {
     };
   }, [isActive, realtime]);
 
-  return useQuery({ ...createFeedQuery(api), enabled: isActive, staleTime: 0 });
+  return useApiQuery({ ...createFeedQuery(api), enabled: isActive, staleTime: 0 });
 }

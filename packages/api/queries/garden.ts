@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type MutationMeta,
   type QueryClient,
@@ -11,6 +10,7 @@ import {
 import { useApi } from '../auth-context';
 import { unwrapResponse } from '../client';
 import type { Focus, Garden, Placement, Season, TickResult } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 const GARDEN_KEY = ['garden'];
 
@@ -38,7 +38,7 @@ function useGardenMutation<Variables>(
 
 export function useGarden(): UseQueryResult<Garden> {
   const api = useApi();
-  return useQuery({ queryKey: GARDEN_KEY, queryFn: () => unwrapResponse(api.GET('/garden')) });
+  return useApiQuery({ queryKey: GARDEN_KEY, queryFn: () => unwrapResponse(api.GET('/garden')) });
 }
 
 /** The season of the scenery outside the garden. It is spring until the garden has loaded. */

@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryOptions,
@@ -10,6 +9,7 @@ import {
 import { useApi } from '../auth-context';
 import { unwrapResponse, type ApiClient } from '../client';
 import type { Inbox } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 const INBOX_KEY = ['inbox'];
 
@@ -18,7 +18,7 @@ export function createInboxQuery(api: ApiClient): UseQueryOptions<Inbox> {
 }
 
 export function useInbox(): UseQueryResult<Inbox> {
-  return useQuery(createInboxQuery(useApi()));
+  return useApiQuery(createInboxQuery(useApi()));
 }
 
 export function useMarkInboxRead(): UseMutationResult<void, Error, void> {

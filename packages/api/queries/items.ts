@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -9,14 +8,15 @@ import {
 import { useApi } from '../auth-context';
 import { unwrapResponse } from '../client';
 import type { Item, ItemId, Slime, User } from '../types';
+import { useApiQuery } from '../use-api-query';
 
-import { USER_KEY } from './user';
+import { USER_KEY, USER_SCOPE } from './user';
 
 const ITEMS_KEY = ['items'];
 
 export function useItems(): UseQueryResult<Item[]> {
   const api = useApi();
-  return useQuery({
+  return useApiQuery({
     queryKey: ITEMS_KEY,
     queryFn: async () => (await unwrapResponse(api.GET('/items'))).items,
   });
@@ -33,8 +33,7 @@ export function useUpdateItem(): UseMutationResult<Slime, Error, EquipmentChange
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    // Mutations of one scope run in order, so the last of several quick taps wins.
-    scope: { id: 'equipment' },
+    scope: USER_SCOPE,
     mutationFn: ({ id, equipped }) =>
       unwrapResponse(
         api.PATCH('/items/{itemId}', { params: { path: { itemId: id } }, body: { equipped } }),

@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type QueryClient,
   type UseMutationResult,
@@ -11,6 +10,7 @@ import {
 import { useApi } from '../auth-context';
 import { unwrapResponse, type ApiClient } from '../client';
 import type { AbuseReason, BlockedUser } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 const BLOCKED_USERS_KEY = ['user', 'blocks'];
 
@@ -22,7 +22,7 @@ export function createBlockedUsersQuery(api: ApiClient): UseQueryOptions<Blocked
 }
 
 export function useBlockedUsers(): UseQueryResult<BlockedUser[]> {
-  return useQuery(createBlockedUsersQuery(useApi()));
+  return useApiQuery(createBlockedUsersQuery(useApi()));
 }
 
 async function invalidateBlockDependents(queryClient: QueryClient): Promise<void> {

@@ -1,10 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 
 import { useClockValue } from '@/packages/lib/use-clock-value';
 
 import { useApi } from '../auth-context';
 import { unwrapResponse } from '../client';
 import type { AgentSession, AgentSessionState } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 /** How long after a state's expiry the request is sent, so that the server has passed it too. */
 const REFETCH_MARGIN_MS = 1000;
@@ -38,7 +39,7 @@ export function useAgentSessions(): UseQueryResult<AgentSession[]> {
   const api = useApi();
   const nowMs = useClockValue(getCoarseTimeMs);
 
-  return useQuery({
+  return useApiQuery({
     queryKey: ['sessions'],
     async queryFn() {
       const { sessions } = await unwrapResponse(api.GET('/sessions'));

@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -9,6 +8,7 @@ import {
 import { useApi } from '../auth-context';
 import { unwrapResponse } from '../client';
 import type { Entitlement, Purchase, User } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 import { USER_KEY } from './user';
 
@@ -16,7 +16,7 @@ const ENTITLEMENT_KEY = ['subscription'];
 
 export function useEntitlement(): UseQueryResult<Entitlement> {
   const api = useApi();
-  return useQuery({
+  return useApiQuery({
     queryKey: ENTITLEMENT_KEY,
     queryFn: () => unwrapResponse(api.GET('/subscription')),
   });

@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryOptions,
@@ -10,6 +9,7 @@ import {
 import { useApi } from '../auth-context';
 import { unwrapResponse, type ApiClient } from '../client';
 import type { Team, TeamList, TeamReport } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 const TEAM_LIST_KEY = ['teams', 'list'];
 
@@ -25,7 +25,7 @@ export function createTeamsQuery(api: ApiClient): UseQueryOptions<TeamList> {
 }
 
 export function useTeams(): UseQueryResult<TeamList> {
-  return useQuery({ ...createTeamsQuery(useApi()), refetchInterval: TEAM_POLL_INTERVAL_MS });
+  return useApiQuery({ ...createTeamsQuery(useApi()), refetchInterval: TEAM_POLL_INTERVAL_MS });
 }
 
 export function createTeamQuery(api: ApiClient, id: string): UseQueryOptions<Team> {
@@ -36,7 +36,7 @@ export function createTeamQuery(api: ApiClient, id: string): UseQueryOptions<Tea
 }
 
 export function useTeam(id: string): UseQueryResult<Team> {
-  return useQuery({ ...createTeamQuery(useApi(), id), refetchInterval: TEAM_POLL_INTERVAL_MS });
+  return useApiQuery({ ...createTeamQuery(useApi(), id), refetchInterval: TEAM_POLL_INTERVAL_MS });
 }
 
 export function createTeamReportQuery(
@@ -52,7 +52,7 @@ export function createTeamReportQuery(
 }
 
 export function useTeamReport(id: string, weeksAgo: number): UseQueryResult<TeamReport> {
-  return useQuery(createTeamReportQuery(useApi(), id, weeksAgo));
+  return useApiQuery(createTeamReportQuery(useApi(), id, weeksAgo));
 }
 
 /** A mutation whose response is the changed team. */

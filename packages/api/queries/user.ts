@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type MutationMeta,
   type UseMutationResult,
@@ -10,12 +9,16 @@ import {
 import { useApi } from '../auth-context';
 import { unwrapResponse } from '../client';
 import type { User, UserUpdate } from '../types';
+import { useApiQuery } from '../use-api-query';
 
 export const USER_KEY = ['user'];
 
+/** Mutations of one scope run in order, so the last tap wins and its response holds every change. */
+export const USER_SCOPE = { id: 'user' };
+
 export function useUserQuery(): UseQueryResult<User> {
   const api = useApi();
-  return useQuery({ queryKey: USER_KEY, queryFn: () => unwrapResponse(api.GET('/me')) });
+  return useApiQuery({ queryKey: USER_KEY, queryFn: () => unwrapResponse(api.GET('/me')) });
 }
 
 /** The signed-in user, which is loaded before any signed-in screen mounts. */
@@ -29,6 +32,7 @@ export function useUpdateUser(meta?: MutationMeta): UseMutationResult<User, Erro
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
+    scope: USER_SCOPE,
     meta,
     mutationFn: (body) => unwrapResponse(api.PATCH('/me', { body })),
     onSuccess: (user) => queryClient.setQueryData(USER_KEY, user),

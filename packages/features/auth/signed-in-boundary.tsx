@@ -35,7 +35,7 @@ export function SignedInBoundary({ children }: { children: ReactNode }): ReactNo
         >
           {() => null}
         </QueryView>
-        {!userQuery.isFetching && (
+        {!userQuery.isLoading && (
           <Button
             variant="ghost"
             className="mb-6"
