@@ -4,6 +4,9 @@ import { PNG } from 'pngjs';
 import { SERVER_URL } from './support/addresses';
 import { getTab, openApp, pressButton, runDevAction } from './support/app';
 import { TestUser } from './support/server';
+import { NOON_TIME_ZONE } from './support/time-zone';
+
+test.use({ timezoneId: NOON_TIME_ZONE });
 
 /** Opens a tab as a new user who has one active session and one minute of coding. */
 async function openTabAfterCoding(page, tabName) {
@@ -78,7 +81,7 @@ test("Share on Forest opens the sheet with this month's card", async ({ page }) 
   const month = new Date().toLocaleDateString('en', {
     year: 'numeric',
     month: 'long',
-    timeZone: 'UTC',
+    timeZone: NOON_TIME_ZONE,
   });
 
   await pressButton(page, 'Share');

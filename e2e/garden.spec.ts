@@ -2,20 +2,32 @@ import { expect, test } from '@playwright/test';
 
 import { openApp, pressButton } from './support/app';
 import { TestUser } from './support/server';
+import { NOON_TIME_ZONE } from './support/time-zone';
 
-test("a commit makes a new user's slime plant within 5 seconds", async ({ page }) => {
+test.use({ timezoneId: NOON_TIME_ZONE });
+
+/** Records the slime's label on each change of the page, because polling can miss a short action. */
+function recordSlimeLabels(page) {
+  return page.evaluateHandle(() => {
+    const labels = [];
+    new MutationObserver(() => {
+      labels.push(document.querySelector('[aria-label^="Your slime"]')?.ariaLabel);
+    }).observe(document.body, { subtree: true, attributeFilter: ['aria-label'] });
+    return labels;
+  });
+}
+
+test("a commit makes a new user's slime plant", async ({ page }) => {
   const user = await TestUser.create();
   await openApp(page, user);
   await page.getByRole('button', { name: /^0 energy today/ }).waitFor();
+  const slimeLabels = await recordSlimeLabels(page);
 
   await user.ingestEvents({ kind: 'commit' });
 
-  // The planting lasts a second, so the page is checked on every frame.
-  await page.waitForFunction(
-    () => document.querySelector('[aria-label^="Your slime: Planting"]'),
-    undefined,
-    { timeout: 5000 },
-  );
+  await expect
+    .poll(() => slimeLabels.jsonValue())
+    .toContainEqual(expect.stringMatching(/^Your slime: Planting/));
   await expect(page.getByRole('button', { name: /^(Tulip|Daisy|Strawberry), / })).toHaveCount(3);
 });
 

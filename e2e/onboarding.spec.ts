@@ -6,6 +6,8 @@ import { getTab, pressButton, runDevAction } from './support/app';
 import { TestComputer } from './support/computer';
 import { createEmail, getSignInCode } from './support/server';
 
+const MAX_DEVICE_NAME_LENGTH = 60;
+
 const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   computer: async ({}, provideFixture) => {
@@ -33,9 +35,11 @@ test('the one-line command and a first edit lead to the garden', async ({ page, 
 
   computer.reportEdit();
 
-  await expect(getTab(page, 'Garden')).toBeVisible({ timeout: 5000 });
+  await expect(getTab(page, 'Garden')).toBeVisible();
   await pressButton(page, 'Settings');
-  await expect(page.getByRole('button', { name: hostname().split('.')[0] })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Last seen' })).toContainText(
+    hostname().split('.')[0].slice(0, MAX_DEVICE_NAME_LENGTH),
+  );
 });
 
 test('skipping the hook opens an empty garden with the install card', async ({ page }) => {

@@ -2,6 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { getTab, openApp, pressButton } from './support/app';
 import { TestUser } from './support/server';
+import { NOON_TIME_ZONE } from './support/time-zone';
+
+test.use({ timezoneId: NOON_TIME_ZONE });
 
 async function openTeams(page, user) {
   await openApp(page, user);

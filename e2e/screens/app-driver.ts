@@ -129,8 +129,8 @@ export class AppDriver {
   }
 
   private async pressControl(role: 'button' | 'radio' | 'tab', label: Label) {
-    const sheet = this.page.locator('[aria-modal]');
-    const scope = (await sheet.count()) > 0 ? sheet : this.page;
+    // One locator is resolved again on each attempt, so a sheet may open or close meanwhile.
+    const scope = this.page.locator('[aria-modal], body:not(:has([aria-modal]))');
     const controls = scope.getByRole(role, { name: this.createPattern(label) });
     await controls.first().click();
   }

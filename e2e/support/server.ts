@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { SERVER_URL } from './addresses';
+import { NOON_TIME_ZONE } from './time-zone';
 
 export async function callServer(
   route: string,
@@ -40,7 +41,8 @@ export class TestUser {
 
   static async create(displayName = 'Robin') {
     const { token } = await callServer('POST /dev/sign-in', { body: { email: createEmail() } });
-    const { id } = await callServer('PATCH /me', { token, body: { displayName } });
+    const body = { displayName, timeZone: NOON_TIME_ZONE };
+    const { id } = await callServer('PATCH /me', { token, body });
     return new TestUser(id, token);
   }
 
