@@ -16,6 +16,33 @@ test("a team's invite page shows the code and links to the app", async ({ page }
   );
 });
 
+test('the invite page links to both stores', async ({ page }) => {
+  await page.goto(`${SERVER_URL}/join#H4TK9WQE`);
+  await expect(page.getByText('H4TK9WQE')).toBeVisible();
+
+  await expect(page.getByRole('link', { name: 'App Store' })).toHaveAttribute(
+    'href',
+    'https://apps.apple.com/app/id0000000000',
+  );
+  await expect(page.getByRole('link', { name: 'Google Play' })).toHaveAttribute(
+    'href',
+    'https://play.google.com/store/apps/details?id=app.mossbit',
+  );
+});
+
+test.describe('without JavaScript', () => {
+  test.use({ javaScriptEnabled: false });
+
+  test('the invite page says where the code is, and offers the app', async ({ page }) => {
+    await page.goto(`${SERVER_URL}/join#H4TK9WQE`);
+
+    await expect(page.getByRole('main')).toContainText('Copy the 8 characters after the #', {
+      useInnerText: true,
+    });
+    await expect(page.getByRole('link', { name: 'App Store' })).toBeVisible();
+  });
+});
+
 test('no request of the invite page holds the code', async ({ page }) => {
   const requests = [];
   page.on('request', (request) => requests.push([request.url(), request.headers()]));

@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"strconv"
+	"strings"
 	"sync/atomic"
 	"testing"
 
@@ -79,6 +80,8 @@ func (d *deployment) buildSettings() map[string]string {
 		"APP_STORE_KEY_ID":                 "key",
 		"APP_STORE_PRIVATE_KEY":            appleKey,
 		"APP_STORE_BUNDLE_ID":              "test.mossbit",
+		"APP_STORE_APP_ID":                 "1234567890",
+		"GOOGLE_PLAY_CERT_FINGERPRINTS":    strings.Repeat("00:", 31) + "00",
 		"GOOGLE_PLAY_URL":                  d.apns.url,
 		"GOOGLE_PLAY_PACKAGE_NAME":         "test.mossbit",
 		"GOOGLE_PLAY_SERVICE_ACCOUNT_JSON": googleAccount,

@@ -9,6 +9,7 @@ import (
 	"log/slog"
 	"maps"
 	"net"
+	"strings"
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
@@ -58,6 +59,12 @@ func ParseConfig(variables map[string]string) (config.Config, error) {
 		// The secret is constant, so that sign-ins survive a restart.
 		"JWT_SECRET": "mossbit-development-secret-not-for-production",
 		"REDIS_URL":  "unused: the development server embeds Redis",
+
+		"APNS_TEAM_ID":                  "XXXXXXXXXX",
+		"APP_STORE_BUNDLE_ID":           "app.mossbit",
+		"APP_STORE_APP_ID":              "0000000000",
+		"GOOGLE_PLAY_PACKAGE_NAME":      "app.mossbit",
+		"GOOGLE_PLAY_CERT_FINGERPRINTS": strings.Repeat("00:", 31) + "00",
 	}
 	overrides := maps.Clone(variables)
 	maps.DeleteFunc(overrides, func(_, value string) bool { return value == "" })

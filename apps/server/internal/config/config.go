@@ -32,6 +32,7 @@ type Config struct {
 	SchedulesJobs          bool       `env:"SCHEDULE_JOBS" envDefault:"true"`
 	UserRequestsPerSecond  int        `env:"USER_REQUESTS_PER_SECOND" envDefault:"20"`
 	UserEventsPerSecond    int        `env:"USER_EVENTS_PER_SECOND" envDefault:"200"`
+	Apps                   MobileApps
 }
 
 // Parse reads and validates the settings in variables, a map of environment variables.
@@ -44,7 +45,8 @@ func Parse(variables map[string]string) (Config, error) {
 	for i, proxy := range config.TrustedProxies {
 		config.TrustedProxies[i] = strings.TrimSpace(proxy)
 	}
-	return config, config.validate()
+	config.Apps.normalize()
+	return config, errors.Join(config.validate(), config.Apps.validate())
 }
 
 // ListenAddress returns the address for net.Listen. An empty ListenHost means every interface.

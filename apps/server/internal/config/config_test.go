@@ -10,6 +10,8 @@ import (
 	"github.com/mossbit/mossbit/apps/server/internal/config"
 )
 
+var testFingerprint = strings.Repeat("AB:", 31) + "CD"
+
 func parseWithSetting(name, value string) (config.Config, error) {
 	variables := map[string]string{
 		"PUBLIC_URL":    "https://api.example.com",
@@ -17,6 +19,12 @@ func parseWithSetting(name, value string) (config.Config, error) {
 		"REDIS_URL":     "redis://redis.example.com",
 		"JWT_SECRET":    strings.Repeat("s", 32),
 		"SUPPORT_EMAIL": "support@example.com",
+
+		"APNS_TEAM_ID":                  "ABCDE12345",
+		"APP_STORE_BUNDLE_ID":           "app.mossbit",
+		"APP_STORE_APP_ID":              "1234567890",
+		"GOOGLE_PLAY_PACKAGE_NAME":      "app.mossbit",
+		"GOOGLE_PLAY_CERT_FINGERPRINTS": testFingerprint,
 	}
 	variables[name] = value
 	return config.Parse(variables)
@@ -29,6 +37,9 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		"PUBLIC_URL":             "api.example.com",
 		"SUPPORT_EMAIL":          "support",
 		"USER_EVENTS_PER_SECOND": "0",
+		"APP_STORE_APP_ID":       "id1234567890",
+		// The Play Console shows this SHA-1 length beside the SHA-256 fingerprint.
+		"GOOGLE_PLAY_CERT_FINGERPRINTS": strings.Repeat("AB:", 19) + "CD",
 	} {
 		_, err := parseWithSetting(name, value)
 
@@ -48,4 +59,11 @@ func TestTrustedProxiesMayHaveSpacesAfterCommas(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, []string{"10.0.0.0/8", "192.0.2.1"}, actual.TrustedProxies)
+}
+
+func TestFingerprintsMayBeLowercaseWithSpacesAfterCommas(t *testing.T) {
+	actual, err := parseWithSetting("GOOGLE_PLAY_CERT_FINGERPRINTS", testFingerprint+", "+strings.ToLower(testFingerprint))
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{testFingerprint, testFingerprint}, actual.Apps.CertificateFingerprints)
 }

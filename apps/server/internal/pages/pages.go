@@ -1,4 +1,5 @@
 // Package pages serves the public web pages: a team's invite, and those that the app stores require.
+// It also serves the files that associate invite links with the app.
 package pages
 
 import (
@@ -10,6 +11,7 @@ import (
 	"github.com/gin-gonic/gin/render"
 	"golang.org/x/text/language"
 
+	"github.com/mossbit/mossbit/apps/server/internal/config"
 	"github.com/mossbit/mossbit/apps/server/internal/team"
 )
 
@@ -29,13 +31,17 @@ var (
 type Handler struct {
 	PublicURL    string
 	SupportEmail string
+	Apps         config.MobileApps
 }
 
 // RegisterRoutes adds a route per page. The lang parameter, or else Accept-Language, selects the language.
 func (h Handler) RegisterRoutes(router gin.IRouter) {
+	methods := []string{http.MethodGet, http.MethodHead}
 	for _, name := range pageNames {
-		router.Match([]string{http.MethodGet, http.MethodHead}, "/"+name, h.servePage(parseTranslations(name)))
+		router.Match(methods, "/"+name, h.servePage(parseTranslations(name)))
 	}
+	router.Match(methods, "/.well-known/apple-app-site-association", h.serveAppSiteAssociation)
+	router.Match(methods, "/.well-known/assetlinks.json", h.serveAssetLinks)
 	for _, path := range staticPaths {
 		router.StaticFileFS(path, path, http.FS(files))
 	}
@@ -52,6 +58,7 @@ func (h Handler) servePage(translations []*template.Template) gin.HandlerFunc {
 			"PublicURL":         h.PublicURL,
 			"SupportEmail":      h.SupportEmail,
 			"InviteCodePattern": team.InviteCodePattern,
+			"Apps":              h.Apps,
 		}})
 	}
 }

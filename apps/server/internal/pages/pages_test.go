@@ -9,13 +9,23 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"github.com/mossbit/mossbit/apps/server/internal/config"
 )
+
+var testApps = config.MobileApps{
+	AppleTeamID:             "ABCDE12345",
+	BundleID:                "test.mossbit.ios",
+	AppStoreID:              "1234567890",
+	PackageName:             "test.mossbit.android",
+	CertificateFingerprints: []string{"AA:01", "BB:02"},
+}
 
 func getPage(t *testing.T, target, acceptLanguage string) *httptest.ResponseRecorder {
 	t.Helper()
 	gin.SetMode(gin.TestMode)
 	router := gin.New()
-	Handler{PublicURL: "https://mossbit.test", SupportEmail: "help&care@example.com"}.RegisterRoutes(router)
+	Handler{PublicURL: "https://mossbit.test", SupportEmail: "help&care@example.com", Apps: testApps}.RegisterRoutes(router)
 	request := httptest.NewRequest(http.MethodGet, target, nil)
 	request.Header.Set("Accept-Language", acceptLanguage)
 	response := httptest.NewRecorder()
@@ -39,7 +49,16 @@ func TestEveryLegalPageHasItsTitleAndTheEscapedSupportEmail(t *testing.T) {
 
 func TestInvitePageOffersTheAppInEachLanguage(t *testing.T) {
 	for locale, expectedLabel := range map[string]string{"en": "Open in Mossbit", "ko": "Mossbit에서 열기", "ja": "Mossbitで開く"} {
-		assert.Contains(t, getPage(t, "/join", locale).Body.String(), `<a id="app-link">`+expectedLabel+"</a>")
+		assert.Contains(t, getPage(t, "/join", locale).Body.String(), `<a id="app-link" class="button">`+expectedLabel+"</a>")
+	}
+}
+
+func TestInvitePageLinksToBothStoresInEachLanguage(t *testing.T) {
+	for _, tag := range languages {
+		html := getPage(t, "/join", tag.String()).Body.String()
+
+		assert.Contains(t, html, `href="https://apps.apple.com/app/id1234567890"`, tag)
+		assert.Contains(t, html, `href="https://play.google.com/store/apps/details?id=test.mossbit.android"`, tag)
 	}
 }
 

@@ -54,7 +54,7 @@ func (s *Server) buildRouter(dependencies Dependencies, authenticator *auth.Auth
 		return nil, err
 	}
 	api.HookDownloadHandler{PublicURL: settings.PublicURL, Binaries: dependencies.HookBinaries}.RegisterRoutes(router)
-	pages.Handler{PublicURL: settings.PublicURL, SupportEmail: settings.SupportEmail}.RegisterRoutes(router)
+	pages.Handler{PublicURL: settings.PublicURL, SupportEmail: settings.SupportEmail, Apps: settings.Apps}.RegisterRoutes(router)
 	return router, nil
 }
 

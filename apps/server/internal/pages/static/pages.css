@@ -132,15 +132,28 @@ footer a {
   letter-spacing: 0.15em;
   user-select: all;
 }
-#app-link {
+.button {
   display: block;
   padding: 13px 20px;
   border-radius: 16px;
   background: var(--primary);
   color: var(--background);
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
 }
-#app-link:active {
+.button:active {
   opacity: 0.8;
+}
+.store-links {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+  margin-top: 16px;
+}
+.store-links .button {
+  flex: 1;
+  padding-inline: 12px;
+  background: var(--foreground);
+  white-space: nowrap;
 }
