@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import { before, describe, it } from 'node:test';
+import { readFileSync, rmSync } from 'node:fs';
+import { after, before, describe, it } from 'node:test';
 
 import { localeValues } from '@/packages/api/types';
 
 import { describeTarget, type TargetDescription } from './xcode-targets';
 
+const API_HOST = 'api.mossbit.example';
+/** These take precedence over `.env`. */
+const RELEASE_SETTINGS = {
+  EXPO_PUBLIC_API_URL: `https://${API_HOST}`,
+  APPLE_TEAM_ID: 'ABCDE12345',
+};
 const APP_GROUP_ENTITLEMENT = ['com.apple.security.application-groups', 'group.app.mossbit'];
 
 const EXPECTED_TARGETS: Record<string, TargetDescription> = {
@@ -20,6 +26,8 @@ const EXPECTED_TARGETS: Record<string, TargetDescription> = {
     entitlements: [
       'aps-environment',
       'development',
+      'com.apple.developer.associated-domains',
+      `applinks:${API_HOST}`,
       'com.apple.developer.usernotifications.time-sensitive',
       ...APP_GROUP_ENTITLEMENT,
     ],
@@ -45,7 +53,11 @@ const EXPECTED_TARGETS: Record<string, TargetDescription> = {
 };
 
 function runCommand(command: string): string {
-  return execSync(command, { encoding: 'utf8', stdio: 'pipe' });
+  return execSync(command, {
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: { ...process.env, ...RELEASE_SETTINGS },
+  });
 }
 
 function readAndroidFile(path: string): string {
@@ -56,6 +68,10 @@ describe('expo prebuild', () => {
   const initialGitStatus = runCommand('git status --porcelain');
 
   before(() => runCommand('npx expo prebuild --no-install'));
+  // Otherwise the next device build would reuse the projects with RELEASE_SETTINGS.
+  after(() => {
+    for (const directory of ['ios', 'android']) rmSync(directory, { recursive: true, force: true });
+  });
 
   it('changes nothing that Git tracks', () => {
     assert.equal(runCommand('git status --porcelain'), initialGitStatus);
@@ -72,6 +88,13 @@ describe('expo prebuild', () => {
 
     assert.match(infoPlist, /<string>processing</);
     assert.match(infoPlist, /<key>BGTaskSchedulerPermittedIdentifiers</);
+  });
+
+  it('verifies invite links on Android', () => {
+    const manifest = readAndroidFile('AndroidManifest.xml');
+
+    assert.match(manifest, /<intent-filter android:autoVerify="true"/);
+    assert.ok(manifest.includes(`"https" android:host="${API_HOST}" android:path="/join"`));
   });
 
   it('declares the Android widget, which redraws every 30 minutes', () => {
