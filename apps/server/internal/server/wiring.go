@@ -23,7 +23,7 @@ func New(dependencies Dependencies) (*Server, error) {
 	jobs := queue.New(dependencies.Redis, dependencies.Logger)
 	s := &Server{Services: newServices(dependencies, hub), Hub: hub, Queue: jobs}
 
-	worker.RegisterJobs(jobs, s.Gardens, s.Billing, []worker.Purger{s.Activity, s.AgentSessions, s.Auth, s.Devices})
+	worker.RegisterJobs(jobs, s.Gardens, s.Billing, []worker.Purger{s.Activity, s.Auth, s.Devices})
 	s.loops = append(s.loops, hub.Run, realtime.NewRelay(hub, dependencies.Redis).Run, s.AlertDispatcher.Run, s.Feed.RunBroadcasts)
 	if dependencies.Config.SchedulesJobs {
 		s.loops = append(s.loops, jobs.RunScheduler)
