@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"github.com/mossbit/mossbit/apps/server/internal/activity"
 	"github.com/mossbit/mossbit/apps/server/internal/calendar"
 	"github.com/mossbit/mossbit/apps/server/internal/database"
 	"github.com/mossbit/mossbit/apps/server/internal/openapi"
@@ -27,8 +28,10 @@ type teamDetail struct {
 	team    teamWithWeekMinutes
 	members []memberProfile
 	slimes  map[uuid.UUID]openapi.Slime
-	streaks streaks
-	policy  messagePolicy
+	// currentRuns holds each member's runs that end yesterday or later.
+	currentRuns map[uuid.UUID][]activity.StreakRun
+	visibleRuns []activity.StreakRun
+	policy      messagePolicy
 }
 
 // Get returns a team as one of its members sees it.
@@ -49,7 +52,7 @@ func (s *Service) Get(ctx context.Context, viewer user.User, teamID uuid.UUID) (
 		Season:       viewer.Today(now).Season(),
 		TodayMinutes: sumTodayMinutes(detail.members, now),
 		WeekMinutes:  detail.team.WeekMinutes,
-		Streak:       detail.streaks.team,
+		Streak:       detail.calculateTeamStreak(now),
 		Members:      detail.buildMembers(now),
 	}, nil
 }
@@ -68,7 +71,11 @@ func loadTeamDetail(db *gorm.DB, viewer user.User, teamID uuid.UUID, now time.Ti
 	if detail.slimes, err = slime.Load(db, memberIDs, now); err != nil {
 		return teamDetail{}, err
 	}
-	if detail.streaks, err = loadStreaks(db, teamID, detail.members, now); err != nil {
+	earliestYesterday := findEarliestCurrentDate(detail.members, now).AddDays(-1)
+	if detail.currentRuns, err = activity.ListStreakRuns(db, memberIDs, earliestYesterday); err != nil {
+		return teamDetail{}, err
+	}
+	if detail.visibleRuns, err = listVisibleRuns(db, teamID); err != nil {
 		return teamDetail{}, err
 	}
 	detail.policy, err = loadMessagePolicy(db, viewer, memberIDs, now)
@@ -79,6 +86,12 @@ func loadTeamWithWeekMinutes(db *gorm.DB, teamID uuid.UUID, today calendar.Date)
 	weekMinutes := selectVisibleDays(db, teamID, today.StartOfWeek(), today.EndOfWeek()).Select("coalesce(sum(minutes), 0)")
 	err = db.Table("teams").Select("teams.*, (?) AS week_minutes", weekMinutes).Where("id = ?", teamID).Take(&team).Error
 	return team, err
+}
+
+// calculateTeamStreak counts the consecutive dates on which any member met the streak goal.
+// A date breaks the streak only once it has ended in every member's time zone.
+func (d teamDetail) calculateTeamStreak(now time.Time) int {
+	return activity.CalculateStreak(activity.MergeStreakRuns(d.visibleRuns), findEarliestCurrentDate(d.members, now))
 }
 
 func (d teamDetail) buildMembers(now time.Time) []openapi.TeamMember {
@@ -92,7 +105,7 @@ func (d teamDetail) buildMembers(now time.Time) []openapi.TeamMember {
 			Slime:          d.slimes[member.UserID],
 			JoinedAt:       member.JoinedAt,
 			TodayMinutes:   member.getTodayMinutes(now),
-			Streak:         d.streaks.byMember[member.UserID],
+			Streak:         activity.CalculateStreak(d.currentRuns[member.UserID], member.TimeZone.DateAt(now)),
 			LastActiveAt:   member.LastActiveAt,
 			IsCodingNow:    member.isCodingNow(now),
 			CanSendKudos:   kudosErrorCode == nil,

@@ -17,16 +17,15 @@ func selectVisibleDays(db *gorm.DB, teamID uuid.UUID, first, last calendar.Date)
 		Where("team_id = ? AND date BETWEEN ? AND ? AND date >= first_visible_date", teamID, first, last)
 }
 
-// listVisibleRuns returns the members' streak runs that end on or after minEndDate, from their first
-// visible dates on. Of the runs that start on one date it returns only the longest, so more members
-// add no rows.
-func listVisibleRuns(db *gorm.DB, teamID uuid.UUID, minEndDate calendar.Date) ([]activity.StreakRun, error) {
+// listVisibleRuns returns the members' streak runs from their first visible dates on. Of the runs
+// that start on one date it returns only the longest, so more members add no rows.
+func listVisibleRuns(db *gorm.DB, teamID uuid.UUID) ([]activity.StreakRun, error) {
 	var runs []activity.StreakRun
 	err := db.Raw(`
 		SELECT GREATEST(start_date, first_visible_date) AS start_date, max(end_date) AS end_date
 		FROM team_members JOIN streak_runs USING (user_id)
-		WHERE team_id = ? AND end_date >= GREATEST(first_visible_date, ?)
-		GROUP BY 1`, teamID, minEndDate).Find(&runs).Error
+		WHERE team_id = ? AND end_date >= first_visible_date
+		GROUP BY 1`, teamID).Find(&runs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list the members' streak runs: %w", err)
 	}
