@@ -44,6 +44,7 @@ func TestEventIngestedOnOneReplicaReachesASocketOnTheOther(t *testing.T) {
 	socket := alice.withReplica(second).ConnectSocket()
 
 	hook.reportPermissionRequest()
+	hook.waitUntilUploaded()
 
 	assert.Equal(t, "shop", apitest.WaitForEvent[openapi.AgentSession](socket, realtime.EventSessionWaiting).Project)
 }
