@@ -69,3 +69,12 @@ it('loads uncached data by itself once the phone is online again', async () => {
 
   expect(await screen.findByText('Unblock')).toBeVisible();
 });
+
+it('replaces an error with the offline state when the phone goes offline', async () => {
+  const { services } = renderScreen('BlockedUsers', createTestContext({ scenario: 'error' }));
+  await screen.findByText('This didn’t load');
+
+  await act(async () => services.connectivity.setOnline(false));
+
+  expect(screen.getByText('This needs a connection')).toBeVisible();
+});

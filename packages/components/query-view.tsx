@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isTransientError } from '@/packages/api/api-error';
+import { useIsOnline } from '@/packages/api/connection-status';
 import type { Slime } from '@/packages/api/types';
 import { translateError } from '@/packages/lib/i18n/translate-error';
 
@@ -32,7 +33,8 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
-  const isOffline = query.isPaused;
+  const isOnline = useIsOnline();
+  const isOffline = query.isPaused || (query.isError && !isOnline);
 
   if (query.data !== undefined) return children(query.data);
   if (!isOffline && !query.isError) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
