@@ -7,7 +7,6 @@ import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
 import { CardText } from './card-text';
 import { CARD_COLORS, CARD_FOOTER_HEIGHT } from './card-theme';
 
-/** The regular face has the kana and kanji that a name may contain in any language. */
 const REGULAR_FACE = { fontFamily: 'Galmuri11' };
 /** The most characters that three large figures fit on one line, in any language. */
 const MAX_LARGE_CHARACTER_COUNT = 11;

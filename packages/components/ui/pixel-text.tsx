@@ -1,5 +1,6 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import { Children, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text, type TextProps } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
@@ -16,41 +17,29 @@ const pixelTextVariants = cva('text-foreground', {
   defaultVariants: { size: 'medium' },
 });
 
-/** The bold face has no kana or kanji. The group makes `split` keep each match, at odd indexes. */
-const JAPANESE_RUN_PATTERN = /([\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef]+)/;
+const JAPANESE_PATTERN = /[\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef]/;
 
-function applyJapaneseFace(child: ReactNode): ReactNode {
-  if (typeof child !== 'string') return child;
-  return child.split(JAPANESE_RUN_PATTERN).map((run, index) =>
-    index % 2 === 0 ? (
-      run
-    ) : (
-      <Text key={index} style={{ fontFamily: 'Galmuri11' }}>
-        {run}
-      </Text>
-    ),
+function containsJapanese(children: ReactNode): boolean {
+  return Children.toArray(children).some(
+    (child) => typeof child === 'string' && JAPANESE_PATTERN.test(child),
   );
 }
 
 type PixelTextProps = TextProps & VariantProps<typeof pixelTextVariants>;
 
 /** Text in the pixel font, for figures and share cards. */
-export function PixelText({
-  size,
-  className,
-  style,
-  children,
-  ...props
-}: PixelTextProps): ReactNode {
+export function PixelText({ size, className, style, ...props }: PixelTextProps): ReactNode {
+  const { language } = useTranslation().i18n;
+  // The bold face has no kana or kanji. In Japanese, a large figure matches those that have a unit.
+  const isRegular = containsJapanese(props.children) || (language === 'ja' && size !== 'small');
+
   return (
     <Text
       className={mergeClasses(pixelTextVariants({ size }), className)}
-      style={[{ fontFamily: 'Galmuri11-Bold' }, style]}
+      style={[{ fontFamily: isRegular ? 'Galmuri11' : 'Galmuri11-Bold' }, style]}
       // The display size already exceeds body text at 200%.
       maxFontSizeMultiplier={size === 'display' ? 1 : 1.5}
       {...props}
-    >
-      {Children.map(children, applyJapaneseFace)}
-    </Text>
+    />
   );
 }
