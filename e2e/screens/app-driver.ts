@@ -142,6 +142,11 @@ export class AppDriver {
     const path = `packages/lib/i18n/locales/${this.language}/${fileName}.json`;
     const message = keys.reduce((node, key) => node?.[key], JSON.parse(readFileSync(path, 'utf8')));
     if (!message) throw new Error(`translation key "${label}" is not in ${path}`);
-    return new RegExp(`^${message.replace(/[.?+()]/g, '\\$&').replace(/{{.+?}}/g, '.+')}`);
+    const source = message
+      .replace(/[.?+()]/g, '\\$&')
+      .replace(/{{.+?}}/g, '.+')
+      // `Text` inserts a word joiner before some kana.
+      .replace(/[ぁ-ー]/g, '\u2060?$&');
+    return new RegExp(`^${source}`);
   }
 }

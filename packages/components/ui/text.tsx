@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { mergeClasses } from '@/packages/lib/class-names';
@@ -24,8 +24,8 @@ const BASE_STYLE = { writingDirection: 'ltr' } as const;
 
 /** As with the system's own text styles, larger text grows less. */
 const MAX_FONT_SCALES = {
-  title: 1.4,
-  heading: 1.6,
+  title: 1.6,
+  heading: 1.7,
   subheading: 1.8,
   body: 2,
   label: 2,
@@ -33,9 +33,19 @@ const MAX_FONT_SCALES = {
   footnote: 2,
 };
 
+/** The long-vowel mark and the small kana, which must not start a Japanese line. */
+const NON_STARTER_PATTERN = /[ーぁぃぅぇぉっゃゅょゎァィゥェォッャュョヮヵヶ]/g;
+const WORD_JOINER = '\u2060';
+
+/** React Native has no prop for strict Japanese line breaking, so the text itself forbids a break. */
+function joinNonStarters(node: ReactNode): ReactNode {
+  if (typeof node === 'string') return node.replace(NON_STARTER_PATTERN, `${WORD_JOINER}$&`);
+  return Array.isArray(node) ? Children.map<ReactNode, ReactNode>(node, joinNonStarters) : node;
+}
+
 type TextProps = NativeTextProps & VariantProps<typeof textVariants>;
 
-export function Text({ variant, className, style, ...props }: TextProps): ReactNode {
+export function Text({ variant, className, style, children, ...props }: TextProps): ReactNode {
   return (
     <NativeText
       className={mergeClasses(textVariants({ variant }), className)}
@@ -43,6 +53,8 @@ export function Text({ variant, className, style, ...props }: TextProps): ReactN
       lineBreakStrategyIOS="hangul-word"
       style={[BASE_STYLE, style]}
       {...props}
-    />
+    >
+      {joinNonStarters(children)}
+    </NativeText>
   );
 }
