@@ -70,7 +70,7 @@ export function CalendarHeatmap({ calendar }: { calendar: CalendarDay[] }): Reac
 function DayCell({ day, isToday }: { day: CalendarDay; isToday: boolean }): ReactNode {
   const { background, text } = LEVEL_CLASSES[day.size ?? 'none'];
   return (
-    <DayButton day={day} className="h-[46px] p-0.5">
+    <DayButton day={day} className="h-[46px] p-[3px]">
       <View
         className={mergeClasses(
           'flex-1 items-center justify-center rounded-xl',
