@@ -8,7 +8,7 @@ import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashView } from '@/packages/components/crash-view';
-import { ToastProvider } from '@/packages/components/toast';
+import { ToastOverlay, ToastProvider } from '@/packages/components/toast';
 import { FONT_ASSETS } from '@/packages/lib/fonts';
 import { i18n } from '@/packages/lib/i18n';
 import { ReducedMotionProvider } from '@/packages/lib/reduced-motion';
@@ -44,6 +44,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
                 <AuthProvider>
                   <QueryProvider hasCrashed={hasCrashed}>
                     {(areFontsLoaded || fontError) && children}
+                    <ToastOverlay />
                   </QueryProvider>
                 </AuthProvider>
               </ToastProvider>

@@ -1,7 +1,8 @@
-import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsDataCurrent } from '@/packages/api/connection-status';
 import { useRequiredContext } from '@/packages/lib/use-required-context';
 
 import { Icon } from './ui/icon';
@@ -9,6 +10,8 @@ import { Motion } from './ui/motion';
 import { Text } from './ui/text';
 
 const TOAST_DURATION_MS = 4000;
+/** Points below the status bar. The second clears a header and a two-line offline banner. */
+const TOP_OFFSETS = { regular: 8, belowBanner: 132 };
 const ICONS = {
   success: 'checkmark-circle',
   info: 'information-circle',
@@ -23,6 +26,7 @@ interface Toast {
 type ShowToast = (message: string, kind?: Toast['kind']) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const CurrentToastContext = createContext<Toast | null>(null);
 
 export function useShowToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
@@ -30,7 +34,6 @@ export function useShowToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
-  const insets = useSafeAreaInsets();
 
   const showToast = useCallback<ShowToast>((message, kind = 'success') => {
     setToast({ message, kind });
@@ -45,24 +48,37 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && (
-        <View className="pointer-events-none absolute inset-x-5" style={{ top: insets.top + 8 }}>
-          <Motion animation="slideDown">
-            <View className="max-w-full flex-row items-center gap-2 self-center rounded-3xl bg-foreground px-4 py-3">
-              <Icon name={ICONS[toast.kind]} color="background" />
-              <Text
-                role="alert"
-                variant="label"
-                maxFontSizeMultiplier={1.5}
-                className="shrink text-background"
-              >
-                {toast.message}
-              </Text>
-            </View>
-          </Motion>
-        </View>
-      )}
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
     </ToastContext>
+  );
+}
+
+/** Draws the current toast over the screens. It reads the connection status from the query client. */
+export function ToastOverlay(): ReactNode {
+  const toast = use(CurrentToastContext);
+  const insets = useSafeAreaInsets();
+  const topOffset = useIsDataCurrent() ? TOP_OFFSETS.regular : TOP_OFFSETS.belowBanner;
+
+  if (!toast) return null;
+  return (
+    <View
+      testID="toast"
+      className="pointer-events-none absolute inset-x-5"
+      style={{ top: insets.top + topOffset }}
+    >
+      <Motion animation="slideDown">
+        <View className="max-w-full flex-row items-center gap-2 self-center rounded-3xl bg-foreground px-4 py-3">
+          <Icon name={ICONS[toast.kind]} color="background" />
+          <Text
+            role="alert"
+            variant="label"
+            maxFontSizeMultiplier={1.5}
+            className="shrink text-background"
+          >
+            {toast.message}
+          </Text>
+        </View>
+      </Motion>
+    </View>
   );
 }
