@@ -30,6 +30,7 @@ export function MemberRow({ team, member, outgoingMessages, onPress }: MemberRow
   const { t } = useTranslation();
   const isSelf = member.userId === useUser().id;
   const isCompactWidth = useIsCompactWidth();
+  const streakBadge = member.streak > 0 && <StreakBadge streak={member.streak} />;
 
   return (
     <View className="py-1">
@@ -38,14 +39,18 @@ export function MemberRow({ team, member, outgoingMessages, onPress }: MemberRow
           role="button"
           disabled={isSelf}
           onPress={onPress}
-          className="flex-1 flex-row items-center gap-2 active:opacity-60"
+          // Reversed, so that a screen reader reads the name before the streak.
+          className="flex-1 flex-row-reverse items-center gap-2 active:opacity-60"
         >
+          <MemberSummary member={member} isOwner={member.userId === team.ownerId}>
+            {isCompactWidth && streakBadge}
+          </MemberSummary>
           {!isCompactWidth && (
-            <View className="pb-2">
+            <View className="items-center pb-1">
               <SlimeAvatar slime={member.slime} scale={1.5} />
+              {streakBadge}
             </View>
           )}
-          <MemberSummary member={member} isOwner={member.userId === team.ownerId} />
         </Pressable>
         {isSelf ? (
           <Chip label={t('teams.member.you')} />
@@ -66,7 +71,30 @@ export function MemberRow({ team, member, outgoingMessages, onPress }: MemberRow
   );
 }
 
-function MemberSummary({ member, isOwner }: { member: TeamMember; isOwner: boolean }): ReactNode {
+function StreakBadge({ streak }: { streak: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="img"
+      aria-label={t('teams.member.streakLabel', { value: streak })}
+      className="flex-row items-center gap-0.5 rounded-full bg-warning-tint px-1.5"
+    >
+      <Sprite name="glyph/flame" scale={1} />
+      <PixelText size="small" className="text-warning">
+        {streak}
+      </PixelText>
+    </View>
+  );
+}
+
+interface MemberSummaryProps {
+  member: TeamMember;
+  isOwner: boolean;
+  /** Follows the member's time. */
+  children: ReactNode;
+}
+
+function MemberSummary({ member, isOwner, children }: MemberSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
 
@@ -81,19 +109,10 @@ function MemberSummary({ member, isOwner }: { member: TeamMember; isOwner: boole
             <Sprite name="glyph/star" scale={1.5} />
           </View>
         )}
-        {member.streak > 0 && (
-          <View
-            role="img"
-            aria-label={t('teams.member.streakLabel', { value: member.streak })}
-            className="flex-row items-center gap-0.5"
-          >
-            <Sprite name="glyph/flame" scale={1.5} />
-            <PixelText size="small">{member.streak}</PixelText>
-          </View>
-        )}
       </View>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
         <PixelText size="small">{formatDuration(member.todayMinutes)}</PixelText>
+        {children}
         <MemberStatus member={member} />
       </View>
     </View>
