@@ -69,7 +69,7 @@ export function GroupScene({ members, season, skyPhase, className }: GroupSceneP
             <Sprite
               name={emote}
               scale={scale}
-              style={{ position: 'absolute', right: 4 * scale, top: -2 * scale }}
+              style={{ position: 'absolute', right: 3 * scale, top: -6 * scale }}
             />
           )}
         </View>

@@ -7,12 +7,17 @@ import type { AgentSession, GardenActionKind } from '@/packages/api/types';
 import { TOOL_NAMES } from '@/packages/lib/tool-names';
 import { Sprite, type SpriteName } from '@/packages/sprites/sprite';
 
+import { toPoints } from '../scene/geometry';
+
 import type { Assignment } from './assignment';
 import { Character } from './character';
 
 export const AGENT_POSES = { active: 'work', waiting: 'wave', idle: 'nap', ended: 'nap' } as const;
 
-const STATUS_SPRITES: Partial<Record<SessionStatus, SpriteName>> = {
+/** Art pixels between an agent's feet and its status sprite. */
+export const STATUS_ELEVATION = 19;
+
+export const STATUS_SPRITES: Partial<Record<SessionStatus, SpriteName>> = {
   waiting: 'effect/alert-bubble',
   turnFinished: 'effect/turn-bubble',
   idle: 'effect/sleep',
@@ -58,7 +63,10 @@ export function AgentActor({
         className="flex-1 items-center rounded-lg active:bg-white/30"
       >
         {statusSprite && (
-          <Sprite name={statusSprite} style={{ position: 'absolute', bottom: '88%' }} />
+          <Sprite
+            name={statusSprite}
+            style={{ position: 'absolute', bottom: toPoints(STATUS_ELEVATION) }}
+          />
         )}
       </Pressable>
     </Character>
