@@ -18,6 +18,7 @@ import { SelectionDetails } from './panel/selection-details';
 import { GardenScene } from './scene/garden-scene';
 import { getLighting } from './scene/lighting';
 import { SceneClockProvider } from './scene/scene-clock';
+import type { SceneViewport } from './scene/use-scene-viewport';
 import type { Selection } from './selection';
 import { useAutomaticTick } from './use-automatic-tick';
 import { useBackButton } from './use-back-button';
@@ -32,12 +33,14 @@ export interface GardenTabProps {
 
 interface GardenContentProps extends GardenTabProps {
   garden: Garden;
+  viewport: SceneViewport;
   skyPhase: SkyPhase;
   isVisible: boolean;
 }
 
 export function GardenContent({
   garden,
+  viewport,
   skyPhase,
   isVisible,
   placeItemId,
@@ -106,6 +109,7 @@ export function GardenContent({
       <View className="flex-1">
         <GardenScene
           garden={garden}
+          viewport={viewport}
           sessions={sessions}
           lighting={getLighting(skyPhase, garden.weather)}
           highlight={highlight}

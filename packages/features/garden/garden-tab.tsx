@@ -14,9 +14,11 @@ import { GardenContent, type GardenTabProps } from './garden-content';
 import { GardenSkeleton } from './garden-skeleton';
 import { GardenHeader } from './header/garden-header';
 import { getSkyPhase } from './scene/lighting';
+import { useSceneViewport } from './scene/use-scene-viewport';
 
 export function GardenTab(props: GardenTabProps): ReactNode {
   const query = useGarden();
+  const viewport = useSceneViewport(query.data?.areas.length ?? 1);
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
   const skyPhase = useClockValue(() => getSkyPhase(getLocalTime().hour));
@@ -25,7 +27,13 @@ export function GardenTab(props: GardenTabProps): ReactNode {
   const content = (
     <QueryView query={query} skeleton={<GardenSkeleton />}>
       {(garden) => (
-        <GardenContent garden={garden} skyPhase={skyPhase} isVisible={isVisible} {...props} />
+        <GardenContent
+          garden={garden}
+          viewport={viewport}
+          skyPhase={skyPhase}
+          isVisible={isVisible}
+          {...props}
+        />
       )}
     </QueryView>
   );
@@ -34,6 +42,7 @@ export function GardenTab(props: GardenTabProps): ReactNode {
     <View className="flex-1 bg-background">
       <GardenHeader
         garden={query.data}
+        viewport={viewport}
         isNight={skyPhase === 'night'}
         isOverScene={!isUnavailable}
       />

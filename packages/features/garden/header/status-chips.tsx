@@ -23,7 +23,7 @@ function StatusChip({ sprite, label, children }: StatusChipProps): ReactNode {
       accessible
       role="img"
       aria-label={label}
-      className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full bg-background/90 px-3"
+      className="pointer-events-none min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full bg-background/90 px-3"
     >
       <Sprite name={sprite} scale={2} />
       {children}

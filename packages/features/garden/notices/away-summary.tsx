@@ -50,7 +50,7 @@ export function AwaySummary({ summary, onClose }: AwaySummaryProps): ReactNode {
         onClose={onClose}
       />
       {actionKinds.length > 0 && (
-        <View className="flex-row flex-wrap gap-1">
+        <View className="flex-row flex-wrap gap-x-2.5 gap-y-1">
           {actionKinds.map((kind) => (
             <ActionCount key={kind} kind={kind} count={actionCounts[kind]} />
           ))}

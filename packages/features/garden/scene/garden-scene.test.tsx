@@ -69,6 +69,14 @@ it('scrolls a selected plot back into view when its details cover it', async () 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 121, animated: false });
 });
 
+it('scrolls the first plots into a short viewport', async () => {
+  await renderGarden();
+
+  await resizeScene({ width: 320, height: 330 });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 43, animated: false });
+});
+
 it('scrolls the first plots above a notice that would cover them', async () => {
   const garden = createGarden(5, { sproutLevel: 2 });
   await renderGarden(garden, () => createTickResult(garden, [], { previousSproutLevel: 1 }));
@@ -235,6 +243,17 @@ describe('a large garden', () => {
     const largeCount = await countViews(600, [5760, 5856, 5952, 6048, 6144, 6240]);
 
     expect(largeCount).toBeLessThanOrEqual(2 * smallCount);
+  });
+
+  it('replaces the weather with a shortcut to the newest area once scrolled', async () => {
+    await renderGarden(createGarden(258));
+    expect(screen.getByLabelText(/^Spring/)).toBeVisible();
+    await scrollScene(576);
+
+    await pressButton('Area 2/13. Go to the newest area');
+
+    expect(screen.queryByLabelText(/^Spring/)).toBeNull();
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 6927, animated: false });
   });
 
   it('mounts the plots that scroll into view and unmounts the others', async () => {

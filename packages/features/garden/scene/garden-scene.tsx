@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AgentSession, Garden } from '@/packages/api/types';
-import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { AREA_HEIGHT, GARDEN_END_HEIGHT } from '@/packages/sprites/garden-layout';
 
 import { Actors } from '../actors/actors';
@@ -13,7 +11,6 @@ import { ResultSparkles } from '../highlight/result-sparkles';
 import { getPendingSteps, type Highlight } from '../highlight/use-highlight';
 import type { Selection } from '../selection';
 
-import { AreaShortcut } from './area-shortcut';
 import { locatePlot, toPoints } from './geometry';
 import { Layer } from './layer';
 import { isAfterSunset, type Lighting } from './lighting';
@@ -22,19 +19,11 @@ import { PlotButtons } from './plot-buttons';
 import { SceneStatusBar } from './scene-status-bar';
 import { SceneryLayers } from './scenery-layers';
 import { useAutomaticScroll } from './use-automatic-scroll';
-import { useSceneViewport } from './use-scene-viewport';
-
-/** Art pixels between the status bar and the horizon. */
-const SKY_HEIGHTS = { regular: 56, compact: 35 };
-
-function useSkyHeight(): number {
-  const isCompact = useIsCompactHeight();
-  const insets = useSafeAreaInsets();
-  return Math.round(insets.top) + toPoints(isCompact ? SKY_HEIGHTS.compact : SKY_HEIGHTS.regular);
-}
+import type { SceneViewport } from './use-scene-viewport';
 
 interface GardenSceneProps {
   garden: Garden;
+  viewport: SceneViewport;
   sessions: AgentSession[];
   lighting: Lighting;
   highlight: Highlight | undefined;
@@ -46,6 +35,7 @@ interface GardenSceneProps {
 
 export function GardenScene({
   garden,
+  viewport,
   sessions,
   lighting,
   highlight,
@@ -55,8 +45,7 @@ export function GardenScene({
   onSelect,
 }: GardenSceneProps): ReactNode {
   const { areas, season, weather } = garden;
-  const skyHeight = useSkyHeight();
-  const viewport = useSceneViewport(skyHeight, areas.length);
+  const { skyHeight } = viewport;
 
   const contentHeight = skyHeight + toPoints(areas.length * AREA_HEIGHT + GARDEN_END_HEIGHT);
   const mountedAreas = areas.slice(viewport.firstAreaIndex, viewport.lastAreaIndex + 1);
@@ -121,13 +110,6 @@ export function GardenScene({
       </ScrollView>
       <Particles season={season} weather={weather} />
       <SceneStatusBar lighting={lighting} isScrolled={viewport.isScrolled} />
-      {viewport.isScrolled && !highlight && (
-        <AreaShortcut
-          area={centerArea}
-          areaCount={areas.length}
-          onScrollToRow={viewport.scrollToRow}
-        />
-      )}
     </View>
   );
 }

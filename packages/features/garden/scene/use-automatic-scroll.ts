@@ -10,6 +10,8 @@ import type { SceneViewport } from './use-scene-viewport';
 
 /** Points above the viewport's bottom edge that the panel and a notice's card cover. */
 const NOTICE_HEIGHT = 164;
+/** Points above the viewport's bottom edge that the panel alone covers, with a margin. */
+const PANEL_OVERLAP = 34;
 
 interface ScrollTargets {
   /** The plot of the highlight's current step. */
@@ -19,7 +21,7 @@ interface ScrollTargets {
   hasNotice: boolean;
 }
 
-/** Scrolls the scene to the subject of the panel, the notice or the highlight. */
+/** Scrolls the scene to the subject of the panel or the highlight, or else to the first plots. */
 export function useAutomaticScroll(
   viewport: SceneViewport,
   { areas, plots }: Garden,
@@ -45,11 +47,11 @@ export function useAutomaticScroll(
   useEffect(() => revealTarget(), [selection, isPlacing, height]);
 
   const revealFirstRow = useEffectEvent(() => {
-    if (!isScrolled) viewport.revealRowAbove(locatePlot(areas, plots[0]).y, NOTICE_HEIGHT);
+    if (isScrolled || selection || isPlacing || activePlot) return;
+    const coveredHeight = hasNotice ? NOTICE_HEIGHT : PANEL_OVERLAP;
+    viewport.revealRowAbove(locatePlot(areas, plots[0]).y, coveredHeight);
   });
-  useEffect(() => {
-    if (hasNotice) revealFirstRow();
-  }, [hasNotice, height]);
+  useEffect(() => revealFirstRow(), [hasNotice, height]);
 
   const followPlot = useEffectEvent((plot: Plot) => viewport.followRow(locatePlot(areas, plot).y));
   useEffect(() => {

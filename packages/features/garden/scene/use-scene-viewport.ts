@@ -4,11 +4,14 @@ import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'reac
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsMotionReduced } from '@/packages/lib/reduced-motion';
+import { useIsCompactHeight } from '@/packages/lib/use-is-compact-height';
 import { AREA_HEIGHT } from '@/packages/sprites/garden-layout';
 
 import { toPoints } from './geometry';
 
 const AREA_HEIGHT_POINTS = toPoints(AREA_HEIGHT);
+/** Art pixels between the status bar and the horizon. */
+const SKY_HEIGHTS = { regular: 56, compact: 35 };
 /** The offset reaches React in steps of this many points, so that scrolling seldom renders. */
 const OFFSET_STEP = 96;
 /** Points beyond each edge of the viewport in which areas are mounted. */
@@ -22,6 +25,8 @@ const FOLLOW_DELAY_AFTER_DRAG_MS = 15_000;
 export interface SceneViewport {
   width: number;
   height: number;
+  /** The horizon's distance from the top of the scene, in points. */
+  skyHeight: number;
   isScrolled: boolean;
   firstAreaIndex: number;
   lastAreaIndex: number;
@@ -37,7 +42,14 @@ export interface SceneViewport {
   followRow: (y: number) => void;
 }
 
-export function useSceneViewport(skyHeight: number, areaCount: number): SceneViewport {
+function useSkyHeight(): number {
+  const isCompact = useIsCompactHeight();
+  const insets = useSafeAreaInsets();
+  return Math.round(insets.top) + toPoints(isCompact ? SKY_HEIGHTS.compact : SKY_HEIGHTS.regular);
+}
+
+export function useSceneViewport(areaCount: number): SceneViewport {
+  const skyHeight = useSkyHeight();
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
@@ -85,6 +97,7 @@ export function useSceneViewport(skyHeight: number, areaCount: number): SceneVie
   return {
     width,
     height,
+    skyHeight,
     isScrolled: steppedOffset > 0,
     firstAreaIndex: getAreaIndex(steppedOffset - OVERSCAN),
     lastAreaIndex: getAreaIndex(steppedOffset + height + OVERSCAN),
