@@ -38,13 +38,7 @@ export function PeriodStepper({
         isDisabled={!hasPrevious}
         onPress={() => stepPeriod(-1)}
       />
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="subheading"
-        maxFontSizeMultiplier={1.3}
-        className="flex-1 text-center"
-      >
+      <Text role="heading" aria-live="polite" variant="subheading" className="flex-1 text-center">
         {title}
       </Text>
       <IconButton

@@ -45,7 +45,7 @@ export function StackScreen({
           role="heading"
           variant="subheading"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.6}
           className="flex-1 text-center"
         >
           {title}

@@ -47,9 +47,7 @@ export function TabScreen({
               onPress={() => navigation.navigate('Settings')}
             />
           </View>
-          <Text maxFontSizeMultiplier={1.5} className="text-muted">
-            {subtitle}
-          </Text>
+          <Text className="text-muted">{subtitle}</Text>
         </View>
         {children}
       </ScrollContent>

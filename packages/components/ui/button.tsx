@@ -10,20 +10,23 @@ import { playImpactHaptic } from '@/packages/platform/haptics';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-const buttonVariants = cva('flex-row items-center justify-center gap-2 active:opacity-70', {
-  variants: {
-    variant: {
-      primary: 'bg-primary',
-      secondary: 'bg-primary-tint',
-      ghost: '',
-      destructive: 'bg-danger-tint',
-    },
-    size: {
-      regular: 'min-h-[52px] rounded-2xl px-5 py-2',
-      compact: 'min-h-11 rounded-[22px] px-4 py-1',
+const buttonVariants = cva(
+  'max-w-full flex-row items-center justify-center gap-2 active:opacity-70',
+  {
+    variants: {
+      variant: {
+        primary: 'bg-primary',
+        secondary: 'bg-primary-tint',
+        ghost: '',
+        destructive: 'bg-danger-tint',
+      },
+      size: {
+        regular: 'min-h-[52px] rounded-2xl px-5 py-2',
+        compact: 'min-h-11 rounded-[22px] px-4 py-1',
+      },
     },
   },
-});
+);
 
 const CONTENT_COLORS = {
   primary: 'on-primary',
@@ -79,7 +82,7 @@ export function Button({
       {icon && !isLoading && !isCompactWidth && <Icon name={icon} color={colorToken} />}
       <Text
         variant={size === 'regular' ? 'subheading' : 'label'}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={2}
         className="shrink text-center"
         style={{ color }}
       >

@@ -52,7 +52,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                 <Text
                   role="heading"
                   variant="heading"
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={1.4}
                   className="flex-1"
                 >
                   {title}

@@ -22,7 +22,7 @@ export function SpeciesList({ trees }: { trees: ForestTree[] }): ReactNode {
     <Section title={t('forest.legend.title')}>
       <Card className="gap-1">
         <Text variant="caption">{t('forest.legend.description')}</Text>
-        <View className="flex-row flex-wrap">
+        <View className="flex-row flex-wrap gap-y-1.5">
           {groupTreesByLanguage(trees).map((group) => {
             const [{ date, language, species, season }] = group;
             return (

@@ -8,6 +8,7 @@ import { Icon } from '@/packages/components/ui/icon';
 import { Text } from '@/packages/components/ui/text';
 import { TONE_STYLES } from '@/packages/components/ui/tone';
 import { TOOL_NAMES } from '@/packages/lib/tool-names';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 
 import { listLiveSessions, STATUS_STYLES } from './session-status';
 
@@ -17,6 +18,7 @@ const MAX_FONT_SCALE = 1.3;
 /** Shows the most urgent live session, or nothing when there is none. */
 export function AgentBar({ onPress }: { onPress: (sessionId: string) => void }): ReactNode {
   const { t } = useTranslation();
+  const isCompactWidth = useIsCompactWidth();
   const { data: sessions = [] } = useAgentSessions();
   const [firstSession, ...otherSessions] = listLiveSessions(sessions);
 
@@ -31,7 +33,7 @@ export function AgentBar({ onPress }: { onPress: (sessionId: string) => void }):
       onPress={() => onPress(session.id)}
       className={`mx-3 my-1.5 min-h-11 flex-row items-center gap-2.5 rounded-2xl px-3 py-1 active:opacity-70 ${backgroundClass}`}
     >
-      <AgentAvatar tool={session.tool} pose={pose} scale={1.5} />
+      {!isCompactWidth && <AgentAvatar tool={session.tool} pose={pose} scale={1.5} />}
       <View className="flex-1">
         <Text
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -10,6 +10,7 @@ import { Text } from '@/packages/components/ui/text';
 import { mergeClasses } from '@/packages/lib/class-names';
 import { useFormatters } from '@/packages/lib/formatters';
 import { TOOL_NAMES } from '@/packages/lib/tool-names';
+import { useIsCompactWidth } from '@/packages/lib/use-is-compact-width';
 import { useNow } from '@/packages/lib/use-now';
 import { Sprite } from '@/packages/sprites/sprite';
 
@@ -24,6 +25,7 @@ interface SessionRowProps {
 export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const isCompactWidth = useIsCompactWidth();
   const status = getSessionStatus(session);
   const { tone, icon, pose } = STATUS_STYLES[status];
 
@@ -38,7 +40,7 @@ export function SessionRow({ session, isExpanded, onPress }: SessionRowProps): R
       )}
     >
       <View className="flex-row items-center gap-2.5">
-        <AgentAvatar tool={session.tool} pose={pose} scale={2} />
+        {!isCompactWidth && <AgentAvatar tool={session.tool} pose={pose} scale={2} />}
         <View className="flex-1">
           {/* A long name moves the chip down. The minimum widths keep the caption below the name. */}
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
@@ -67,12 +69,15 @@ function SessionDetails({ session }: { session: AgentSession }): ReactNode {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const nowMs = useNow(30_000);
+  const isCompactWidth = useIsCompactWidth();
 
   return (
     <View className="flex-row items-center gap-2.5 border-t border-border pb-1 pt-2.5">
-      <View className="w-9 items-center">
-        <Sprite name="glyph/computer" scale={2} />
-      </View>
+      {!isCompactWidth && (
+        <View className="w-9 items-center">
+          <Sprite name="glyph/computer" scale={2} />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="caption" className="font-semibold text-foreground">
           {t(`sessions.detail.${getSessionStatus(session)}`, { device: session.deviceName })}
