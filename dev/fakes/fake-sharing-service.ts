@@ -12,6 +12,7 @@ export interface SharedContent {
 
 export class FakeSharingService implements SharingService {
   readonly sharedContents: SharedContent[] = [];
+  readonly storedFileNames = new Set<string>();
 
   private readonly listeners = new Set<(content: SharedContent) => void>();
 
@@ -24,8 +25,13 @@ export class FakeSharingService implements SharingService {
     this.recordContent({ kind: 'image', content });
   }
 
-  async shareJsonFile(_fileName: string, json: string): Promise<void> {
+  async shareJsonFile(fileName: string, json: string): Promise<void> {
+    this.storedFileNames.add(fileName);
     this.recordContent({ kind: 'file', content: json });
+  }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.storedFileNames.clear();
   }
 
   addShareListener(listener: (content: SharedContent) => void): () => void {

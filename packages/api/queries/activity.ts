@@ -1,4 +1,4 @@
-import { type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 
 import { useLocalDate } from '@/packages/lib/use-local-date';
 

@@ -1,4 +1,4 @@
-import { type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/packages/platform/services';

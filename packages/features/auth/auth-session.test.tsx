@@ -16,6 +16,18 @@ it('returns to sign-in when the server has revoked the session', async () => {
   expect(await screen.findByLabelText('Email')).toBeVisible();
 });
 
+it('deletes the data export from the phone when the sign-in ends', async () => {
+  const { server, services } = renderApp(createTestContext({ scenario: 'empty' }));
+  await screen.findByLabelText('Forest');
+  await services.sharing.shareJsonFile('mossbit-export.json', '{}');
+  server.failRoute('GET /me', 401, 'unauthorized');
+
+  act(() => server.realtime.emitServerEvent('disconnect'));
+
+  await screen.findByLabelText('Email');
+  expect([...services.sharing.storedFileNames]).toEqual([]);
+});
+
 it("reports the phone's time zone when it differs from the account's", async () => {
   const { server } = renderScreen(
     'Settings',
