@@ -91,7 +91,9 @@ func (p *claudeCodePayload) observeEvent() Observation {
 		return p.observeToolFailure()
 	case p.EventName == "Notification":
 		return p.observeNotification()
-	case p.EventName == "Stop" && !slices.Contains(p.BackgroundTasks, claudeCodeTask{Type: "subagent", Status: "running"}):
+	case p.EventName == "Stop" && slices.Contains(p.BackgroundTasks, claudeCodeTask{Type: "subagent", Status: "running"}):
+		return Observation{IsWaitForSubagent: true}
+	case p.EventName == "Stop":
 		return observeWait(api.WaitReasonTurnFinished)
 	case p.EventName == "SessionEnd":
 		return Observation{Kind: api.EventKindSessionEnd}

@@ -30,9 +30,11 @@ type Tool struct {
 type Observation struct {
 	Kind       api.EventKind
 	WaitReason api.WaitReason
-	// IsIdleNotification marks a wait that counts only if no event has ended the turn, as after an API error.
+	// IsIdleNotification marks a wait that counts only if the last prompt is unanswered, as after an API error.
 	IsIdleNotification bool
-	SessionID          string
+	// IsWaitForSubagent marks the end of a turn that needs nothing from the user. It has no Kind.
+	IsWaitForSubagent bool
+	SessionID         string
 	// ProjectDirectory determines the event's project. It is empty if the tool reports none.
 	ProjectDirectory string
 	// WorkingDirectory is where the agent is working, if that can differ from ProjectDirectory.

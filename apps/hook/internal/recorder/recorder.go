@@ -35,7 +35,8 @@ type Recorder struct {
 // ctx bounds only the reading of commits, which the next call repeats after a timeout.
 func (r Recorder) Record(ctx context.Context, observation agent.Observation, now time.Time) error {
 	observation, isReportable := r.applyExclusions(observation)
-	if !isReportable || observation.Kind == "" || observation.SessionID == "" {
+	affectsSession := observation.Kind != "" || observation.IsWaitForSubagent
+	if !isReportable || !affectsSession || observation.SessionID == "" {
 		return nil
 	}
 	sessionID := convertSessionID(observation.SessionID)
@@ -59,10 +60,14 @@ func (r Recorder) applyExclusions(observation agent.Observation) (agent.Observat
 }
 
 func (r Recorder) buildEvents(ctx context.Context, state *session.State, observation agent.Observation, now time.Time) []api.ActivityEvent {
-	// A repeat reads no commits either: the server would take a lone commit for the end of the wait.
-	if observation.IsIdleNotification && !state.IsTurnActive {
+	if observation.IsWaitForSubagent {
+		state.IsPromptUnanswered = false
 		return nil
 	}
+	if observation.IsIdleNotification && (!state.IsPromptUnanswered || state.WaitReason != "") {
+		return nil
+	}
+	// A repeat reads no commits either: the server would take a lone commit for the end of the wait.
 	if isRepeat := state.ApplyEvent(observation.Kind, observation.WaitReason, now); isRepeat {
 		return nil
 	}

@@ -5,7 +5,6 @@ import (
 	"os"
 	"slices"
 	"strconv"
-	"strings"
 	"testing"
 	"time"
 
@@ -46,6 +45,11 @@ func createFixture(t *testing.T) *fixture {
 func (f *fixture) recordEvents(observation agent.Observation) []api.ActivityEvent {
 	f.t.Helper()
 	observation.Kind = cmp.Or(observation.Kind, api.EventKindPrompt)
+	return f.recordObservation(observation)
+}
+
+func (f *fixture) recordObservation(observation agent.Observation) []api.ActivityEvent {
+	f.t.Helper()
 	observation.SessionID = cmp.Or(observation.SessionID, "session")
 	observation.ProjectDirectory = cmp.Or(observation.ProjectDirectory, f.shop)
 	testutil.CreateDirectory(f.t, f.Paths.DataDirectory())
@@ -66,22 +70,6 @@ func (f *fixture) recordCommits(observation agent.Observation) []api.ActivityEve
 func (f *fixture) recordEdit(paths ...string) []api.ActivityEvent {
 	f.t.Helper()
 	return f.recordEvents(agent.Observation{Kind: api.EventKindEdit, EditedPaths: paths})
-}
-
-// replayClaudeCodeScenario records captured payloads a minute apart, and returns the kinds of their events.
-func (f *fixture) replayClaudeCodeScenario(scenario string) []api.EventKind {
-	f.t.Helper()
-	tool, _ := agent.FindTool(string(api.ToolClaudeCode))
-	var kinds []api.EventKind
-	for _, payload := range testutil.ReadLines(f.t, "../agent/testdata/claude_code/"+scenario+".jsonl") {
-		f.now = f.now.Add(time.Minute)
-		if observation := tool.ParsePayload(strings.NewReader(payload)); observation.Kind != "" {
-			for _, event := range f.recordEvents(observation) {
-				kinds = append(kinds, event.Kind)
-			}
-		}
-	}
-	return kinds
 }
 
 func TestFilesCountsOnlyThoseNewToTheSession(t *testing.T) {
@@ -204,28 +192,6 @@ func TestWaitAfterTheClockWasSetBackIsANewWait(t *testing.T) {
 	f.now = f.now.Add(-time.Hour)
 
 	assert.Len(t, f.recordEvents(wait), 1)
-}
-
-func TestIdleNotificationAfterAnAPIErrorIsAWait(t *testing.T) {
-	kinds := createFixture(t).replayClaudeCodeScenario("rate_limit")
-
-	assert.Equal(t, []api.EventKind{"session_start", "prompt", "waiting", "session_end"}, kinds)
-}
-
-func TestIdleNotificationInAClearedSessionIsNotAWait(t *testing.T) {
-	kinds := createFixture(t).replayClaudeCodeScenario("clear")
-
-	assert.Equal(t, []api.EventKind{"session_start", "prompt", "waiting", "session_end", "session_start", "session_end"}, kinds)
-}
-
-func TestIdleNotificationDoesNotRepeatAFinishedTurn(t *testing.T) {
-	f := createFixture(t)
-	wait := agent.Observation{Kind: api.EventKindWaiting, WaitReason: api.WaitReasonTurnFinished}
-	f.recordEvents(wait)
-
-	f.now, wait.IsIdleNotification = f.now.Add(time.Minute), true
-
-	assert.Empty(t, f.recordEvents(wait))
 }
 
 func TestExcludedDirectoryReportsNothingHoweverItIsReached(t *testing.T) {

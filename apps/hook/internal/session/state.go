@@ -26,8 +26,8 @@ type State struct {
 	WaitReason        api.WaitReason                  `json:"waitReason,omitempty"`
 	WaitStartedAt     time.Time                       `json:"waitStartedAt,omitzero"`
 	IsEnded           bool                            `json:"isEnded,omitempty"`
-	// IsTurnActive is set from a turn's first event until one reports its end, or the session starts or ends.
-	IsTurnActive bool `json:"isTurnActive,omitempty"`
+	// IsPromptUnanswered is set from a prompt until the tool reports the end of its turn.
+	IsPromptUnanswered bool `json:"isPromptUnanswered,omitempty"`
 }
 
 // AddEditedPaths returns how many of paths the session had not edited before.
@@ -51,7 +51,12 @@ func (s *State) ApplyEvent(kind api.EventKind, waitReason api.WaitReason, now ti
 		return true
 	}
 	s.WaitReason, s.IsEnded = waitReason, isEnd
-	s.IsTurnActive = kind != api.EventKindSessionStart && !isEnd && waitReason != api.WaitReasonTurnFinished
+	switch {
+	case kind == api.EventKindPrompt:
+		s.IsPromptUnanswered = true
+	case kind == api.EventKindSessionStart, isEnd, waitReason == api.WaitReasonTurnFinished:
+		s.IsPromptUnanswered = false
+	}
 	if isWait {
 		s.WaitStartedAt = now
 	}
