@@ -32,7 +32,7 @@ var summaryFormats = []struct{ failure, pass string }{
 		pass:    `[1-9]\d* passing \(\w+\)$`,
 	},
 	{ // AVA
-		failure: `[1-9]\d* ((test|hook)s? failed|unhandled rejections?|uncaught exceptions?)$`,
+		failure: `[1-9]\d* ((test|hook)s? failed|unhandled rejections?|uncaught exceptions?|tests? remained pending after a timeout)$`,
 		pass:    `[1-9]\d* tests? passed$`,
 	},
 	{ // Bun
@@ -55,8 +55,8 @@ var summaryFormats = []struct{ failure, pass string }{
 		failure: `FAIL$|FAIL[ \t]+\S+[ \t]+([\d.]+s|\[\w+ failed\])$|--- FAIL: `,
 		pass:    `ok[ \t]+\S+[ \t]+([\d.]+s|\(cached\))([ \t]+coverage: ([^[\n]+|\[no statements\]))?$`,
 	},
-	{ // Cargo and cargo-nextest. Cargo stops at a failure, so the empty doc-test result that ends most runs is a pass.
-		failure: `test result: FAILED\.|error: (doc)?test (run )?failed`,
+	{ // Cargo and cargo-nextest. Cargo ends a failed run with an error, so the empty doc-test result alone is a pass.
+		failure: `test result: FAILED\.|error: ((doc)?test (run )?|\d+ targets? )failed`,
 		pass: `test result: ok\. ([1-9]|0 passed; 0 failed; 0 ignored; 0 measured; 0 filtered out)|` +
 			`Summary \[.*\] \d+ tests? run: [1-9]\d* passed( \([^)]+\))?, \d+ skipped$`,
 	},
