@@ -123,6 +123,16 @@ func TestAliasReplacesTheProjectNameUntilItIsRemoved(t *testing.T) {
 	assert.Equal(t, []string{"Day job", "shop"}, listProjects(c.flushEvents()))
 }
 
+func TestAliasForAProjectWithoutANameDoesNotStopRecording(t *testing.T) {
+	c := createPairedComputer(t)
+	testutil.CreateDirectory(t, c.home+"/empty/.git")
+
+	c.runMossbit("alias", "./empty/.git", "Day job")
+	c.sendPrompt()
+
+	assert.Len(t, c.flushEvents(), 1)
+}
+
 func TestInvalidPrivacyCommandNamesTheCause(t *testing.T) {
 	c := createComputer(t)
 

@@ -75,8 +75,11 @@ func ParseAlias(text string) (string, error) {
 	return alias, nil
 }
 
-// SavePrivacy writes the privacy settings.
+// SavePrivacy writes the privacy settings, unless LoadPrivacy would reject them.
 func SavePrivacy(paths Paths, privacy Privacy) error {
+	if err := privacy.normalizeValues(paths); err != nil {
+		return err
+	}
 	return writeSettingsFile(paths.DataFile(privacyFileName), privacy)
 }
 
