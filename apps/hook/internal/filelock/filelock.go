@@ -4,6 +4,7 @@ package filelock
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -23,7 +24,11 @@ func Acquire(path string, timeout time.Duration) (release func(), err error) {
 	defer cancel()
 
 	lock := flock.New(path)
-	if _, err := lock.TryLockContext(ctx, pollInterval); err != nil {
+	_, err = lock.TryLockContext(ctx, pollInterval)
+	if errors.Is(err, context.DeadlineExceeded) {
+		return nil, fmt.Errorf("another mossbit process has held %s for over %s: end that process and try again", path, timeout)
+	}
+	if err != nil {
 		return nil, fmt.Errorf("lock %s: %w", path, err)
 	}
 	return func() { _ = lock.Unlock() }, nil
