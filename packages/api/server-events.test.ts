@@ -55,3 +55,20 @@ describe.each([
     },
   );
 });
+
+it('fetches a new wait while an earlier request is stalled', async () => {
+  const queryClient = new QueryClient();
+  const realtime = new FakeRealtimeService();
+  realtime.connect();
+  applyServerEvents(realtime, queryClient);
+  const queryFn = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(jest.fn()))
+    .mockResolvedValue('waiting');
+  new QueryObserver(queryClient, { queryKey: ['sessions'], queryFn }).subscribe(jest.fn());
+
+  realtime.emitServerEvent('session:waiting', {});
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(queryClient.getQueryData(['sessions'])).toBe('waiting');
+});

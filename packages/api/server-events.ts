@@ -35,9 +35,10 @@ export function applyServerEvents(realtime: RealtimeService, queryClient: QueryC
     ),
     realtime.addListener('event:first', () => invalidateKeys(['user', 'devices'])),
     realtime.addListener('session:update', () => invalidateKeys(['sessions'])),
-    // A new wait is never throttled.
+    // A new wait is neither throttled nor queued behind a request in flight.
     realtime.addListener('session:waiting', () => {
-      void invalidateAfterFetch(queryClient, { queryKey: ['sessions'] });
+      void queryClient.cancelQueries({ queryKey: ['sessions'] });
+      void queryClient.invalidateQueries({ queryKey: ['sessions'] });
     }),
     realtime.addListener('garden:actions', () => invalidateKeys(['garden'])),
     realtime.addListener('feed:update', (feed) => queryClient.setQueryData(['feed'], feed)),
