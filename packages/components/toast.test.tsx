@@ -11,5 +11,5 @@ it('moves below the offline banner when the connection drops', async () => {
 
   await act(async () => context.services.connectivity.setOnline(false));
 
-  expect(screen.getByTestId('toast')).toHaveStyle({ top: 132 });
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: 96 });
 });

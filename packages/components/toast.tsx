@@ -10,8 +10,8 @@ import { Motion } from './ui/motion';
 import { Text } from './ui/text';
 
 const TOAST_DURATION_MS = 4000;
-/** Points below the status bar. The second clears a header and a two-line offline banner. */
-const TOP_OFFSETS = { regular: 8, belowBanner: 132 };
+/** Points below the status bar. The second clears a header and the offline banner. */
+const TOP_OFFSETS = { regular: 8, belowBanner: 96 };
 const ICONS = {
   success: 'checkmark-circle',
   info: 'information-circle',
