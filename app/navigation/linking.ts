@@ -13,6 +13,6 @@ export const linking: LinkingOptions<StackParamList> = {
   prefixes: ['mossbit://', 'https://*', 'http://*'],
   config: { initialRouteName: 'Tabs', screens: { JoinTeam: 'join/:code?' } },
   getStateFromPath: (path, config) => getStateFromPath(moveFragmentToPath(path), config),
-  // The latest link, not only the launching one, so that an invite survives signing in.
+  // This also returns a link that arrived after the launch, so that an invite survives signing in.
   getInitialURL: getLinkingURL,
 };
