@@ -4,6 +4,7 @@ package integration
 
 import (
 	"maps"
+	"strings"
 	"syscall"
 	"testing"
 
@@ -21,6 +22,17 @@ func TestServerNamesEveryMissingSetting(t *testing.T) {
 		"APNS_PRIVATE_KEY", "FCM_PROJECT_ID", "APP_STORE_KEY_ID", "GOOGLE_PLAY_PACKAGE_NAME",
 	} {
 		assert.Contains(t, server.readOutput(), name)
+	}
+}
+
+func TestMissingSettingOfSeveralServicesIsNamedOnce(t *testing.T) {
+	t.Parallel()
+
+	server := startProcess(t, nil, serverBinaryPath)
+
+	server.waitForExit()
+	for _, name := range []string{"APNS_TEAM_ID", "APP_STORE_BUNDLE_ID", "GOOGLE_PLAY_PACKAGE_NAME"} {
+		assert.Equal(t, 1, strings.Count(server.readOutput(), name), name)
 	}
 }
 

@@ -23,10 +23,10 @@ import (
 // loadDependencies builds everything that needs no connection, and reports all invalid settings at once.
 func loadDependencies() (server.Dependencies, error) {
 	settings, settingsErr := config.Parse(env.ToMap(os.Environ()))
-	mailer, mailErr := loadService(mail.NewSMTPSender)
-	pushGateway, pushErr := loadService(push.NewGateway)
-	appStore, appStoreErr := loadService(appstore.NewClient)
-	googlePlay, googlePlayErr := loadService(googleplay.NewClient)
+	mailer, mailErr := loadService(mail.NewSMTPSender, mail.Config{})
+	pushGateway, pushErr := loadService(push.NewGateway, push.Config{APNs: push.APNsConfig{TeamID: settings.Apps.AppleTeamID}})
+	appStore, appStoreErr := loadService(appstore.NewClient, appstore.Config{BundleID: settings.Apps.BundleID})
+	googlePlay, googlePlayErr := loadService(googleplay.NewClient, googleplay.Config{PackageName: settings.Apps.PackageName})
 	bucketSettings, bucketErr := env.ParseAs[storage.Config]()
 
 	return server.Dependencies{
@@ -40,10 +40,9 @@ func loadDependencies() (server.Dependencies, error) {
 	}, errors.Join(settingsErr, mailErr, pushErr, appStoreErr, googlePlayErr, bucketErr)
 }
 
-// loadService reads a service's settings from the environment and passes them to its constructor.
-func loadService[Settings, Service any](newService func(Settings) (*Service, error)) (*Service, error) {
-	settings, err := env.ParseAs[Settings]()
-	if err != nil {
+// loadService fills the fields of settings that have an env tag, and passes settings to newService.
+func loadService[Settings, Service any](newService func(Settings) (*Service, error), settings Settings) (*Service, error) {
+	if err := env.Parse(&settings); err != nil {
 		return nil, err
 	}
 	return newService(settings)

@@ -23,7 +23,7 @@ const providerTokenLifetime = 40 * time.Minute
 
 // APNsConfig holds the token-based credentials of the Apple Push Notification service.
 type APNsConfig struct {
-	TeamID     string `env:"APNS_TEAM_ID,notEmpty"`
+	TeamID     string
 	KeyID      string `env:"APNS_KEY_ID,notEmpty"`
 	PrivateKey string `env:"APNS_PRIVATE_KEY,notEmpty"`
 	Topic      string `env:"APNS_TOPIC,notEmpty"`

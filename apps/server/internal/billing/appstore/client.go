@@ -27,7 +27,7 @@ type Config struct {
 	IssuerID   string `env:"APP_STORE_ISSUER_ID,notEmpty"`
 	KeyID      string `env:"APP_STORE_KEY_ID,notEmpty"`
 	PrivateKey string `env:"APP_STORE_PRIVATE_KEY,notEmpty"`
-	BundleID   string `env:"APP_STORE_BUNDLE_ID,notEmpty"`
+	BundleID   string
 	// RootCertificates, in PEM, replaces Apple Root CA - G3.
 	RootCertificates string `env:"APP_STORE_ROOT_CERTIFICATES"`
 	URL              string `env:"APP_STORE_URL" envDefault:"https://api.storekit.apple.com"`

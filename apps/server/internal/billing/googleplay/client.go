@@ -18,7 +18,7 @@ const oauthScope = "https://www.googleapis.com/auth/androidpublisher"
 
 // Config holds the credentials of a service account that may manage the app's orders and subscriptions.
 type Config struct {
-	PackageName        string `env:"GOOGLE_PLAY_PACKAGE_NAME,notEmpty"`
+	PackageName        string
 	ServiceAccountJSON string `env:"GOOGLE_PLAY_SERVICE_ACCOUNT_JSON,notEmpty"`
 	URL                string `env:"GOOGLE_PLAY_URL" envDefault:"https://androidpublisher.googleapis.com"`
 }
